@@ -1,0 +1,83 @@
+import { formatLocationPath, type Location } from './location';
+
+export interface ItemCounts {
+  setCount: number;
+  minifigCount: number;
+}
+
+export interface LocationItemCounts extends ItemCounts {
+  locationId: string | null;
+}
+
+/** The counts include descendants. */
+export interface LocationNode extends Location, ItemCounts {
+  /** The names from the root to this location, formatted for display. */
+  path: string;
+  depth: number;
+  directItemCount: number;
+  children: LocationNode[];
+}
+
+export interface LocationTree {
+  roots: LocationNode[];
+  /** In depth-first display order. */
+  nodes: LocationNode[];
+  nodesById: ReadonlyMap<string, LocationNode>;
+  unassignedCounts: ItemCounts;
+}
+
+const NO_ITEMS: ItemCounts = { setCount: 0, minifigCount: 0 };
+
+export function countItems({ setCount, minifigCount }: ItemCounts): number {
+  return setCount + minifigCount;
+}
+
+/** Lists `roots` and their descendants depth first. It is iterative because nesting has no limit. */
+export function flattenNodes(roots: readonly LocationNode[]): LocationNode[] {
+  const nodes: LocationNode[] = [];
+  const stack = [...roots].reverse();
+  for (let node = stack.pop(); node; node = stack.pop()) {
+    nodes.push(node);
+    for (const child of [...node.children].reverse()) stack.push(child);
+  }
+  return nodes;
+}
+
+/** `locations` must be in sibling display order. */
+export function buildLocationTree(
+  locations: readonly Location[],
+  itemCounts: readonly LocationItemCounts[],
+): LocationTree {
+  const countsById = new Map(itemCounts.map((counts) => [counts.locationId, counts]));
+  const nodesById = new Map<string, LocationNode>();
+  for (const location of locations) {
+    const { setCount, minifigCount } = countsById.get(location.id) ?? NO_ITEMS;
+    const directItemCount = setCount + minifigCount;
+    const node = { setCount, minifigCount, directItemCount, path: location.name, depth: 0, children: [] };
+    nodesById.set(location.id, Object.assign(node, location));
+  }
+  const getParent = ({ parentId }: Location) => (parentId === null ? undefined : nodesById.get(parentId));
+
+  const roots: LocationNode[] = [];
+  for (const node of nodesById.values()) (getParent(node)?.children ?? roots).push(node);
+
+  const nodes = flattenNodes(roots);
+  for (const node of nodes) {
+    const parent = getParent(node);
+    if (!parent) continue;
+    node.path = formatLocationPath([parent.path, node.name]);
+    node.depth = parent.depth + 1;
+  }
+  for (const node of [...nodes].reverse()) {
+    const parent = getParent(node);
+    if (!parent) continue;
+    parent.setCount += node.setCount;
+    parent.minifigCount += node.minifigCount;
+  }
+  return { roots, nodes, nodesById, unassignedCounts: countsById.get(null) ?? NO_ITEMS };
+}
+
+/** Returns the IDs of `node` and of its descendants. */
+export function listSubtreeIds(node: LocationNode): string[] {
+  return flattenNodes([node]).map(({ id }) => id);
+}

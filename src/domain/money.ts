@@ -1,0 +1,22 @@
+export interface Money {
+  cents: number;
+  /** ISO 4217 code. */
+  currency: string;
+}
+
+/** An amount in the display currency. It is approximate when it is an estimate or was converted. */
+export interface DisplayAmount extends Money {
+  isApproximate: boolean;
+}
+
+/** Units of each currency per euro. */
+export type ExchangeRates = Readonly<Record<string, number>>;
+
+/** Returns null when `rates` lacks either currency. */
+export function convertMoney(money: Money, currency: string, rates: ExchangeRates): DisplayAmount | null {
+  if (money.currency === currency) return { ...money, isApproximate: false };
+  const sourceRate = rates[money.currency];
+  const targetRate = rates[currency];
+  if (sourceRate === undefined || targetRate === undefined) return null;
+  return { cents: Math.round(money.cents * (targetRate / sourceRate)), currency, isApproximate: true };
+}

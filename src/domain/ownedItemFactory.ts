@@ -1,0 +1,52 @@
+import type { CatalogSet } from './catalog';
+import type { OwnedMinifig, OwnedSet } from './item';
+
+type RequiredFields = 'id' | 'collectionId' | 'currency' | 'createdAt';
+
+export type SetIdentity = Pick<
+  OwnedSet,
+  'setNum' | 'isCustom' | 'name' | 'year' | 'themeId' | 'numParts' | 'imageUrl'
+>;
+
+const ITEM_DEFAULTS = { locationId: null, pricePaidCents: null, ownValueCents: null, notes: '' } as const;
+
+export function getCatalogSetIdentity({
+  setNum,
+  name,
+  year,
+  themeId,
+  numParts,
+  imageUrl,
+}: CatalogSet): SetIdentity {
+  return { setNum, isCustom: false, name, year, themeId, numParts, imageUrl };
+}
+
+export function getCustomSetIdentity(setNum: string, name: string): SetIdentity {
+  return { setNum, isCustom: true, name, year: null, themeId: null, numParts: null, imageUrl: null };
+}
+
+/** The defaults describe a set as it leaves the shop. */
+export function buildOwnedSet(
+  identity: SetIdentity,
+  fields: Pick<OwnedSet, RequiredFields> & Partial<OwnedSet>,
+): OwnedSet {
+  return {
+    ...ITEM_DEFAULTS,
+    buildState: 'sealed',
+    builtAt: null,
+    condition: 'new',
+    hasInstructions: true,
+    hasBox: true,
+    purchaseDate: null,
+    isFavorite: false,
+    isReserved: false,
+    ...identity,
+    ...fields,
+  };
+}
+
+export function buildOwnedMinifig(
+  fields: Pick<OwnedMinifig, RequiredFields | 'name'> & Partial<OwnedMinifig>,
+): OwnedMinifig {
+  return { ...ITEM_DEFAULTS, figNum: null, imageUrl: null, condition: 'new', ...fields };
+}
