@@ -1,0 +1,87 @@
+import type { ItemFilter, ItemSort, ItemSummary } from '../domain/itemList';
+import type { SqlExecutor } from '../platform/sqlite';
+import { buildItemCondition, type SqlCondition } from './itemFilterSql';
+import { selectFirstPhotoPath } from './photoRepository';
+
+export interface PageRange {
+  offset: number;
+  /** -1 returns every row. */
+  limit: number;
+}
+
+const ALL_ROWS: PageRange = { offset: 0, limit: -1 };
+
+/** char(1) precedes every printable character, so a location's descendants directly follow it. */
+const LOCATION_PATHS = `WITH RECURSIVE paths (id, pathSortKey) AS (
+  SELECT id, nameSortKey FROM locations WHERE parentId IS NULL
+  UNION ALL
+  SELECT l.id, pathSortKey || char(1) || l.nameSortKey FROM locations l JOIN paths ON l.parentId = paths.id
+)`;
+
+const SORT_ORDERS: Record<ItemSort, string> = {
+  dateAdded: 'createdAt DESC, nameSortKey',
+  name: 'nameSortKey, numberSortKey',
+  number: 'numberSortKey, nameSortKey',
+  year: 'year DESC, nameSortKey',
+  location: 'pathSortKey NULLS LAST, nameSortKey',
+};
+
+export function selectItemSummaries(
+  executor: SqlExecutor,
+  condition: SqlCondition,
+  sort: ItemSort,
+  { offset, limit }: PageRange = ALL_ROWS,
+): Promise<ItemSummary[]> {
+  const isLocationSort = sort === 'location';
+  // The inner query selects the page, so that the names and the photo are read for its rows only.
+  return executor.getAll(
+    `${isLocationSort ? LOCATION_PATHS : ''}
+     SELECT id, kind, number, name, numParts, imageUrl, buildState, collectionId, locationId,
+       (SELECT name FROM collections WHERE id = page.collectionId) AS collectionName,
+       (SELECT name FROM locations WHERE id = page.locationId) AS locationName,
+       ${selectFirstPhotoPath('page.id')} AS photoPath
+     FROM (
+       SELECT i.id, kind, number, name, numParts, imageUrl, buildState, collectionId, locationId,
+         year, createdAt, nameSortKey, numberSortKey ${isLocationSort ? ', pathSortKey' : ''}
+       FROM items i ${isLocationSort ? 'LEFT JOIN paths ON paths.id = i.locationId' : ''}
+       WHERE ${condition.sql}
+       ORDER BY ${SORT_ORDERS[sort]}, i.id LIMIT ? OFFSET ?
+     ) page
+     ORDER BY ${SORT_ORDERS[sort]}, id`,
+    [...condition.parameters, limit, offset],
+  );
+}
+
+export function listItems(
+  executor: SqlExecutor,
+  filter: ItemFilter,
+  sort: ItemSort,
+  range?: PageRange,
+): Promise<ItemSummary[]> {
+  return selectItemSummaries(executor, buildItemCondition(filter), sort, range);
+}
+
+export async function listItemIds(executor: SqlExecutor, filter: ItemFilter): Promise<string[]> {
+  const { sql, parameters } = buildItemCondition(filter);
+  const rows = await executor.getAll<{ id: string }>(`SELECT id FROM items i WHERE ${sql}`, parameters);
+  return rows.map(({ id }) => id);
+}
+
+export interface ThemeSetCount {
+  themeId: number;
+  name: string;
+  setCount: number;
+}
+
+/** Counts the copies in each top-level theme, largest first. */
+export function countSetsByRootTheme(executor: SqlExecutor, filter: ItemFilter): Promise<ThemeSetCount[]> {
+  const { sql, parameters } = buildItemCondition(filter);
+  return executor.getAll(
+    `SELECT root.id AS themeId, root.name, sum(counts.setCount) AS setCount
+     FROM (SELECT themeId, count(*) AS setCount FROM items i WHERE ${sql} GROUP BY themeId) counts
+     JOIN catalog.themes theme ON theme.id = counts.themeId
+     JOIN catalog.themes root ON root.id = theme.rootId
+     GROUP BY root.id ORDER BY setCount DESC, root.name`,
+    parameters,
+  );
+}

@@ -1,0 +1,40 @@
+import type { Location } from '../domain/location';
+import { buildLocationTree, type LocationItemCounts, type LocationTree } from '../domain/locationTree';
+import { createNameKey, createSortKey } from '../domain/text';
+import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './sql';
+
+const COLUMNS = ['id', 'name', 'parentId', 'icon', 'sortOrder', 'lastCheckedAt'] as const;
+
+/** Returns the locations in sibling display order. */
+export function listLocations(executor: SqlExecutor): Promise<Location[]> {
+  return executor.getAll(`SELECT ${COLUMNS.join(', ')} FROM locations ORDER BY sortOrder, nameSortKey`);
+}
+
+export function saveLocations(executor: SqlExecutor, locations: readonly Location[]): Promise<void> {
+  const rows = locations.map(({ id, name, parentId, icon, sortOrder, lastCheckedAt }) => ({
+    id,
+    name,
+    parentId,
+    icon,
+    sortOrder,
+    lastCheckedAt,
+    nameKey: createNameKey(name),
+    nameSortKey: createSortKey(name),
+  }));
+  return insertRows(executor, 'locations', [...COLUMNS, 'nameKey', 'nameSortKey'], rows, 'id');
+}
+
+export async function loadLocationTree(executor: SqlExecutor): Promise<LocationTree> {
+  const locations = await listLocations(executor);
+  // Each table is counted on its own, because a covering index serves that and not the items view.
+  const itemCounts = await executor.getAll<LocationItemCounts>(
+    `SELECT locationId, sum(setCount) AS setCount, sum(minifigCount) AS minifigCount FROM (
+       SELECT locationId, count(*) AS setCount, 0 AS minifigCount FROM owned_sets
+       WHERE buildState <> 'wanted' GROUP BY locationId
+       UNION ALL
+       SELECT locationId, 0, count(*) FROM owned_minifigs GROUP BY locationId
+     ) GROUP BY locationId`,
+  );
+  return buildLocationTree(locations, itemCounts);
+}

@@ -1,0 +1,11 @@
+export const ADD_PAIRINGS_AUDITS_AND_GIFTS = `
+CREATE TABLE barcode_pairings (
+  barcode TEXT PRIMARY KEY,
+  setNum TEXT NOT NULL COLLATE NOCASE,
+  createdAt TEXT NOT NULL
+) STRICT;
+
+ALTER TABLE locations ADD COLUMN lastCheckedAt TEXT;
+
+ALTER TABLE owned_sets ADD COLUMN isFavorite INTEGER NOT NULL DEFAULT 0 CHECK (isFavorite IN (0, 1));
+ALTER TABLE owned_sets ADD COLUMN isReserved INTEGER NOT NULL DEFAULT 0 CHECK (isReserved IN (0, 1))`;

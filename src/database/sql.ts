@@ -1,0 +1,40 @@
+import type { SqlExecutor } from '../platform/sqlite';
+
+type ColumnValue = string | number | boolean | null;
+
+/** The type of a row that stores `Entity`: SQLite returns booleans as 0 and 1. */
+export type SqlRow<Entity> = { [Key in keyof Entity]: Entity[Key] extends boolean ? number : Entity[Key] };
+
+/** Bounds the size of one statement's JSON parameter, and so the time that the JS thread spends on it. */
+const ROWS_PER_STATEMENT = 1_000;
+
+/** The right side of `IN`, for one parameter that holds a JSON array. */
+export function selectJsonValues(parameter = '?'): string {
+  return `(SELECT value FROM json_each(${parameter}))`;
+}
+
+/**
+ * Inserts `rows` with one statement per batch, because each statement costs three native calls. With
+ * `conflictColumn`, a row that already exists is updated. `table` and `columns` must be constants.
+ */
+export async function insertRows<Column extends string>(
+  executor: SqlExecutor,
+  table: string,
+  columns: readonly Column[],
+  rows: readonly Record<NoInfer<Column>, ColumnValue>[],
+  conflictColumn?: NoInfer<Column>,
+): Promise<void> {
+  const values = columns.map((column) => `value ->> '${column}'`);
+  const assignments = columns
+    .filter((column) => column !== conflictColumn)
+    .map((column) => `${column} = excluded.${column}`);
+  const upsertClause = conflictColumn
+    ? `ON CONFLICT (${conflictColumn}) DO UPDATE SET ${assignments.join(', ')}`
+    : '';
+  // "WHERE true" resolves SQLite's parsing ambiguity between a join's ON and ON CONFLICT.
+  const sql = `INSERT INTO ${table} (${columns.join(', ')})
+    SELECT ${values.join(', ')} FROM json_each(?) WHERE true ${upsertClause}`;
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    await executor.run(sql, [JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT))]);
+  }
+}

@@ -1,0 +1,123 @@
+import type { ItemFilter } from '../domain/itemList';
+import { calculateGain, type Valuation, type ValueTotals } from '../domain/valuation';
+import type { SqlExecutor } from '../platform/sqlite';
+import { buildItemCondition, type SqlCondition } from './itemFilterSql';
+
+/** The columns that `buildValuedItemsQuery` adds to those of the `items` view. */
+export interface ValuationColumns {
+  paidCents: number | null;
+  valueCents: number | null;
+  isConverted: number;
+  isOwnValue: number;
+}
+
+/**
+ * The only implementation of the valuation rules. Returns a subquery of the items that match `filter`, with
+ * their amounts in `currency`. The used resale estimate applies to every set that is not sealed.
+ */
+export function buildValuedItemsQuery(filter: ItemFilter, currency: string): SqlCondition {
+  const condition = buildItemCondition(filter);
+  const getFactor = (sourceCurrency: string) => `iif(${sourceCurrency} = target.currency, 1.0,
+    target.unitsPerEur / (SELECT unitsPerEur FROM catalog.exchange_rates WHERE currency = ${sourceCurrency}))`;
+  const convert = (cents: string, sourceCurrency: string) =>
+    `CAST(round(${cents} * ${getFactor(sourceCurrency)}) AS INTEGER)`;
+  const estimateUsdCents = `(
+    SELECT iif(i.buildState = 'sealed', resaleSealedUsdCents, coalesce(resaleUsedUsdCents, resaleSealedUsdCents))
+    FROM catalog.sets WHERE setNum = i.number AND i.kind = 'set'
+  )`;
+  return {
+    sql: `(
+      SELECT i.*, i.currency <> target.currency AS isConverted, i.ownValueCents IS NOT NULL AS isOwnValue,
+        ${convert('i.pricePaidCents', 'i.currency')} AS paidCents,
+        CASE WHEN i.ownValueCents IS NOT NULL THEN ${convert('i.ownValueCents', 'i.currency')}
+          ELSE ${convert(estimateUsdCents, "'USD'")} END AS valueCents
+      FROM (
+        SELECT ? AS currency, (SELECT unitsPerEur FROM catalog.exchange_rates WHERE currency = ?) AS unitsPerEur
+      ) target CROSS JOIN items i
+      WHERE ${condition.sql}
+      -- LIMIT stops SQLite from flattening the subquery, which would recompute each amount at every use.
+      LIMIT -1 OFFSET 0
+    )`,
+    parameters: [currency, currency, ...condition.parameters],
+  };
+}
+
+export function toValuation(row: ValuationColumns, currency: string): Valuation {
+  const isConverted = row.isConverted === 1;
+  const isOwnValue = row.isOwnValue === 1;
+  const toAmount = (cents: number | null, isApproximate: boolean) =>
+    cents === null ? null : { cents, currency, isApproximate };
+  return {
+    paid: toAmount(row.paidCents, isConverted),
+    value: toAmount(row.valueCents, isConverted || !isOwnValue),
+    isOwnValue,
+  };
+}
+
+/** Returns null for a wishlist row or a deleted item. */
+export async function getItemValuation(
+  executor: SqlExecutor,
+  id: string,
+  currency: string,
+): Promise<Valuation | null> {
+  const { sql, parameters } = buildValuedItemsQuery({ ids: [id] }, currency);
+  const row = await executor.getFirst<ValuationColumns>(`SELECT * FROM ${sql}`, parameters);
+  return row && toValuation(row, currency);
+}
+
+const TOTAL_EXPRESSIONS = {
+  setCount: "kind = 'set'",
+  minifigCount: "kind = 'minifig'",
+  pieceCount: 'numParts',
+  totalPaidCents: 'paidCents',
+  totalValueCents: 'valueCents',
+  unvaluedItemCount: 'valueCents IS NULL',
+  approximatePaidCount: 'paidCents IS NOT NULL AND isConverted',
+  approximateValueCount: 'valueCents IS NOT NULL AND (isConverted OR NOT isOwnValue)',
+  comparableCount: 'paidCents + valueCents IS NOT NULL',
+  comparablePaidCents: 'iif(valueCents IS NULL, NULL, paidCents)',
+  comparableValueCents: 'iif(paidCents IS NULL, NULL, valueCents)',
+  approximateComparableCount: 'paidCents + valueCents IS NOT NULL AND (isConverted OR NOT isOwnValue)',
+};
+
+export type ValueTotalsRow = Record<keyof typeof TOTAL_EXPRESSIONS, number>;
+
+/** The aggregate columns that `toValueTotals` reads, for a query on `buildValuedItemsQuery`. */
+export const VALUE_TOTALS_COLUMNS = Object.entries(TOTAL_EXPRESSIONS)
+  .map(([name, expression]) => `coalesce(sum(${expression}), 0) AS ${name}`)
+  .join(', ');
+
+export function toValueTotals(row: ValueTotalsRow, currency: string): ValueTotals {
+  const toAmount = (cents: number, approximateCount: number) => ({
+    cents,
+    currency,
+    isApproximate: approximateCount > 0,
+  });
+  const gain = calculateGain(
+    toAmount(row.comparablePaidCents, 0),
+    toAmount(row.comparableValueCents, row.approximateComparableCount),
+  );
+  return {
+    setCount: row.setCount,
+    minifigCount: row.minifigCount,
+    pieceCount: row.pieceCount,
+    paid: toAmount(row.totalPaidCents, row.approximatePaidCount),
+    value: toAmount(row.totalValueCents, row.approximateValueCount),
+    gain: row.comparableCount > 0 ? gain : null,
+    unvaluedItemCount: row.unvaluedItemCount,
+  };
+}
+
+export async function getValueTotals(
+  executor: SqlExecutor,
+  filter: ItemFilter,
+  currency: string,
+): Promise<ValueTotals> {
+  const { sql, parameters } = buildValuedItemsQuery(filter, currency);
+  const row = await executor.getFirst<ValueTotalsRow>(
+    `SELECT ${VALUE_TOTALS_COLUMNS} FROM ${sql}`,
+    parameters,
+  );
+  if (!row) throw new Error('The aggregate query on valued items returned no row.');
+  return toValueTotals(row, currency);
+}
