@@ -1,0 +1,3 @@
+from studshelf_server.app import create_app
+
+__all__ = ["create_app"]
