@@ -1,0 +1,67 @@
+import type { CatalogInfo } from '../../domain/catalog';
+import type { SqlExecutor, SqliteDriver } from '../../platform/sqlite';
+import { getAppState, setAppState } from '../appStateRepository';
+import { getCatalogInfo } from './catalogReferenceRepository';
+import { CATALOG_SCHEMA_VERSION } from './catalogSchema';
+
+const ACTIVE_FILE_KEY = 'catalogFileName';
+
+/** The two files alternate, so the standby file is the only one that an interrupted update can leave behind. */
+const FILE_NAMES = ['catalog-a.db', 'catalog-b.db'] as const;
+
+/** Holds the sets table, which a search scans. The default is 2 MiB. */
+const PAGE_CACHE_KIB = 12_000;
+
+export interface CatalogFileNames {
+  /** Names a file that does not exist yet on the first launch. */
+  activeFileName: string;
+  standbyFileName: string;
+}
+
+export async function getCatalogFileNames(executor: SqlExecutor): Promise<CatalogFileNames> {
+  const [firstName, secondName] = FILE_NAMES;
+  return (await getAppState(executor, ACTIVE_FILE_KEY)) === firstName
+    ? { activeFileName: firstName, standbyFileName: secondName }
+    : { activeFileName: secondName, standbyFileName: firstName };
+}
+
+export function setActiveCatalogFileName(transaction: SqlExecutor, fileName: string): Promise<void> {
+  return setAppState(transaction, ACTIVE_FILE_KEY, fileName);
+}
+
+/** Runs `read` on a separate connection. Returns null when the file is unreadable. */
+async function readCatalogFile<Result>(
+  sqlite: SqliteDriver,
+  fileName: string,
+  read: (connection: SqlExecutor) => Promise<Result>,
+): Promise<Result | null> {
+  const connection = await sqlite.openConnection(fileName).catch(() => null);
+  if (!connection) return null;
+  const result = await read(connection).catch(() => null);
+  await connection.close();
+  return result;
+}
+
+/** Reads a constant number of pages. Returns null for a missing or truncated file, or one of another schema. */
+export function inspectCatalogFile(sqlite: SqliteDriver, fileName: string): Promise<CatalogInfo | null> {
+  return readCatalogFile(sqlite, fileName, async (connection) => {
+    const header = await connection.getFirst<{ user_version: number }>('PRAGMA user_version');
+    return header?.user_version === CATALOG_SCHEMA_VERSION ? getCatalogInfo(connection) : null;
+  });
+}
+
+/** Reads every page. */
+export async function isCatalogFileIntact(sqlite: SqliteDriver, fileName: string): Promise<boolean> {
+  const row = await readCatalogFile(sqlite, fileName, (connection) =>
+    connection.getFirst<{ quick_check: string }>('PRAGMA quick_check(1)'),
+  );
+  return row?.quick_check === 'ok';
+}
+
+/** Attaches the file as `catalog`, replacing an attached one. No transaction may be open. */
+export async function attachCatalogFile(executor: SqlExecutor, path: string): Promise<void> {
+  const attachment = await executor.getFirst("SELECT 1 FROM pragma_database_list WHERE name = 'catalog'");
+  if (attachment) await executor.execute('DETACH DATABASE catalog');
+  await executor.run('ATTACH DATABASE ? AS catalog', [path]);
+  await executor.execute(`PRAGMA catalog.cache_size = -${PAGE_CACHE_KIB}`);
+}
