@@ -7,6 +7,8 @@ import { IMPORT_BUNDLE_SQL } from './catalogImportSql';
 import { CATALOG_INDEXES, CATALOG_SCHEMA, CATALOG_SCHEMA_VERSION } from './catalogSchema';
 import { updateRowsInBatches } from './updateRowsInBatches';
 
+const ROWS_PER_SEARCH_BLOCK = 16;
+
 export type CatalogRelease = Pick<CatalogInfo, 'version' | 'updatedAt'>;
 
 /** `connection` must be open on an empty file. A failed build discards the file, so it needs no journal. */
@@ -20,6 +22,11 @@ export function startCatalogFile(connection: SqlExecutor): Promise<void> {
 /** Appends a part of the bundle's JSON, which may end inside a UTF-8 sequence. */
 export async function appendBundleChunk(connection: SqlExecutor, bytes: Uint8Array): Promise<void> {
   await connection.run('INSERT INTO bundle_chunks VALUES (?)', [bytes]);
+}
+
+function selectSearchBlocks(table: string): string {
+  return `SELECT min(searchRank), max(searchRank), group_concat(searchText, ' ')
+    FROM ${table} GROUP BY searchRank / ${ROWS_PER_SEARCH_BLOCK}`;
 }
 
 async function deriveSearchColumns(connection: SqlExecutor): Promise<void> {
@@ -55,7 +62,9 @@ async function deriveSearchColumns(connection: SqlExecutor): Promise<void> {
       FROM theme_ancestors a JOIN themes t ON t.id = a.ancestorId GROUP BY a.themeId;
     UPDATE sets SET searchText =
       concat_ws(' ', searchName, searchText, (SELECT pathText FROM theme_paths p WHERE p.themeId = sets.themeId));
-    UPDATE minifigs SET searchText = searchName || ' ' || searchText`);
+    UPDATE minifigs SET searchText = searchName || ' ' || searchText;
+    INSERT INTO set_search_blocks ${selectSearchBlocks('sets')};
+    INSERT INTO minifig_search_blocks ${selectSearchBlocks('minifigs')}`);
 }
 
 /** Builds the tables from the appended chunks. Rejects a bundle that is malformed or has no sets. */

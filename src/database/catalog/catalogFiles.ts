@@ -9,7 +9,7 @@ const ACTIVE_FILE_KEY = 'catalogFileName';
 /** The two files alternate, so the standby file is the only one that an interrupted update can leave behind. */
 const FILE_NAMES = ['catalog-a.db', 'catalog-b.db'] as const;
 
-/** Holds the sets table, which a search scans. The default is 2 MiB. */
+/** Keeps the pages that a search reads in memory. The default is 2 MiB. */
 const PAGE_CACHE_KIB = 12_000;
 
 export interface CatalogFileNames {

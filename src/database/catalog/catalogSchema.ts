@@ -52,6 +52,18 @@ CREATE TABLE minifigs (
   imageUrl TEXT
 ) STRICT;
 
+-- The searchText of consecutive rows, concatenated. A search scans these, and reads only the rows of a match.
+CREATE TABLE set_search_blocks (
+  firstRank INTEGER PRIMARY KEY,
+  lastRank INTEGER NOT NULL,
+  blockText TEXT NOT NULL
+) STRICT;
+CREATE TABLE minifig_search_blocks (
+  firstRank INTEGER PRIMARY KEY,
+  lastRank INTEGER NOT NULL,
+  blockText TEXT NOT NULL
+) STRICT;
+
 CREATE TABLE set_minifigs (
   setNum TEXT NOT NULL COLLATE NOCASE,
   figNum TEXT NOT NULL,

@@ -4,8 +4,8 @@ import { normalizeSearchText, splitSearchTerms } from '../../domain/text';
 import type { SqlParameters } from '../../platform/sqlite';
 
 const SEARCH_TABLES = {
-  sets: { numberColumn: 'setNum', demotionCondition: 's.numParts = 0' },
-  minifigs: { numberColumn: 'figNum', demotionCondition: 'NULL' },
+  sets: { numberColumn: 'setNum', blockTable: 'set_search_blocks', demotionCondition: 's.numParts = 0' },
+  minifigs: { numberColumn: 'figNum', blockTable: 'minifig_search_blocks', demotionCondition: 'NULL' },
 };
 
 /** Ranking every match of a one-letter query is too slow, so each kind of match contributes this many rows. */
@@ -30,7 +30,7 @@ export function buildSearchQuery(
   );
   if (terms.length === 0) return null;
 
-  const { numberColumn, demotionCondition } = SEARCH_TABLES[table];
+  const { numberColumn, blockTable, demotionCondition } = SEARCH_TABLES[table];
   const matchTerms = (expression: string, patternPrefix: string) =>
     terms
       .map((_term, index) => `${expression} LIKE '${patternPrefix}' || $term${index} || '%'`)
@@ -42,7 +42,12 @@ export function buildSearchQuery(
     WHERE s.searchRank IN (
       ${selectCandidates(matchPrefix(numberColumn, '$number'), numberColumn)}
       UNION ALL ${selectCandidates(matchPrefix('searchName', '$name'), 'searchName <> $name, searchRank')}
-      UNION ALL ${selectCandidates(matchTerms('searchText', '%'), 'searchRank')}
+      UNION ALL SELECT * FROM (
+        SELECT searchRank
+        FROM catalog.${blockTable} CROSS JOIN catalog.${table} ON searchRank BETWEEN firstRank AND lastRank
+        WHERE ${matchTerms('blockText', '%')} AND ${matchTerms('searchText', '%')}
+        ORDER BY firstRank LIMIT $candidateCount
+      )
     )
     ORDER BY
       CASE
@@ -64,7 +69,8 @@ export function buildSearchQuery(
 
   const parameters = {
     ...Object.fromEntries(terms.map((term, index) => [`term${index}`, term])),
-    number: cleanSetNumberInput(text),
+    // Some numbers are words ("BONSAI-1"), and a query without a digit means the name.
+    number: /\d/.test(text) ? cleanSetNumberInput(text) : null,
     name: normalizeSearchText(text),
     candidateCount: Math.max(limit, MIN_CANDIDATE_COUNT),
     limit,
