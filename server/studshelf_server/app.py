@@ -1,11 +1,32 @@
 """The application factory."""
 
+from pathlib import Path
+
 from flask import Flask
+from flask_migrate import Migrate
 
+from studshelf_server import api
+from studshelf_server.catalog.cli import catalog_cli
+from studshelf_server.database import db
 from studshelf_server.openapi import openapi_cli
+from studshelf_server.settings import Settings, load_settings
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
-def create_app() -> Flask:
-    app = Flask("studshelf_server")
+def create_app(settings: Settings | None = None) -> Flask:
+    settings = settings or load_settings()
+    app = Flask("studshelf_server", static_folder=None)
+    app.extensions["settings"] = settings
+    app.config.update(
+        SECRET_KEY=settings.secret_key,
+        SQLALCHEMY_DATABASE_URI=settings.database_url,
+    )
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+    app.register_blueprint(api.blueprint)
+    app.cli.add_command(catalog_cli)
     app.cli.add_command(openapi_cli)
     return app
