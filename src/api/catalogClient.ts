@@ -1,9 +1,13 @@
-import { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
-import { CatalogUpdateError, MAX_BUNDLE_BYTES } from '../domain/catalogUpdate';
+import { assertBundleSize, CatalogUpdateError, MAX_BUNDLE_BYTES } from '../domain/catalogUpdate';
 import type { CatalogClient } from '../platform/server';
+import { getWithIdleTimeout } from './getWithIdleTimeout';
 import { createHttpClient, REQUEST_TIMEOUT_MS } from './httpClient';
 import type { CatalogManifest } from './types';
+
+/** React Native decodes a binary response from base64 on the JS thread, which a small range blocks only briefly. */
+const RANGE_BYTES = 128 * 1024;
+const PARTIAL_CONTENT_STATUS = 206;
 
 const MANIFEST_SCHEMA: z.ZodType<CatalogManifest> = z.object({
   version: z.string().min(1),
@@ -12,53 +16,14 @@ const MANIFEST_SCHEMA: z.ZodType<CatalogManifest> = z.object({
   sha256: z.string().toLowerCase().length(64),
 });
 
-/** Aborts after `timeoutMs` without received data. The `timeout` of axios limits the total time instead. */
-async function getWithIdleTimeout<Body>(
-  client: AxiosInstance,
-  config: AxiosRequestConfig,
-  timeoutMs: number,
-): Promise<Body> {
-  const controller = new AbortController();
-  let abortError: CatalogUpdateError | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function abortRequest(error: CatalogUpdateError): void {
-    abortError = error;
-    controller.abort();
-  }
-
-  function restartTimer(): void {
-    clearTimeout(timer);
-    timer = setTimeout(
-      () => abortRequest(new CatalogUpdateError('timeout', `No data received for ${timeoutMs} ms.`)),
-      timeoutMs,
-    );
-  }
-
-  restartTimer();
-  try {
-    const response = await client.request<Body>({
-      ...config,
-      signal: controller.signal,
-      onDownloadProgress(event) {
-        // axios throttles these events, so the last one can arrive after the request has settled.
-        if (timer === undefined) return;
-        restartTimer();
-        config.onDownloadProgress?.(event);
-        if (Math.max(event.loaded, event.total ?? 0) > MAX_BUNDLE_BYTES) {
-          abortRequest(new CatalogUpdateError('tooLarge', `Response exceeds ${MAX_BUNDLE_BYTES} bytes.`));
-        }
-      },
-    });
-    return response.data;
-  } catch (error) {
-    const isRefused = isAxiosError(error) && (error.response?.status ?? 0) >= 300;
-    const reason = isRefused ? 'serverError' : 'unreachable';
-    throw abortError ?? new CatalogUpdateError(reason, `GET ${config.url} failed.`, { cause: error });
-  } finally {
-    clearTimeout(timer);
-    timer = undefined;
-  }
+/** Returns the complete file's size from the Content-Range of a part that starts at `start`. */
+function parseContentRange(header: unknown, start: number, partLength: number): number {
+  const totalBytes = Number(new RegExp(`^bytes ${start}-\\d+/(\\d+)$`).exec(String(header))?.[1]);
+  if (partLength > 0 && start + partLength <= totalBytes) return totalBytes;
+  throw new CatalogUpdateError(
+    'serverError',
+    `Content-Range "${String(header)}" does not match the request.`,
+  );
 }
 
 /** Every rejection is a CatalogUpdateError. */
@@ -69,18 +34,34 @@ export function createCatalogClient(
   const client = createHttpClient(apiUrl);
   return {
     async fetchManifest() {
-      const body = await getWithIdleTimeout(client, { url: '/catalog/manifest' }, timeoutMs);
-      const { data, error } = MANIFEST_SCHEMA.safeParse(body);
+      const response = await getWithIdleTimeout(client, { url: '/catalog/manifest' }, timeoutMs);
+      const { data, error } = MANIFEST_SCHEMA.safeParse(response.data);
       if (error) throw new CatalogUpdateError('serverError', 'The manifest is invalid.', { cause: error });
       return data;
     },
+
     async downloadBundle(url, onProgress) {
-      const body = await getWithIdleTimeout<ArrayBuffer>(
-        client,
-        { url, responseType: 'arraybuffer', onDownloadProgress: ({ progress }) => onProgress(progress ?? 0) },
-        timeoutMs,
-      );
-      return new Uint8Array(body);
+      let bundleBytes: Uint8Array | undefined;
+      let start = 0;
+      while (!bundleBytes || start < bundleBytes.length) {
+        const headers = { Range: `bytes=${start}-${start + RANGE_BYTES - 1}` };
+        const response = await getWithIdleTimeout<ArrayBuffer>(
+          client,
+          { url, headers, responseType: 'arraybuffer' },
+          timeoutMs,
+        );
+        const part = new Uint8Array(response.data);
+        // HTTP allows a server to ignore Range and send the complete file.
+        if (response.status !== PARTIAL_CONTENT_STATUS) return part;
+
+        const totalBytes = parseContentRange(response.headers['content-range'], start, part.length);
+        assertBundleSize(totalBytes, MAX_BUNDLE_BYTES);
+        bundleBytes ??= new Uint8Array(totalBytes);
+        bundleBytes.set(part.subarray(0, bundleBytes.length - start), start);
+        start += part.length;
+        onProgress(start / totalBytes);
+      }
+      return bundleBytes;
     },
   };
 }

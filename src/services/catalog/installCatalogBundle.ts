@@ -6,25 +6,28 @@ import {
   type CatalogRelease,
 } from '../../database/catalog/catalogFileWriter';
 import {
+  assertBundleSize,
   CatalogUpdateError,
   MAX_BUNDLE_BYTES,
   MAX_UNCOMPRESSED_BUNDLE_BYTES,
+  type ProgressListener,
 } from '../../domain/catalogUpdate';
 import type { SqlExecutor, SqliteDriver } from '../../platform/sqlite';
 
 /** Decompression blocks the JS thread, which is free again while SQLite stores each slice's output. */
 const SLICE_BYTES = 8 * 1024;
 
+/** The fraction of an installation's time that decompression takes. */
+const DECOMPRESSION_SHARE = 0.6;
+
 /** SQLite's messages for SQLITE_FULL, SQLITE_IOERR and SQLITE_CANTOPEN. */
 const STORAGE_ERROR_PATTERN = /disk is full|disk I\/O error|unable to open database/;
 
-function assertSize(byteCount: number, maxByteCount: number): void {
-  if (byteCount > maxByteCount) {
-    throw new CatalogUpdateError('tooLarge', `Bundle size ${byteCount} exceeds ${maxByteCount} bytes.`);
-  }
-}
-
-async function decompressBundle(connection: SqlExecutor, bundleBytes: Uint8Array): Promise<void> {
+async function decompressBundle(
+  connection: SqlExecutor,
+  bundleBytes: Uint8Array,
+  onProgress: ProgressListener,
+): Promise<void> {
   const chunks: Uint8Array[] = [];
   const gunzip = new Gunzip((chunk) => chunks.push(chunk));
   let byteCount = 0;
@@ -33,9 +36,10 @@ async function decompressBundle(connection: SqlExecutor, bundleBytes: Uint8Array
     gunzip.push(bundleBytes.subarray(start, end), end >= bundleBytes.length);
     for (const chunk of chunks.splice(0).filter(({ length }) => length > 0)) {
       byteCount += chunk.length;
-      assertSize(byteCount, MAX_UNCOMPRESSED_BUNDLE_BYTES);
+      assertBundleSize(byteCount, MAX_UNCOMPRESSED_BUNDLE_BYTES);
       await appendBundleChunk(connection, chunk);
     }
+    onProgress((start / bundleBytes.length) * DECOMPRESSION_SHARE);
   }
 }
 
@@ -51,13 +55,14 @@ export async function installCatalogBundle(
   fileName: string,
   bundleBytes: Uint8Array,
   release: CatalogRelease,
+  onProgress: ProgressListener = () => undefined,
 ): Promise<void> {
-  assertSize(bundleBytes.length, MAX_BUNDLE_BYTES);
+  assertBundleSize(bundleBytes.length, MAX_BUNDLE_BYTES);
   await sqlite.deleteDatabase(fileName);
   const connection = await sqlite.openConnection(fileName);
   try {
     await startCatalogFile(connection);
-    await decompressBundle(connection, bundleBytes);
+    await decompressBundle(connection, bundleBytes, onProgress);
     await finishCatalogFile(connection, release);
   } catch (error) {
     await connection.close();
