@@ -1,0 +1,4 @@
+import type { locations as english } from '../en/locations';
+import type { Translation } from '../types';
+
+export const locations: Translation<typeof english> = {};
