@@ -1,7 +1,8 @@
-import type { ItemFilter, ItemSort, ItemSummary } from '../domain/itemList';
-import type { SqlExecutor } from '../platform/sqlite';
-import { buildItemCondition, type SqlCondition } from './itemFilterSql';
+import { buildItemCondition } from './itemFilterSql';
 import { selectFirstPhotoPath } from './photoRepository';
+import type { ItemFilter, ItemSort, ItemSummary } from '../domain/itemList';
+import { normalizeSearchText } from '../domain/text';
+import type { SqlExecutor } from '../platform/sqlite';
 
 export interface PageRange {
   offset: number;
@@ -26,13 +27,16 @@ const SORT_ORDERS: Record<ItemSort, string> = {
   location: 'pathSortKey NULLS LAST, nameSortKey',
 };
 
-export function selectItemSummaries(
+/** With a search query, items whose own text contains it precede those that match in another way. */
+export function listItems(
   executor: SqlExecutor,
-  condition: SqlCondition,
+  filter: ItemFilter,
   sort: ItemSort,
   { offset, limit }: PageRange = ALL_ROWS,
 ): Promise<ItemSummary[]> {
+  const condition = buildItemCondition(filter);
   const isLocationSort = sort === 'location';
+  const order = `isIndirectMatch, ${SORT_ORDERS[sort]}`;
   // The inner query selects the page, so that the names and the photo are read for its rows only.
   return executor.getAll(
     `${isLocationSort ? LOCATION_PATHS : ''}
@@ -42,23 +46,15 @@ export function selectItemSummaries(
        ${selectFirstPhotoPath('page.id')} AS photoPath
      FROM (
        SELECT i.id, kind, number, name, numParts, imageUrl, buildState, collectionId, locationId,
-         year, createdAt, nameSortKey, numberSortKey ${isLocationSort ? ', pathSortKey' : ''}
+         year, createdAt, nameSortKey, numberSortKey, instr(searchText, ?) = 0 AS isIndirectMatch
+         ${isLocationSort ? ', pathSortKey' : ''}
        FROM items i ${isLocationSort ? 'LEFT JOIN paths ON paths.id = i.locationId' : ''}
        WHERE ${condition.sql}
-       ORDER BY ${SORT_ORDERS[sort]}, i.id LIMIT ? OFFSET ?
+       ORDER BY ${order}, i.id LIMIT ? OFFSET ?
      ) page
-     ORDER BY ${SORT_ORDERS[sort]}, id`,
-    [...condition.parameters, limit, offset],
+     ORDER BY ${order}, id`,
+    [normalizeSearchText(filter.searchQuery ?? ''), ...condition.parameters, limit, offset],
   );
-}
-
-export function listItems(
-  executor: SqlExecutor,
-  filter: ItemFilter,
-  sort: ItemSort,
-  range?: PageRange,
-): Promise<ItemSummary[]> {
-  return selectItemSummaries(executor, buildItemCondition(filter), sort, range);
 }
 
 export async function listItemIds(executor: SqlExecutor, filter: ItemFilter): Promise<string[]> {

@@ -1,8 +1,8 @@
+import { insertRows } from './sql';
 import type { Location } from '../domain/location';
 import { buildLocationTree, type LocationItemCounts, type LocationTree } from '../domain/locationTree';
-import { createNameKey, createSortKey } from '../domain/text';
+import { createNameKey, createSortKey, normalizeSearchText } from '../domain/text';
 import type { SqlExecutor } from '../platform/sqlite';
-import { insertRows } from './sql';
 
 const COLUMNS = ['id', 'name', 'parentId', 'icon', 'sortOrder', 'lastCheckedAt'] as const;
 
@@ -21,8 +21,9 @@ export function saveLocations(executor: SqlExecutor, locations: readonly Locatio
     lastCheckedAt,
     nameKey: createNameKey(name),
     nameSortKey: createSortKey(name),
+    searchText: normalizeSearchText(name),
   }));
-  return insertRows(executor, 'locations', [...COLUMNS, 'nameKey', 'nameSortKey'], rows, 'id');
+  return insertRows(executor, 'locations', [...COLUMNS, 'nameKey', 'nameSortKey', 'searchText'], rows, 'id');
 }
 
 export async function loadLocationTree(executor: SqlExecutor): Promise<LocationTree> {

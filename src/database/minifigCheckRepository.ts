@@ -1,6 +1,6 @@
+import { insertRows, selectJsonValues } from './sql';
 import type { MinifigCheck } from '../domain/item';
 import type { SqlExecutor } from '../platform/sqlite';
-import { insertRows, selectJsonValues } from './sql';
 
 const COLUMNS = ['ownedSetId', 'figNum', 'presentCount', 'requiredCount'] as const;
 

@@ -1,5 +1,5 @@
-import type { SqliteDriver } from '../platform/sqlite';
 import { createDatabase, type Database } from './connection';
+import type { SqliteDriver } from '../platform/sqlite';
 import { migrateDatabase } from './migrations/migrateDatabase';
 
 export const COLLECTION_FILE_NAME = 'collection.db';

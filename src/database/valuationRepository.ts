@@ -1,7 +1,7 @@
+import { buildItemCondition, type SqlCondition } from './itemFilterSql';
 import type { ItemFilter } from '../domain/itemList';
 import { calculateGain, type Valuation, type ValueTotals } from '../domain/valuation';
 import type { SqlExecutor } from '../platform/sqlite';
-import { buildItemCondition, type SqlCondition } from './itemFilterSql';
 
 /** The columns that `buildValuedItemsQuery` adds to those of the `items` view. */
 export interface ValuationColumns {

@@ -6,6 +6,8 @@ export type ItemSort = (typeof ITEM_SORTS)[number];
 export const ITEM_LAYOUTS = ['grid', 'list'] as const;
 export type ItemLayout = (typeof ITEM_LAYOUTS)[number];
 
+export const ITEM_PAGE_SIZE = 60;
+
 const MAX_DEFAULT_LIST_ITEM_COUNT = 50;
 
 /** An item matches when it satisfies every property that is present. Wishlist rows never match. */
@@ -23,6 +25,8 @@ export interface ItemFilter {
   /** A theme with its sub-themes. */
   themeId?: number;
   hasMissingMinifigs?: boolean;
+  /** Words to find, in any order, in the name, number, notes, theme, location or minifigures. */
+  searchQuery?: string;
 }
 
 /** What a list shows of an owned set or a loose minifigure. */

@@ -1,4 +1,6 @@
 import { formatLocationPath, type Location } from './location';
+import { matchesSearchTerms, parseSearchTerms } from './searchTerm';
+import { normalizeSearchText } from './text';
 
 export interface ItemCounts {
   setCount: number;
@@ -80,4 +82,24 @@ export function buildLocationTree(
 /** Returns the IDs of `node` and of its descendants. */
 export function listSubtreeIds(node: LocationNode): string[] {
   return flattenNodes([node]).map(({ id }) => id);
+}
+
+/** Returns the locations whose path contains every word of `query`. */
+export function searchLocations(
+  nodes: readonly LocationNode[],
+  query: string,
+  limit = Infinity,
+): LocationNode[] {
+  const terms = parseSearchTerms(query);
+  return nodes.filter(({ path }) => matchesSearchTerms(normalizeSearchText(path), terms)).slice(0, limit);
+}
+
+export function sumItemCounts(allCounts: readonly ItemCounts[]): ItemCounts {
+  return allCounts.reduce(
+    (total, counts) => ({
+      setCount: total.setCount + counts.setCount,
+      minifigCount: total.minifigCount + counts.minifigCount,
+    }),
+    NO_ITEMS,
+  );
 }

@@ -14,7 +14,8 @@ CREATE TABLE locations (
   icon TEXT NOT NULL,
   sortOrder INTEGER NOT NULL,
   nameKey TEXT NOT NULL,
-  nameSortKey TEXT NOT NULL
+  nameSortKey TEXT NOT NULL,
+  searchText TEXT NOT NULL
 ) STRICT;
 CREATE UNIQUE INDEX locations_by_sibling_name ON locations (coalesce(parentId, ''), nameKey);
 CREATE INDEX locations_by_parent ON locations (parentId);

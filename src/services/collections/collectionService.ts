@@ -1,7 +1,9 @@
 import { deleteCollectionRow, listCollections, saveCollections } from '../../database/collectionRepository';
+import { listAllPhotos } from '../../database/photoRepository';
 import type { Collection } from '../../domain/collection';
 import { getTimestamp, type AppContext } from '../AppContext';
-import { removeUnreferencedPhotoFiles } from '../photos/photoFiles';
+import { removeObsoleteNotices } from '../notices/retireNoticeService';
+import { removePhotoFiles } from '../photos/photoFiles';
 
 export function buildCollection(context: AppContext, name: string, colorHex: string): Collection {
   return { id: context.createId(), name: name.trim(), colorHex, createdAt: getTimestamp(context) };
@@ -22,6 +24,7 @@ export async function deleteCollection(
   context: AppContext,
   { id, targetId }: CollectionDeletion,
 ): Promise<void> {
+  const photos = await listAllPhotos(context.database);
   await context.database.runTransaction(async (transaction) => {
     const collections = await listCollections(transaction);
     if (collections.length <= 1) throw new Error(`Collection ${id} is the last one and cannot be deleted.`);
@@ -30,5 +33,6 @@ export async function deleteCollection(
   if (context.settings.getState().openCollectionId === id) {
     await context.settings.updateSettings({ openCollectionId: targetId });
   }
-  await removeUnreferencedPhotoFiles(context);
+  await removePhotoFiles(context, photos);
+  await removeObsoleteNotices(context);
 }

@@ -4,6 +4,7 @@ import type { OwnedSet } from '../../domain/item';
 import { buildOwnedSet, type SetIdentity } from '../../domain/ownedItemFactory';
 import type { SqlExecutor } from '../../platform/sqlite';
 import { getTimestamp, type AppContext } from '../AppContext';
+import { removeObsoleteNotices } from '../notices/retireNoticeService';
 
 /** Returns an unsaved row with a new ID, the current time and the user's currency. */
 export function prepareOwnedSet(
@@ -43,10 +44,11 @@ export function convertWishToOwnedSet(context: AppContext, wishlistSet: OwnedSet
   };
 }
 
-export function markSetOwned(context: AppContext, id: string): Promise<void> {
-  return context.database.runTransaction(async (transaction) => {
+export async function markSetOwned(context: AppContext, id: string): Promise<void> {
+  await context.database.runTransaction(async (transaction) => {
     const wishlistSet = await findOwnedSet(transaction, id);
     if (wishlistSet?.buildState !== 'wanted') return;
     await writeOwnedSets(transaction, [convertWishToOwnedSet(context, wishlistSet)]);
   });
+  await removeObsoleteNotices(context);
 }
