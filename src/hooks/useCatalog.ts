@@ -1,0 +1,19 @@
+import { useCatalogQuery } from './useDatabase';
+import { getCatalogInfo, getExchangeRates, listThemes } from '../database/catalog/catalogReferenceRepository';
+import { findCatalogSet } from '../database/catalog/catalogSetRepository';
+
+export function useCatalogSet(setNum: string) {
+  return useCatalogQuery(['set', setNum], ({ database }) => findCatalogSet(database, setNum));
+}
+
+export function useCatalogInfo() {
+  return useCatalogQuery(['info'], ({ database }) => getCatalogInfo(database));
+}
+
+export function useThemes() {
+  return useCatalogQuery(['themes'], ({ database }) => listThemes(database));
+}
+
+export function useExchangeRates() {
+  return useCatalogQuery(['exchangeRates'], ({ database }) => getExchangeRates(database));
+}

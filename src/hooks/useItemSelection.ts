@@ -1,0 +1,34 @@
+import { useCallback, useState } from 'react';
+import { useAsyncAction } from './useAsyncAction';
+import { listItemIds } from '../database/itemRepository';
+import type { ItemFilter } from '../domain/itemList';
+
+export interface ItemSelection {
+  /** Null outside selection mode. */
+  selectedIds: ReadonlySet<string> | null;
+  startSelection: () => void;
+  endSelection: () => void;
+  toggleItem: (id: string) => void;
+  selectAll: (filter: ItemFilter) => void;
+}
+
+export function useItemSelection(): ItemSelection {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const loadIds = useAsyncAction(({ database }, filter: ItemFilter) => listItemIds(database, filter));
+
+  const toggleItem = useCallback((id: string) => {
+    setSelectedIds((previousIds) => {
+      const ids = new Set(previousIds);
+      if (!ids.delete(id)) ids.add(id);
+      return ids;
+    });
+  }, []);
+
+  return {
+    selectedIds,
+    startSelection: () => setSelectedIds(new Set()),
+    endSelection: useCallback(() => setSelectedIds(null), []),
+    toggleItem,
+    selectAll: (filter) => loadIds.run(filter, (ids) => setSelectedIds(new Set(ids))),
+  };
+}

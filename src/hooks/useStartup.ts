@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import type { Services } from '../platform/Services';
+import type { AppContext } from '../services/AppContext';
+import { runLaunchTasks, startApp } from '../services/startApp';
+import type { SettingsStore } from '../store/settingsStore';
+
+type Startup =
+  { status: 'starting' } | { status: 'ready'; context: AppContext } | { status: 'failed'; error: unknown };
+
+export function useStartup(services: Services, settings: SettingsStore) {
+  const [startup, setStartup] = useState<Startup>({ status: 'starting' });
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    const pendingContext = startApp(services, settings);
+    pendingContext
+      .then((context) => {
+        setStartup({ status: 'ready', context });
+        void runLaunchTasks(context);
+      })
+      .catch((error: unknown) => setStartup({ status: 'failed', error }));
+    // A failed start has already closed its database.
+    return () => void pendingContext.then(({ database }) => database.close()).catch(() => undefined);
+  }, [services, settings, attemptCount]);
+
+  useEffect(() => {
+    if (startup.status !== 'starting') services.device.hideSplashScreen();
+  }, [services, startup.status]);
+
+  return { startup, retryStartup: () => setAttemptCount(attemptCount + 1) };
+}
