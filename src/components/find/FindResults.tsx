@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ItemSummary } from '../../domain/itemList';
+import { searchLocations } from '../../domain/locationTree';
+import { useCollections } from '../../hooks/useCollections';
+import { useItemSelection } from '../../hooks/useItemSelection';
+import { useLocationTree } from '../../hooks/useLocations';
+import { describeItemCounts, joinDetails } from '../../i18n/descriptions';
+import { spacing } from '../../theme/tokens';
+import { Button } from '../Button';
+import { RowGroup } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { SectionHeader } from '../Headers';
+import { ListRow } from '../ListRow';
+import { Column } from '../Stack';
+import { ItemList } from '../items/ItemList';
+
+const MAX_LOCATION_RESULT_COUNT = 3;
+
+/** Lists the locations and the items, from every collection, that match `query`. */
+export function FindResults({ query }: { query: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const selection = useItemSelection();
+  const searchQuery = useDeferredValue(query.trim());
+  const { data: tree } = useLocationTree();
+  const { data: collections = [] } = useCollections();
+  const locations = searchLocations(tree?.nodes ?? [], searchQuery, MAX_LOCATION_RESULT_COUNT);
+
+  function getCaption({ locationId, collectionName }: ItemSummary) {
+    const path = locationId === null ? t('common.unassigned') : tree?.nodesById.get(locationId)?.path;
+    return {
+      caption: joinDetails([path, collections.length > 1 && collectionName]),
+      captionIcon: 'map-marker-alt' as const,
+    };
+  }
+
+  const header = (
+    <Column style={{ paddingBottom: spacing.xs }}>
+      {locations.length > 0 && (
+        <>
+          <SectionHeader title={t('collection.find.locations')} />
+          <RowGroup>
+            {locations.map((location) => (
+              <ListRow
+                key={location.id}
+                icon={location.icon}
+                title={location.path}
+                subtitle={describeItemCounts(t, location)}
+                onPress={() => navigation.navigate('LocationDetail', { locationId: location.id })}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
+      <SectionHeader
+        title={t('collection.find.items')}
+        action={{ label: t('common.select'), onPress: selection.startSelection }}
+      />
+    </Column>
+  );
+
+  return (
+    <ItemList
+      filter={{ searchQuery }}
+      sort="name"
+      layout="list"
+      selection={selection}
+      header={header}
+      getCaption={getCaption}
+      emptyState={
+        <EmptyState
+          icon="search"
+          title={t('collection.find.noResultTitle')}
+          message={t('collection.find.noResultMessage', { query: searchQuery })}
+        >
+          <Button
+            variant="secondary"
+            label={t('collection.find.searchCatalog')}
+            onPress={() => navigation.navigate('Add', { tab: 'search', query: searchQuery })}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}

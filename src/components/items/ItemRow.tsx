@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { CheckIndicator } from '../Indicators';
+import { Column } from '../Stack';
+import { Touchable } from '../Touchable';
+import { BuildStateBadge } from './BuildStateBadge';
+import { ItemImage } from './ItemImage';
+import {
+  describeItemNumber,
+  getItemImageProps,
+  getItemTouchableProps,
+  type ItemViewProps,
+} from './itemPresentation';
+
+/** Below this width, in units of the font size, the badge shows only its icon. */
+const MIN_WIDTH_FOR_BADGE_LABEL = 360;
+
+export const ItemRow = memo(function ItemRow(props: ItemViewProps) {
+  const { item, caption, captionIcon, isSelected } = props;
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isBadgeCompact = isSelected !== undefined || width / fontScale < MIN_WIDTH_FOR_BADGE_LABEL;
+  return (
+    <Touchable {...getItemTouchableProps(t, props)} style={styles.row}>
+      {isSelected !== undefined && <CheckIndicator isChecked={isSelected} />}
+      <ItemImage {...getItemImageProps(item)} size={56} />
+      <Column fills gap="xs">
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {item.name}
+        </AppText>
+        <AppText variant="caption" color="textMuted" numberOfLines={3}>
+          {describeItemNumber(t, item)} · <Icon name={captionIcon} size={11} color="accentText" />
+          {'\u00a0'}
+          {caption}
+        </AppText>
+      </Column>
+      {item.buildState && <BuildStateBadge buildState={item.buildState} isCompact={isBadgeCompact} />}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+});

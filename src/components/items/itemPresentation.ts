@@ -1,0 +1,41 @@
+import type { TFunction } from 'i18next';
+import type { ItemSummary } from '../../domain/itemList';
+import { formatSetNumber } from '../../domain/setNumber';
+import type { IconName } from '../Icon';
+
+/** The props that ItemCard and ItemRow share. */
+export interface ItemViewProps {
+  item: ItemSummary;
+  /** Where the item is: a location's name or path, or a collection's name. */
+  caption: string;
+  captionIcon: IconName;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
+  onPress: (item: ItemSummary) => void;
+  onLongPress?: (item: ItemSummary) => void;
+}
+
+export function describeItemNumber(t: TFunction, { kind, number }: ItemSummary): string {
+  if (number === null) return t('common.customMinifig');
+  return kind === 'set' ? formatSetNumber(number) : t('common.minifig');
+}
+
+export function getItemImageProps({ kind, number, name, imageUrl, photoPath }: ItemSummary) {
+  return { kind, seed: number ?? name, imageUrl, photoPath };
+}
+
+export function getItemTouchableProps(
+  t: TFunction,
+  { item, caption, isSelected, onPress, onLongPress }: ItemViewProps,
+) {
+  const buildStateLabel = item.buildState && t(`common.buildState.${item.buildState}`);
+  return {
+    role: isSelected === undefined ? ('button' as const) : ('checkbox' as const),
+    'aria-checked': isSelected,
+    accessibilityLabel: [item.name, describeItemNumber(t, item), caption, buildStateLabel]
+      .filter(Boolean)
+      .join(', '),
+    onPress: () => onPress(item),
+    onLongPress: onLongPress && (() => onLongPress(item)),
+  };
+}
