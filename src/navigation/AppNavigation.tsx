@@ -1,0 +1,44 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo } from 'react';
+import { RootNavigator } from './RootNavigator';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { ToastHost } from '../components/ToastHost';
+import { SheetHost } from '../components/sheets/SheetHost';
+import { useAppContext } from '../hooks/useAppContext';
+import { useTheme } from '../theme/ThemeContext';
+
+export function AppNavigation() {
+  const { telemetry } = useAppContext();
+  const { colors, isDark } = useTheme();
+  const navigationRef = useNavigationContainerRef();
+  const getScreenName = () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined);
+
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background: colors.background, card: colors.surface },
+    };
+  }, [colors, isDark]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onStateChange={() => telemetry.track('screen_viewed', { screen: getScreenName() })}
+    >
+      <ErrorBoundary onError={(error) => telemetry.captureError(error, { screen: getScreenName() })}>
+        <SheetHost>
+          <RootNavigator />
+        </SheetHost>
+        <ToastHost />
+      </ErrorBoundary>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,35 @@
+import { useReducedMotion } from 'react-native-reanimated';
+import { TabNavigator } from './TabNavigator';
+import { useAppContext } from '../hooks/useAppContext';
+import { addScreens } from './groups/addScreens';
+import { backupScreens } from './groups/backupScreens';
+import { exploreScreens } from './groups/exploreScreens';
+import { importExportScreens } from './groups/importExportScreens';
+import { itemScreens } from './groups/itemScreens';
+import { locationScreens } from './groups/locationScreens';
+import { settingsScreens } from './groups/settingsScreens';
+import { statsScreens } from './groups/statsScreens';
+import { Stack, STACK_OPTIONS } from './navigators';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+
+export function RootNavigator() {
+  const { settings } = useAppContext();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator
+      initialRouteName={settings.getState().isOnboardingComplete ? 'Tabs' : 'Onboarding'}
+      screenOptions={{ ...STACK_OPTIONS, ...(isMotionReduced && { animation: 'none' }) }}
+    >
+      <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {addScreens}
+      {itemScreens}
+      {locationScreens}
+      {exploreScreens}
+      {statsScreens}
+      {settingsScreens}
+      {backupScreens}
+      {importExportScreens}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,102 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { TabParamList } from './types';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { createThemedStyles } from '../theme/ThemeContext';
+import { radius, spacing } from '../theme/tokens';
+
+const TABS = {
+  Collection: { icon: 'th-large', labelKey: 'common.tabs.collection' },
+  Locations: { icon: 'map-marker-alt', labelKey: 'common.tabs.locations' },
+  Explore: { icon: 'compass', labelKey: 'common.tabs.explore' },
+  Wishlist: { icon: 'heart', labelKey: 'common.tabs.wishlist' },
+  Stats: { icon: 'chart-pie', labelKey: 'common.tabs.stats' },
+} as const;
+
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {state.routes.map((route, index) => {
+        const { icon, labelKey } = TABS[route.name as keyof TabParamList];
+        const label = t(labelKey);
+        const badge = descriptors[route.key]?.options.tabBarBadge;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'accentText' : 'textMuted';
+
+        function handlePress() {
+          const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name);
+        }
+
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            accessibilityLabel={badge ? t('common.tabs.withBadge', { label, badge }) : label}
+            onPress={handlePress}
+            style={styles.tab}
+          >
+            <Icon name={icon} size={20} color={color} />
+            <AppText
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+            {!!badge && (
+              <View style={styles.badge}>
+                <AppText
+                  variant="captionStrong"
+                  color="onDangerFill"
+                  allowFontScaling={false}
+                  style={styles.badgeText}
+                >
+                  {badge}
+                </AppText>
+              </View>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, minHeight: 54, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  label: { fontSize: 11, fontWeight: '500' },
+  badge: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: '55%',
+    minWidth: 17,
+    height: 17,
+    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.dangerFill,
+  },
+  badgeText: { fontSize: 10 },
+}));

@@ -1,0 +1,6 @@
+export type BackupParamList = {
+  Backup: undefined;
+  Restore: undefined;
+};
+
+export const backupScreens = <></>;

@@ -1,0 +1,6 @@
+export type ExploreParamList = {
+  BuildQueue: undefined;
+};
+
+export const exploreScreens = <></>;
+export const exploreTabs = <></>;

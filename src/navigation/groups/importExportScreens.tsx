@@ -1,0 +1,6 @@
+export type ImportExportParamList = {
+  Import: undefined;
+  Export: undefined;
+};
+
+export const importExportScreens = <></>;

@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createStackNavigator,
+  TransitionPresets,
+  type StackNavigationOptions,
+} from '@react-navigation/stack';
+import type { RootParamList, TabParamList } from './types';
+
+export const Stack = createStackNavigator<RootParamList>();
+export const Tab = createBottomTabNavigator<TabParamList>();
+
+/** Each screen draws its own header. */
+export const STACK_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** A full-screen form or scanner that slides up. A swipe would conflict with its scrolling. */
+export const MODAL_OPTIONS: StackNavigationOptions = {
+  ...TransitionPresets.ModalSlideFromBottomIOS,
+  gestureEnabled: false,
+};
