@@ -14,11 +14,6 @@ async function callNative<Result>(operation: () => Result): Promise<Result> {
   }
 }
 
-/** better-sqlite3 rejects an object literal from jest's realm, but accepts one without a prototype. */
-function toBindings(parameters: SqlParameters = []): unknown {
-  return Array.isArray(parameters) ? parameters : Object.assign(Object.create(null), parameters);
-}
-
 function openConnection(databasePath: string): SqlConnection {
   const database = new BetterSqlite(databasePath);
   // expo-sqlite's default.
@@ -33,12 +28,12 @@ function openConnection(databasePath: string): SqlConnection {
 
   return {
     execute: (sql) => callNative(() => void database.exec(sql)),
-    run: (sql, parameters) =>
-      callNative(() => ({ changeCount: prepareStatement(sql).run(toBindings(parameters)).changes })),
-    getAll: <Row>(sql: string, parameters?: SqlParameters) =>
-      callNative(() => Array.from(prepareStatement(sql).all(toBindings(parameters)) as Row[])),
-    getFirst: <Row>(sql: string, parameters?: SqlParameters) =>
-      callNative(() => (prepareStatement(sql).get(toBindings(parameters)) as Row | undefined) ?? null),
+    run: (sql, parameters = []) =>
+      callNative(() => ({ changeCount: prepareStatement(sql).run(parameters).changes })),
+    getAll: <Row>(sql: string, parameters: SqlParameters = []) =>
+      callNative(() => Array.from(prepareStatement(sql).all(parameters) as Row[])),
+    getFirst: <Row>(sql: string, parameters: SqlParameters = []) =>
+      callNative(() => (prepareStatement(sql).get(parameters) as Row | undefined) ?? null),
     close: () => callNative(() => void database.close()),
   };
 }
