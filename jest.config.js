@@ -1,0 +1,35 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ESM_PACKAGES = ['@exodus/bytes', '@shopify/flash-list', 'uqr'];
+
+const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+
+const sharedOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/(build|server|ios|android)/'],
+  transformIgnorePatterns: [
+    expoIgnorePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+    ...otherIgnorePatterns,
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/blockNetwork.ts', '<rootDir>/test/setup/timeZone.ts'],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    setupFilesAfterEnv: [...sharedOptions.setupFilesAfterEnv, '<rootDir>/test/setup/nativeModules.ts'],
+  };
+}
+
+/** @type {import('jest').Config} */
+module.exports = {
+  globalSetup: '<rootDir>/test/setup/prepareSampleCatalog.ts',
+  testTimeout: 180_000,
+  projects: [
+    { ...sharedOptions, displayName: 'node', testMatch: ['**/*.test.ts'] },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
