@@ -39,3 +39,7 @@ export async function loadLocationTree(executor: SqlExecutor): Promise<LocationT
   );
   return buildLocationTree(locations, itemCounts);
 }
+
+export async function hasLocation(executor: SqlExecutor, id: string): Promise<boolean> {
+  return (await executor.getFirst('SELECT 1 FROM locations WHERE id = ?', [id])) !== null;
+}

@@ -1,4 +1,6 @@
 import type { locations as english } from '../en/locations';
 import type { Translation } from '../types';
 
-export const locations: Translation<typeof english> = {};
+export const locations: Translation<typeof english> = {
+  unknownLabel: 'Der Ort dieses Etiketts wurde gelöscht oder gehört zu einem anderen Handy.',
+};

@@ -1,1 +1,3 @@
-export const locations = {};
+export const locations = {
+  unknownLabel: 'This label’s location was deleted, or belongs to another phone.',
+};

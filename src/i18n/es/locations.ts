@@ -1,4 +1,6 @@
 import type { locations as english } from '../en/locations';
 import type { Translation } from '../types';
 
-export const locations: Translation<typeof english> = {};
+export const locations: Translation<typeof english> = {
+  unknownLabel: 'El lugar de esta etiqueta se eliminó o pertenece a otro teléfono.',
+};
