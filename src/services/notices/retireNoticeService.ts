@@ -3,13 +3,18 @@ import {
   insertRetireNotices,
   listRetireNotices,
   listWishlistRetireDates,
+  type RetireNoticeDetail,
 } from '../../database/retireNoticeRepository';
 import type { RetireNotice } from '../../domain/item';
+import { formatSetNumber } from '../../domain/setNumber';
+import { getTranslator } from '../../i18n';
+import { createFormatters } from '../../i18n/formatters';
+import type { LocalNotice } from '../../platform/device';
 import type { SqlExecutor } from '../../platform/sqlite';
-import { getTimestamp, type AppContext } from '../AppContext';
+import { getTimestamp, getToday, type AppContext } from '../AppContext';
 
 interface NoticeChanges {
-  createdIds: string[];
+  createdNotices: RetireNoticeDetail[];
   deletedIds: string[];
 }
 
@@ -31,17 +36,36 @@ export async function reconcileRetireNotices(
     .filter(({ setNum, retireDate }) => knownDates.get(setNum.toLowerCase()) !== retireDate)
     .map((entry) => ({ ...entry, id: context.createId(), isSeen: false, createdAt }));
   await insertRetireNotices(transaction, notices);
-  return { createdIds: notices.map(({ id }) => id), deletedIds };
+  const createdIds = new Set(notices.map(({ id }) => id));
+  const createdNotices = (await listRetireNotices(transaction)).filter(({ id }) => createdIds.has(id));
+  return { createdNotices, deletedIds };
+}
+
+function buildLocalNotice(
+  context: AppContext,
+  { id, name, setNum, retireDate }: RetireNoticeDetail,
+): LocalNotice {
+  const { language } = context.settings.getState();
+  const t = getTranslator(language);
+  const body = t(`settings.retireNotice.${retireDate < getToday(context) ? 'past' : 'upcoming'}`, {
+    name,
+    number: formatSetNumber(setNum),
+    month: createFormatters(language).formatMonthYear(retireDate),
+  });
+  return { id, title: t('settings.retireNotice.title'), body };
 }
 
 /** Mirrors committed changes in the system's notifications. The news list does not depend on them. */
 export async function publishNoticeChanges(context: AppContext, changes: NoticeChanges): Promise<void> {
   const { noticeService, telemetry } = context;
   for (const id of changes.deletedIds) await noticeService.cancel(id).catch(telemetry.captureError);
+  for (const notice of changes.createdNotices) {
+    await noticeService.schedule(buildLocalNotice(context, notice)).catch(telemetry.captureError);
+  }
 }
 
 /** Deletes and cancels the notices of sets that no wishlist holds any more. Call it outside a transaction. */
 export async function removeObsoleteNotices(context: AppContext): Promise<void> {
   const deletedIds = await deleteObsoleteRetireNotices(context.database);
-  await publishNoticeChanges(context, { createdIds: [], deletedIds });
+  await publishNoticeChanges(context, { createdNotices: [], deletedIds });
 }
