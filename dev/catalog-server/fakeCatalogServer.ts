@@ -4,8 +4,8 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { CatalogManifest } from '../../src/api/types';
 import { buildCatalogBundle, compressBundle } from './bundleFactory';
+import type { CatalogManifest } from '../../src/api/types';
 
 export const SERVER_BEHAVIORS = [
   'normal',
