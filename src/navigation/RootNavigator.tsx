@@ -10,11 +10,15 @@ import { locationScreens } from './groups/locationScreens';
 import { settingsScreens } from './groups/settingsScreens';
 import { statsScreens } from './groups/statsScreens';
 import { Stack, STACK_OPTIONS } from './navigators';
+import { useLaunchCatalogCheck } from '../hooks/useCatalogUpdate';
+import { useLocationDeepLinks } from '../hooks/useLocationLinks';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 
 export function RootNavigator() {
   const { settings } = useAppContext();
   const isMotionReduced = useReducedMotion();
+  useLaunchCatalogCheck();
+  useLocationDeepLinks();
   return (
     <Stack.Navigator
       initialRouteName={settings.getState().isOnboardingComplete ? 'Tabs' : 'Onboarding'}
