@@ -1,0 +1,6 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_IMPORT_FILE_MEGABYTES = 20;
+export const MAX_WORKBOOK_MEGABYTES = 200;
+export const MAX_IMPORT_ROW_COUNT = 50_000;
+export const MAX_IMPORT_COPY_COUNT = 50_000;
+export const MAX_ROW_COPY_COUNT = 999;

@@ -1,0 +1,63 @@
+import { GENERIC_PRICE_KEYS, getHeaderKey } from './headerAliases';
+import type { ColumnMapping, ImportField } from './importFields';
+import { getCellText, type Cell, type ImportSheet, type SourceRow } from './importFile';
+import { splitCurrency } from './parseAmount';
+import { readDate, type DateReadings } from './parseDate';
+import { findStatusMeaning, isPlaceholder, type StatusMeaning } from './valueAliases';
+
+/** Reads a sheet's rows by field. A field without a column reads as an empty cell. */
+export interface SheetReader {
+  hasField: (field: ImportField) => boolean;
+  getHeader: (field: ImportField) => string;
+  getCells: (row: SourceRow, field: ImportField) => Cell[];
+  getCell: (row: SourceRow, field: ImportField) => Cell;
+  /** Returns the trimmed text, or an empty string for a placeholder such as "n/a". */
+  getValue: (row: SourceRow, field: ImportField) => string;
+  getHeaderCurrencies: (field: ImportField) => readonly string[];
+  /** False when the header is a bare "Price", which on a wishlist row is the shop's price. */
+  isPriceExplicit: boolean;
+  readDate: (text: string) => DateReadings;
+  findStatusMeaning: (text: string) => StatusMeaning | undefined;
+}
+
+/** Dates and states repeat across thousands of rows, and parsing them dominates a large import. */
+function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
+  const entries = new Map<Key, { result: Result }>();
+  return (key) => {
+    const entry = entries.get(key) ?? { result: compute(key) };
+    entries.set(key, entry);
+    return entry.result;
+  };
+}
+
+export function getCellValue(cell: Cell): string {
+  const text = getCellText(cell);
+  return text !== '' && isPlaceholder(text) ? '' : text;
+}
+
+export function createSheetReader({ headers }: ImportSheet, mapping: ColumnMapping): SheetReader {
+  const indexesByField: Partial<Record<ImportField, number[]>> = {};
+  mapping.forEach((field, index) => {
+    if (field) (indexesByField[field] ??= []).push(index);
+  });
+
+  function getCell({ cells }: Pick<SourceRow, 'cells'>, field: ImportField): Cell {
+    const index = indexesByField[field]?.[0];
+    return index === undefined ? '' : (cells[index] ?? '');
+  }
+  const getHeader = (field: ImportField) => String(getCell({ cells: headers }, field));
+
+  return {
+    hasField: (field) => field in indexesByField,
+    getHeader,
+    getCell,
+    getCells: ({ cells }, field) => indexesByField[field]?.map((index) => cells[index] ?? '') ?? [],
+    getValue: (row, field) => (field in indexesByField ? getCellValue(getCell(row, field)) : ''),
+    getHeaderCurrencies: memoize(
+      (field) => splitCurrency(getHeader(field).replace(/[_()[\]]/g, ' ')).currencies,
+    ),
+    isPriceExplicit: !GENERIC_PRICE_KEYS.has(getHeaderKey(getHeader('pricePaid'))),
+    readDate: memoize(readDate),
+    findStatusMeaning: memoize(findStatusMeaning),
+  };
+}

@@ -1,0 +1,99 @@
+import { BOX_KEYS, findHeaderMatches, GENERIC_NUMBER_KEYS, getHeaderKey } from './headerAliases';
+import { IMPORT_FIELDS, REPEATABLE_FIELDS, type ColumnMapping, type ImportField } from './importFields';
+import { getCellText, type SourceRow } from './importFile';
+import { isCatalogFigNum, isMinifigNumber, resemblesItemNumber } from './itemNumber';
+import { parseDecimal } from './parseAmount';
+import { readDate } from './parseDate';
+import { isPlaceholder, parseFlag, parseKind } from './valueAliases';
+
+const MAX_SAMPLE_COUNT = 40;
+
+/** Returns the first values of a column that are not blank. */
+export function sampleColumn(rows: readonly SourceRow[], columnIndex: number): string[] {
+  const samples: string[] = [];
+  for (const { cells } of rows) {
+    const text = getCellText(cells[columnIndex]);
+    if (text !== '' && !isPlaceholder(text) && samples.push(text) === MAX_SAMPLE_COUNT) break;
+  }
+  return samples;
+}
+
+export function isMajority(samples: readonly string[], predicate: (text: string) => boolean): boolean {
+  return samples.filter((text) => predicate(text)).length * 2 >= samples.length;
+}
+
+const isNumeric = (text: string) => parseDecimal(text, '.') !== null;
+const isFlag = (text: string) => parseFlag(text) !== undefined;
+
+const hasDigit = (text: string) => /\d/.test(text);
+
+function isFlagColumn(samples: readonly string[]): boolean {
+  return isMajority(samples, isFlag) && samples.every((text) => !isNumeric(text) || isFlag(text));
+}
+
+function isDate(text: string): boolean {
+  const { dayFirst, monthFirst } = readDate(text);
+  return (dayFirst ?? monthFirst) !== null;
+}
+
+/** Decides from the values whether a header that has several meanings denotes `field`. */
+function fitsField(field: ImportField, headerKey: string, samples: readonly string[]): boolean {
+  switch (field) {
+    case 'setNum':
+      return !GENERIC_NUMBER_KEYS.has(headerKey) || isMajority(samples, resemblesItemNumber);
+    case 'figNum':
+      return headerKey !== 'rebrickableid' || samples.some(isMinifigNumber);
+    case 'name':
+      return !samples.every(isNumeric);
+    case 'quantity':
+      if (headerKey === 'amount') return samples.every((text) => /^\d$/.test(text));
+      return headerKey !== 'nombre' || isMajority(samples, isNumeric);
+    case 'buildState':
+      return !isMajority(samples, isDate);
+    case 'purchaseDate':
+      return !isMajority(samples, isFlag);
+    case 'location':
+      // "Box" holds either a flag, a remark on the set's own box, or the number of a storage box.
+      return !BOX_KEYS.has(headerKey) || (!isFlagColumn(samples) && isMajority(samples, hasDigit));
+    case 'builtAt':
+      return !isFlagColumn(samples);
+    case 'hasInstructions':
+    case 'hasBox':
+    case 'isCustom':
+      return isFlagColumn(samples);
+    case 'kind':
+      return samples.some((text) => parseKind(text) !== undefined);
+    default:
+      return true;
+  }
+}
+
+/** Assigns each field to the column with its best alias. A column without values gets no field. */
+export function suggestMapping(headers: readonly string[], rows: readonly SourceRow[]): ColumnMapping {
+  const candidates = headers.flatMap((header, columnIndex) => {
+    const matches = findHeaderMatches(header);
+    const samples = matches.length > 0 ? sampleColumn(rows, columnIndex) : [];
+    if (samples.length === 0) return [];
+    const hasCatalogFigNums = samples.some(isCatalogFigNum);
+    return matches
+      .filter(({ field }) => fitsField(field, getHeaderKey(header), samples))
+      .map(({ field, rank }) => ({
+        field,
+        columnIndex,
+        rank: field === 'figNum' && hasCatalogFigNums ? -1 : rank,
+      }));
+  });
+  candidates.sort(
+    (a, b) =>
+      IMPORT_FIELDS.indexOf(a.field) - IMPORT_FIELDS.indexOf(b.field) ||
+      a.rank - b.rank ||
+      a.columnIndex - b.columnIndex,
+  );
+
+  const mapping: (ImportField | null)[] = headers.map(() => null);
+  for (const { field, columnIndex } of candidates) {
+    const isFieldAvailable = REPEATABLE_FIELDS.includes(field) || !mapping.includes(field);
+    if (isFieldAvailable && mapping[columnIndex] === null) mapping[columnIndex] = field;
+  }
+  return mapping;
+}
