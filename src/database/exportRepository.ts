@@ -1,0 +1,27 @@
+import type { SqlExecutor } from '../platform/sqlite';
+import type { SqlRow } from './sql';
+
+export interface SetCopyCount {
+  setNum: string;
+  name: string;
+  isCustom: boolean;
+  copyCount: number;
+}
+
+/** A condition on an item table, for the parameter `$collectionId`. Null selects every collection. */
+export const IN_EXPORTED_COLLECTION = '($collectionId IS NULL OR collectionId = $collectionId)';
+
+/** Counts the copies of each set among the owned rows or the wishlist rows, in number order. */
+export async function countCopiesBySet(
+  executor: SqlExecutor,
+  collectionId: string | null,
+  scope: 'owned' | 'wishlist',
+): Promise<SetCopyCount[]> {
+  const rows = await executor.getAll<SqlRow<SetCopyCount>>(
+    `SELECT setNum, name, isCustom, count(*) AS copyCount FROM owned_sets
+     WHERE ${IN_EXPORTED_COLLECTION} AND (buildState = 'wanted') = ($scope = 'wishlist')
+     GROUP BY setNum, isCustom, name ORDER BY numberSortKey`,
+    { collectionId, scope },
+  );
+  return rows.map((row) => ({ ...row, isCustom: row.isCustom === 1 }));
+}

@@ -1,0 +1,101 @@
+import Papa from 'papaparse';
+import type { Collection } from '../../domain/collection';
+import { toCalendarDate } from '../../domain/dates';
+import { encodeLocationPath, FORMULA_PATTERN } from '../../domain/import/csvEscaping';
+import type { OwnedMinifig, OwnedSet } from '../../domain/item';
+import type { Location } from '../../domain/location';
+import type { Language } from '../../domain/settings';
+
+const COLUMNS = [
+  'set_number',
+  'name',
+  'quantity',
+  'collection',
+  'location',
+  'build_state',
+  'condition',
+  'price_paid',
+  'own_value',
+  'currency',
+  'purchase_date',
+  'built_date',
+  'date_added',
+  'instructions',
+  'box',
+  'notes',
+  'type',
+  'fig_number',
+  'custom',
+  'year',
+  'pieces',
+] as const;
+
+type CsvRow = Partial<Record<(typeof COLUMNS)[number], string | number | null>>;
+
+/** Without it, Excel reads the file in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** Excel converts a number such as 6848-1 to January 6848. */
+const DATE_LIKE_PATTERN = /^(\d{1,2}|19\d\d|[2-9]\d{3})-([1-9]|1[0-2])$/;
+
+export interface CollectionCsvInput {
+  sets: readonly OwnedSet[];
+  minifigs: readonly OwnedMinifig[];
+  collections: readonly Collection[];
+  locations: readonly Location[];
+  language: Language;
+}
+
+function listPathNames(locationsById: ReadonlyMap<string | null, Location>, id: string | null): string[] {
+  const names: string[] = [];
+  for (let location = locationsById.get(id); location; location = locationsById.get(location.parentId)) {
+    names.push(location.name);
+  }
+  return names.reverse();
+}
+
+const formatFlag = (flag: boolean) => (flag ? 'yes' : 'no');
+
+/** Writes one row for each copy, with the separators that Excel expects in `language`. */
+export function buildCollectionCsv({ sets, minifigs, collections, locations, language }: CollectionCsvInput) {
+  const [delimiter, decimalSeparator] = language === 'en' ? [',', '.'] : [';', ','];
+  const collectionNames = new Map(collections.map(({ id, name }) => [id, name]));
+  const locationsById = new Map(locations.map((location) => [location.id, location]));
+  const formatCents = (cents: number | null) =>
+    cents === null ? null : (cents / 100).toFixed(2).replace('.', decimalSeparator);
+
+  const toItemRow = (item: OwnedSet | OwnedMinifig): CsvRow => ({
+    name: item.name,
+    quantity: 1,
+    collection: collectionNames.get(item.collectionId),
+    location: encodeLocationPath(listPathNames(locationsById, item.locationId)),
+    condition: item.condition,
+    price_paid: formatCents(item.pricePaidCents),
+    own_value: formatCents(item.ownValueCents),
+    currency: item.currency,
+    date_added: toCalendarDate(item.createdAt),
+    notes: item.notes,
+  });
+  const toSetRow = (set: OwnedSet): CsvRow => ({
+    ...toItemRow(set),
+    type: 'set',
+    set_number: DATE_LIKE_PATTERN.test(set.setNum) ? `'${set.setNum}` : set.setNum,
+    build_state: set.buildState,
+    purchase_date: set.purchaseDate,
+    built_date: set.builtAt,
+    instructions: formatFlag(set.hasInstructions),
+    box: formatFlag(set.hasBox),
+    custom: formatFlag(set.isCustom),
+    year: set.year,
+    pieces: set.numParts,
+  });
+  const toMinifigRow = (minifig: OwnedMinifig): CsvRow => ({
+    ...toItemRow(minifig),
+    type: 'minifig',
+    fig_number: minifig.figNum,
+  });
+
+  const data = [...sets.map(toSetRow), ...minifigs.map(toMinifigRow)];
+  const csv = Papa.unparse({ fields: [...COLUMNS], data }, { delimiter, escapeFormulae: FORMULA_PATTERN });
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+}

@@ -1,0 +1,106 @@
+import { countItemsByCollection, listCollections } from '../../database/collectionRepository';
+import { countCopiesBySet, IN_EXPORTED_COLLECTION, type SetCopyCount } from '../../database/exportRepository';
+import { loadCatalogExcerpt } from '../../database/importRepository';
+import { listLocations } from '../../database/locationRepository';
+import { selectOwnedMinifigs } from '../../database/ownedMinifigRepository';
+import { selectOwnedSets } from '../../database/ownedSetRepository';
+import { getBaseNumberKey } from '../../domain/import/identifyItem';
+import { isSeries } from '../../domain/import/selectVariant';
+import { getToday, type AppContext } from '../AppContext';
+import { buildCollectionCsv } from './collectionCsv';
+import { buildSetListCsv, buildWantListXml } from './siteLists';
+
+export const EXPORT_FORMATS = ['collectionCsv', 'setList', 'wantList'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+export interface ExportRequest {
+  format: ExportFormat;
+  /** Null exports every collection. */
+  collectionId: string | null;
+}
+
+export type ExportDestination = 'directory' | 'share' | 'clipboard';
+
+export interface ExportPreview {
+  fileName: string;
+  copyCount: number;
+  /** The sets that the receiving site knows under another ID, or not at all. */
+  omittedSets: SetCopyCount[];
+}
+
+const FILE_TYPES: Record<ExportFormat, { stem: string; extension: string; mimeType: string }> = {
+  collectionCsv: { stem: 'collection', extension: 'csv', mimeType: 'text/csv' },
+  setList: { stem: 'set-list', extension: 'csv', mimeType: 'text/csv' },
+  wantList: { stem: 'wanted-list', extension: 'xml', mimeType: 'text/xml' },
+};
+
+/** Numbers that start with a letter, such as `fig-` numbers, are Rebrickable's own. */
+const BRICKLINK_NUMBER_PATTERN = /^\d.*-\d+$/;
+
+function getFileName(context: AppContext, format: ExportFormat): string {
+  const { stem, extension } = FILE_TYPES[format];
+  return `studshelf-${stem}-${getToday(context)}.${extension}`;
+}
+
+async function selectListedSets({ database }: AppContext, { format, collectionId }: ExportRequest) {
+  const isWantList = format === 'wantList';
+  const sets = await countCopiesBySet(database, collectionId, isWantList ? 'wishlist' : 'owned');
+  const catalog = await loadCatalogExcerpt(database, isWantList ? sets.map(({ setNum }) => setNum) : []);
+  const hasBrickLinkId = (setNum: string) =>
+    BRICKLINK_NUMBER_PATTERN.test(setNum) &&
+    !isSeries(catalog.variantsByBaseNumber.get(getBaseNumberKey(setNum)) ?? []);
+  const isListed = ({ setNum, isCustom }: SetCopyCount) =>
+    !isCustom && (!isWantList || hasBrickLinkId(setNum));
+  return { listedSets: sets.filter(isListed), omittedSets: sets.filter((set) => !isListed(set)) };
+}
+
+export async function previewExport(context: AppContext, request: ExportRequest): Promise<ExportPreview> {
+  const fileName = getFileName(context, request.format);
+  if (request.format !== 'collectionCsv') {
+    const { listedSets, omittedSets } = await selectListedSets(context, request);
+    return { fileName, omittedSets, copyCount: listedSets.reduce((sum, set) => sum + set.copyCount, 0) };
+  }
+  const copyCount = (await countItemsByCollection(context.database))
+    .filter(({ collectionId }) => collectionId === (request.collectionId ?? collectionId))
+    .reduce((sum, counts) => sum + counts.setCount + counts.wishlistSetCount + counts.minifigCount, 0);
+  return { fileName, omittedSets: [], copyCount };
+}
+
+export async function buildExportText(context: AppContext, request: ExportRequest): Promise<string> {
+  const { format, collectionId } = request;
+  if (format !== 'collectionCsv') {
+    const { listedSets } = await selectListedSets(context, request);
+    return format === 'setList' ? buildSetListCsv(listedSets) : buildWantListXml(listedSets);
+  }
+  const tables = await context.database.runExclusive(async (executor) => ({
+    sets: await selectOwnedSets(executor, IN_EXPORTED_COLLECTION, { collectionId }),
+    minifigs: await selectOwnedMinifigs(executor, IN_EXPORTED_COLLECTION, { collectionId }),
+    collections: await listCollections(executor),
+    locations: await listLocations(executor),
+  }));
+  return buildCollectionCsv({ ...tables, language: context.settings.getState().language });
+}
+
+export async function deliverExport(
+  context: AppContext,
+  request: ExportRequest & { destination: ExportDestination },
+): Promise<'saved' | 'cancelled' | 'shared' | 'copied'> {
+  const { files, sharing, documentPicker } = context;
+  const text = await buildExportText(context, request);
+  context.telemetry.track('export_created');
+  if (request.destination === 'clipboard') {
+    await sharing.copyText(text);
+    return 'copied';
+  }
+  // The receiving app reads a shared file after the call resolves, so the file stays until the next export.
+  const directoryUri = `${files.cacheDirectoryUri}export/`;
+  const fileName = getFileName(context, request.format);
+  const { mimeType } = FILE_TYPES[request.format];
+  await files.remove(directoryUri);
+  await files.write(directoryUri + fileName, text);
+  if (request.destination === 'directory') {
+    return documentPicker.saveDocument(directoryUri + fileName, fileName, mimeType);
+  }
+  await sharing.shareFile(directoryUri + fileName, mimeType);
+  return 'shared';
+}
