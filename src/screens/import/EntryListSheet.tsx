@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { ItemImage } from '../../components/items/ItemImage';
+import type { ListRowProps } from '../../components/ListRow';
+import type { ImportEntry } from '../../domain/import/importPlan';
+import { formatLocationPath } from '../../domain/location';
+import { formatSetNumber } from '../../domain/setNumber';
+import { useFormatters } from '../../hooks/useSettings';
+import { joinDetails } from '../../i18n/descriptions';
+import { RowListSheet } from './RowList';
+
+export function EntryListSheet({ entries }: { entries: readonly ImportEntry[] }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatDate } = useFormatters();
+
+  function getRowProps({ identity, buildState, copyCount, details }: ImportEntry): ListRowProps {
+    const { pricePaidCents, currency, purchaseDate, collectionName, locationPath } = details;
+    const isSet = identity.kind === 'set';
+    const { name, imageUrl } = isSet ? identity.set : identity.minifig;
+    return {
+      leading: (
+        <ItemImage
+          kind={identity.kind}
+          seed={isSet ? identity.set.setNum : name}
+          imageUrl={imageUrl}
+          size={48}
+        />
+      ),
+      isTitleStrong: true,
+      title: copyCount > 1 ? `${copyCount} × ${name}` : name,
+      subtitle: joinDetails([
+        isSet ? formatSetNumber(identity.set.setNum) : t('common.minifig'),
+        isSet && t(`common.buildState.${buildState}`),
+        pricePaidCents !== null && formatMoney({ cents: pricePaidCents, currency }),
+        isSet && purchaseDate && formatDate(purchaseDate),
+        collectionName,
+        formatLocationPath(locationPath),
+      ]),
+    };
+  }
+
+  return (
+    <RowListSheet title={t('importExport.import.entriesTitle')} items={entries} getRowProps={getRowProps} />
+  );
+}
