@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ItemImage } from './ItemImage';
+import type { CatalogSet } from '../../domain/catalog';
+import { describeSet } from '../../i18n/descriptions';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Column, Row } from '../Stack';
+import { Touchable } from '../Touchable';
+
+interface CatalogSetRowProps {
+  catalogSet: CatalogSet;
+  isOwned?: boolean;
+  /** Omits the theme from the details, for a list of one theme. */
+  hidesTheme?: boolean;
+  /** Controls beside the row's own touch target. */
+  actions?: ReactNode;
+  onPress: () => void;
+}
+
+/** A row for a RowGroup or a GroupedRow. */
+export function CatalogSetRow({ catalogSet, isOwned, hidesTheme, actions, onPress }: CatalogSetRowProps) {
+  const { t } = useTranslation();
+  const { setNum, name, imageUrl } = catalogSet;
+  const details = describeSet(t, hidesTheme ? { ...catalogSet, themeName: null } : catalogSet);
+  return (
+    <Row gap="none">
+      <Touchable
+        accessibilityLabel={[name, details, isOwned && t('common.owned')].filter(Boolean).join(', ')}
+        onPress={() => onPress()}
+        style={[styles.target, !actions && styles.withoutActions]}
+      >
+        <ItemImage seed={setNum} imageUrl={imageUrl} size={56} />
+        <Column fills gap="xs" align="flex-start">
+          <AppText variant="bodyStrong" numberOfLines={3}>
+            {name}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {details}
+          </AppText>
+          {isOwned && <Badge icon="check" color="success" label={t('common.owned')} />}
+        </Column>
+      </Touchable>
+      {!!actions && (
+        <Row gap="none" style={styles.actions}>
+          {actions}
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.md,
+    paddingVertical: 10,
+  },
+  withoutActions: { paddingRight: spacing.md },
+  actions: { paddingRight: spacing.xs },
+});

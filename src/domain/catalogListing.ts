@@ -1,0 +1,8 @@
+import type { CatalogSet } from './catalog';
+import type { OwnedSet } from './item';
+
+/** A catalog set with what the user's collections hold of it. */
+export interface CatalogListing extends CatalogSet {
+  isOwned: boolean;
+  wishlistRows: Pick<OwnedSet, 'id' | 'collectionId'>[];
+}

@@ -1,0 +1,15 @@
+import { useDeferredValue } from 'react';
+import { useUserDataQuery } from './useDatabase';
+import { searchCatalogListings } from '../database/catalogListingRepository';
+
+export const MAX_CATALOG_RESULT_COUNT = 100;
+
+/** Searches the catalog's sets as the user types. A blank `query` gives no results. */
+export function useCatalogSearch(query: string) {
+  const searchQuery = useDeferredValue(query.trim());
+  return useUserDataQuery(
+    ['catalogSearch', searchQuery],
+    ({ database }) => searchCatalogListings(database, searchQuery, MAX_CATALOG_RESULT_COUNT),
+    { keepsPreviousData: true },
+  );
+}
