@@ -1,0 +1,77 @@
+import packageJson from '../../package.json';
+import { createCatalogClient } from '../../src/api/catalogClient';
+import { createTelemetryClient } from '../../src/api/telemetryClient';
+import { createSettingsStorageAdapter } from '../../src/platform/adapters/settingsStorageAdapter';
+import { createSqliteAdapter } from '../../src/platform/adapters/sqliteAdapter';
+import type { Device } from '../../src/platform/device';
+import type { Services } from '../../src/platform/Services';
+import { createFakeArchive } from '../fakes/archive/createFakeArchive';
+import { createFakeHaptics } from '../fakes/FakeHaptics';
+import { createFakeLinks } from '../fakes/FakeLinks';
+import { createFakeNoticeService } from '../fakes/FakeNoticeService';
+import { createFakePermissions } from '../fakes/FakePermissions';
+import { createBrowserFileStore } from './fakes/browserFileStore';
+import { createBrowserImageProcessor } from './fakes/browserImageProcessor';
+import { createBrowserPrinting, createBrowserSharing, createBrowserViewCapture } from './fakes/browserOutput';
+import { createBrowserDocumentPicker, createBrowserPhotoPicker } from './fakes/browserPickers';
+import { DateInput } from './fakes/DateInput';
+import { fetchBundledCatalog } from './fakes/fetchBundledCatalog';
+import { TypedCodeScanner } from './fakes/TypedCodeScanner';
+import type { PreviewOptions } from './previewOptions';
+
+function createBrowserDevice({ language = navigator.language, offline }: PreviewOptions): Device {
+  const { language: languageCode, region } = new Intl.Locale(language).maximize();
+  return {
+    appVersion: packageJson.version,
+    getLocale: () => ({
+      languageCodes: [languageCode],
+      regionCode: region ?? null,
+      currencyCode: languageCode === 'en' ? 'USD' : 'EUR',
+    }),
+    isOnline: async () => navigator.onLine && !offline,
+    // The end-to-end tests wait for this attribute.
+    hideSplashScreen: () => document.body.setAttribute('data-started', ''),
+  };
+}
+
+async function calculateSha256(bytes: Uint8Array): Promise<string> {
+  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', new Uint8Array(bytes)));
+  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+export async function createPreviewServices(options: PreviewOptions): Promise<Services> {
+  const apiUrl = options.api ?? process.env.EXPO_PUBLIC_API_URL;
+  const clockOffsetMs = options.now ? Date.parse(options.now) - Date.now() : 0;
+  const files = createBrowserFileStore();
+  const permissions = createFakePermissions();
+  permissions.answers.camera = options.camera ?? 'granted';
+  const links = createFakeLinks();
+  links.initialUrl = options.link ?? null;
+
+  return {
+    sqlite: createSqliteAdapter(),
+    bundledCatalog: await fetchBundledCatalog(),
+    settingsStorage: createSettingsStorageAdapter(),
+    files,
+    archive: createFakeArchive(files),
+    documentPicker: createBrowserDocumentPicker(files),
+    permissions,
+    scanner: { CameraScanner: TypedCodeScanner },
+    photoPicker: createBrowserPhotoPicker(files),
+    imageProcessor: createBrowserImageProcessor(files),
+    datePicker: { presentation: 'inline', Calendar: DateInput },
+    sharing: createBrowserSharing(),
+    printing: createBrowserPrinting(files),
+    viewCapture: createBrowserViewCapture(files),
+    device: createBrowserDevice(options),
+    links: { ...links, openUrl: async (url) => void window.open(url, '_blank', 'noopener') },
+    haptics: createFakeHaptics(),
+    noticeService: createFakeNoticeService(permissions),
+    catalogClient: createCatalogClient(apiUrl),
+    telemetry: createTelemetryClient(apiUrl, packageJson.version),
+    getCurrentTime: () => new Date(Date.now() + clockOffsetMs),
+    getRandomNumber: Math.random,
+    createId: () => crypto.randomUUID(),
+    calculateSha256,
+  };
+}

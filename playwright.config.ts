@@ -1,0 +1,40 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './e2e/support/chromium';
+
+const { PREVIEW_URL, PREVIEW_PORT = '8083' } = process.env;
+
+export default defineConfig({
+  globalSetup: './test/setup/prepareSampleCatalog.ts',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`,
+    launchOptions: getChromiumLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 60_000,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: 'screenshots/**' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.spec.ts',
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+  webServer: PREVIEW_URL
+    ? undefined
+    : {
+        command: `npm run preview:export && expo serve build/preview --port ${PREVIEW_PORT}`,
+        port: Number(PREVIEW_PORT),
+        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: '' },
+        timeout: 900_000,
+      },
+});
