@@ -18,28 +18,64 @@ function selectLocationSubtrees(condition: string): string {
   )`;
 }
 
-function buildSearchCondition({ text, isWholeNumber }: SearchTerm): SqlCondition {
-  const matches = (column: string) => (isWholeNumber ? `' ' || ${column} || ' ' GLOB ?` : `${column} GLOB ?`);
+/** A shorter query matches a figure in most sets, which is noise. */
+const MIN_MINIFIG_QUERY_LENGTH = 3;
+
+function combineConditions(conditions: readonly SqlCondition[], operator: 'AND' | 'OR'): SqlCondition {
+  return {
+    sql: `(${conditions.map(({ sql }) => sql).join(` ${operator} `) || 'true'})`,
+    parameters: conditions.flatMap(({ parameters }) => parameters),
+  };
+}
+
+/** Normalization has removed every GLOB metacharacter from the term. */
+function matchTerm(column: string, { text, isWholeNumber }: SearchTerm): SqlCondition {
+  return isWholeNumber
+    ? { sql: `' ' || ${column} || ' ' GLOB ?`, parameters: [`*[^0-9]${text}[^0-9]*`] }
+    : { sql: `${column} GLOB ?`, parameters: [`*${text}*`] };
+}
+
+function matchTextLocationOrTheme(term: SearchTerm): SqlCondition {
+  const { sql, parameters } = matchTerm('searchText', term);
+  const matchingThemes = `(SELECT themeId FROM catalog.themes CROSS JOIN catalog.theme_ancestors ON ancestorId = id WHERE ${sql})`;
   const alternatives = [
-    matches('i.searchText'),
-    `i.locationId IN ${selectLocationSubtrees(matches('searchText'))}`,
-    `i.themeId IN (
-      SELECT themeId FROM catalog.themes t JOIN catalog.theme_ancestors ON ancestorId = t.id
-      WHERE ${matches('t.searchText')}
-    )`,
-    `i.id IN (
-      SELECT ownedSetId FROM catalog.minifigs m CROSS JOIN minifig_checks c ON c.figNum = m.figNum
-      WHERE ${matches('m.searchText')}
-    )`,
+    sql,
+    `i.locationId IN ${selectLocationSubtrees(sql)}`,
+    `i.themeId IN ${matchingThemes}`,
   ];
-  // Normalization removed every GLOB metacharacter from the term.
-  const pattern = isWholeNumber ? `*[^0-9]${text}[^0-9]*` : `*${text}*`;
-  return { sql: `(${alternatives.join(' OR ')})`, parameters: alternatives.map(() => pattern) };
+  return combineConditions(
+    alternatives.map((alternative) => ({ sql: alternative, parameters })),
+    'OR',
+  );
+}
+
+/** Matches a set that contains one figure whose name has every term. The block table spares most rows. */
+function matchContainedMinifig(terms: readonly SearchTerm[]): SqlCondition {
+  const { sql, parameters } = combineConditions(
+    ['blockText', 'searchName'].flatMap((column) => terms.map((term) => matchTerm(column, term))),
+    'AND',
+  );
+  return {
+    sql: `i.kind = 'set' AND i.id IN (
+      SELECT ownedSetId FROM catalog.minifig_search_blocks
+      CROSS JOIN catalog.minifigs m ON searchRank BETWEEN firstRank AND lastRank
+      CROSS JOIN minifig_checks c ON c.figNum = m.figNum
+      WHERE ${sql}
+    )`,
+    parameters,
+  };
+}
+
+function buildSearchCondition(query: string): SqlCondition {
+  const terms = parseSearchTerms(query);
+  const directMatch = combineConditions(terms.map(matchTextLocationOrTheme), 'AND');
+  if (terms.every(({ text }) => text.length < MIN_MINIFIG_QUERY_LENGTH)) return directMatch;
+  return combineConditions([directMatch, matchContainedMinifig(terms)], 'OR');
 }
 
 /** Translates `filter` to a condition on the `items` view under the alias `i`. */
 export function buildItemCondition(filter: ItemFilter): SqlCondition {
-  const conditions = parseSearchTerms(filter.searchQuery ?? '').map(buildSearchCondition);
+  const conditions = [buildSearchCondition(filter.searchQuery ?? '')];
   function addCondition(sql: string, value: SqlValue | undefined) {
     if (value !== undefined) conditions.push({ sql, parameters: [value] });
   }
@@ -65,8 +101,5 @@ export function buildItemCondition(filter: ItemFilter): SqlCondition {
     const sql = 'i.id IN (SELECT ownedSetId FROM minifig_checks WHERE presentCount < requiredCount)';
     conditions.push({ sql, parameters: [] });
   }
-  return {
-    sql: conditions.map(({ sql }) => sql).join(' AND ') || 'true',
-    parameters: conditions.flatMap(({ parameters }) => parameters),
-  };
+  return combineConditions(conditions, 'AND');
 }
