@@ -31,6 +31,8 @@ interface ItemListProps {
   sort: ItemSort;
   layout: ItemLayout;
   selection: ItemSelection;
+  /** Replaces the default actions of selection mode. */
+  selectionBar?: ReactNode;
   header?: ReactNode;
   emptyState: ReactNode;
   /** The default caption is the name of the item's location. */
@@ -38,7 +40,8 @@ interface ItemListProps {
 }
 
 /** The one list of owned sets and loose minifigures: paged, as a grid or as rows, with multi-select. */
-export function ItemList({ filter, sort, layout, selection, header, emptyState, getCaption }: ItemListProps) {
+export function ItemList(props: ItemListProps) {
+  const { filter, sort, layout, selection, selectionBar, header, emptyState, getCaption } = props;
   const { t } = useTranslation();
   const { haptics } = useAppContext();
   const { width } = useWindowDimensions();
@@ -50,7 +53,7 @@ export function ItemList({ filter, sort, layout, selection, header, emptyState, 
   const isGrid = layout === 'grid';
   const columnCount = isGrid ? Math.max(2, Math.floor(width / TARGET_CARD_WIDTH)) : 1;
 
-  useBackButton(useIsFocused() && selectedIds ? endSelection : null);
+  useBackButton(useIsFocused() && selectedIds && !selectionBar ? endSelection : null);
 
   const selectItem = useCallback(
     ({ id }: ItemSummary) => {
@@ -61,7 +64,7 @@ export function ItemList({ filter, sort, layout, selection, header, emptyState, 
   );
 
   function renderItem({ item, index }: { item: ItemSummary; index: number }) {
-    const props: ItemViewProps = {
+    const viewProps: ItemViewProps = {
       item,
       caption: item.locationName ?? t('common.unassigned'),
       captionIcon: 'map-marker-alt',
@@ -70,11 +73,11 @@ export function ItemList({ filter, sort, layout, selection, header, emptyState, 
       onPress: selectedIds ? selectItem : openItem,
       onLongPress: selectItem,
     };
-    if (isGrid) return <ItemCard {...props} />;
+    if (isGrid) return <ItemCard {...viewProps} />;
     return (
       <View style={[styles.inset, index === 0 && styles.firstRow]}>
         <GroupedRow isFirst={index === 0} isLast={index === items.length - 1}>
-          <ItemRow {...props} />
+          <ItemRow {...viewProps} />
         </GroupedRow>
       </View>
     );
@@ -103,13 +106,14 @@ export function ItemList({ filter, sort, layout, selection, header, emptyState, 
           paddingBottom: bottomInset + FLOATING_BUTTON_CLEARANCE,
         }}
       />
-      {selectedIds && (
-        <SelectionBar
-          ids={[...selectedIds]}
-          onSelectAll={() => selection.selectAll(filter)}
-          onEnd={endSelection}
-        />
-      )}
+      {selectedIds &&
+        (selectionBar ?? (
+          <SelectionBar
+            ids={[...selectedIds]}
+            onSelectAll={() => selection.selectAll(filter)}
+            onEnd={endSelection}
+          />
+        ))}
     </>
   );
 }

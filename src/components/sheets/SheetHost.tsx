@@ -23,6 +23,7 @@ interface SheetControls {
 }
 
 const OpenSheetContext = createContext<((element: ReactElement) => void) | null>(null);
+const IsSheetOpenContext = createContext(false);
 const SheetControlsContext = createContext<SheetControls | null>(null);
 
 /**
@@ -33,6 +34,11 @@ export function useOpenSheet(): (element: ReactElement) => void {
   const openSheet = useContext(OpenSheetContext);
   if (!openSheet) throw new Error('useOpenSheet requires a SheetHost.');
   return openSheet;
+}
+
+/** For a screen that must pause while a sheet covers it. */
+export function useIsSheetOpen(): boolean {
+  return useContext(IsSheetOpenContext);
 }
 
 /** Returns the controls of the sheet that contains the calling component. */
@@ -88,7 +94,7 @@ export function SheetHost({ children }: PropsWithChildren) {
   return (
     <OpenSheetContext value={openSheet}>
       <View aria-hidden={!!topmostEntry} collapsable={false} style={styles.content}>
-        {children}
+        <IsSheetOpenContext value={!!topmostEntry}>{children}</IsSheetOpenContext>
       </View>
       {entries.map((entry) => (
         <SheetLayer
