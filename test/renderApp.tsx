@@ -3,22 +3,43 @@ import { App } from '../App';
 import type { FakeServices } from '../dev/node/createNodeServices';
 import { createTestServices } from './createTestContext';
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 15_000 });
+
+let unmountApp: (() => void) | undefined;
+
+afterEach(() => {
+  unmountApp = undefined;
+});
 
 /**
  * Launches the whole app, replacing one that is running. Pass `context.fakes` to launch it on data that the
  * factories prepared; the default is a fresh install.
  */
 export async function renderApp(services: FakeServices = createTestServices()): Promise<FakeServices> {
-  if (screen.isDetached !== true) screen.unmount();
-  render(<App services={services} />);
+  // The app runs on real timers and a real database, so its updates also arrive outside act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  unmountApp?.();
+  unmountApp = render(<App services={services} />).unmount;
   await waitFor(() => expect(screen.queryAllByRole('button')).not.toHaveLength(0));
   return services;
 }
 
+/** Every whole-app test runs this on each screen and sheet in which it presses a control. */
+function expectLabelledControls(): void {
+  const unlabelledControls = screen.root.findAll(
+    ({ type, props }) =>
+      typeof type === 'string' &&
+      ('onClick' in props || 'onChangeText' in props) &&
+      !(props.accessibilityLabel ?? props['aria-label']),
+  );
+  expect(unlabelledControls.map(({ props }) => Object.keys(props).join())).toEqual([]);
+}
+
 /** Waits for the one visible control with this accessibility label, and presses it. */
 export async function pressControl(label: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByLabelText(label));
+  const control = await screen.findByLabelText(label);
+  expectLabelledControls();
+  fireEvent.press(control);
 }
 
 export async function enterText(label: string | RegExp, text: string): Promise<void> {

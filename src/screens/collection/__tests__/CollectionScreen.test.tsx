@@ -1,0 +1,130 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestContext, type TestContext } from '../../../../test/createTestContext';
+import { addCollection, addLocation, addMinifig, addSet } from '../../../../test/factories';
+import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  await addSet(context, '10281-1', { buildState: 'built' });
+  await addSet(context, '75192-1', { locationId: await addLocation(context, 'Attic > Bin 3') });
+});
+
+function waitUntilHidden(text: string) {
+  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+}
+
+describe('views', () => {
+  test('a build state chip hides the other sets', async () => {
+    await renderApp(context.fakes);
+
+    await pressControl('Sealed');
+
+    await waitUntilHidden('Bonsai Tree');
+    expect(screen.getByText('Millennium Falcon')).toBeOnTheScreen();
+  });
+
+  test('the Minifigures chip shows only loose figures', async () => {
+    await addMinifig(context, 'Pilot');
+    await renderApp(context.fakes);
+
+    await pressControl('Minifigures');
+
+    await waitUntilHidden('Bonsai Tree');
+    expect(screen.getByText('Pilot')).toBeOnTheScreen();
+  });
+
+  test('a collection of more than 50 items opens in the grid', async () => {
+    for (let index = 0; index < 49; index += 1) await addMinifig(context, 'Pilot');
+
+    await renderApp(context.fakes);
+
+    expect(await screen.findByLabelText('Grid')).toBeChecked();
+  });
+
+  test('the chosen layout survives a relaunch', async () => {
+    await renderApp(context.fakes);
+    await pressControl('Grid');
+
+    await renderApp(context.fakes);
+
+    expect(await screen.findByLabelText('Grid')).toBeChecked();
+  });
+
+  test('Find shows the full path of a set in another collection', async () => {
+    const collectionId = await addCollection(context, 'Kid A');
+    await addSet(context, '21325-1', {
+      collectionId,
+      locationId: await addLocation(context, 'Playroom > Shelf B'),
+    });
+    await renderApp(context.fakes);
+
+    await enterText('Find a set, figure or location', 'blacksmith');
+
+    expect(await screen.findByText(/Playroom › Shelf B · Kid A/)).toBeOnTheScreen();
+  });
+});
+
+describe('switcher', () => {
+  test('a new collection opens empty', async () => {
+    await renderApp(context.fakes);
+    await pressControl(/^Switch collection/);
+    await pressControl('New collection');
+
+    await enterText('Name', 'Kid A');
+    await pressControl('Save');
+
+    expect(await screen.findByText('No sets yet')).toBeOnTheScreen();
+  });
+
+  test('the last collection cannot be deleted', async () => {
+    await renderApp(context.fakes);
+    await pressControl(/^Switch collection/);
+
+    await pressControl('Edit My Collection');
+
+    expect(await screen.findByText('Your last collection can’t be deleted.')).toBeOnTheScreen();
+  });
+
+  test('deleting a collection moves its items to the chosen one', async () => {
+    await addCollection(context, 'Kid A');
+    await renderApp(context.fakes);
+    await pressControl(/^Switch collection/);
+    await pressControl('Edit My Collection');
+
+    await pressControl('Delete collection');
+    await pressControl('Move to Kid A');
+
+    expect(await screen.findByLabelText('Kid A, 2 sets')).toBeOnTheScreen();
+  });
+});
+
+describe('multi-select', () => {
+  test('select all moves every item to a location that is created on the way', async () => {
+    await renderApp(context.fakes);
+    await pressControl('Select');
+    await pressControl('Select all');
+    await screen.findByText('2 selected');
+
+    await pressControl('Location');
+    await enterText('Find or create a location', 'Cellar > Crate 1');
+    await pressControl('Create “Cellar › Crate 1”');
+
+    await waitFor(() => expect(screen.getAllByLabelText(/, Crate 1, /)).toHaveLength(2));
+  });
+
+  test('a deletion that began with a long press can be undone', async () => {
+    await renderApp(context.fakes);
+    fireEvent(await screen.findByLabelText(/^Bonsai Tree/), 'longPress');
+    await pressControl('Delete');
+    await screen.findByText('Delete this item?');
+    await pressControl('Delete');
+    await screen.findByText('1 item deleted');
+    await waitUntilHidden('Bonsai Tree');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('Bonsai Tree')).toBeOnTheScreen();
+  });
+});

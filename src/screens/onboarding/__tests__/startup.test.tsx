@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+import { createTestServices } from '../../../../test/createTestContext';
+import { pressControl, renderApp } from '../../../../test/renderApp';
+
+test('the device language is preselected', async () => {
+  const services = createTestServices();
+  services.device.getLocale = () => ({ languageCodes: ['de'], regionCode: 'DE', currencyCode: 'EUR' });
+
+  await renderApp(services);
+
+  expect(await screen.findByLabelText('Deutsch')).toBeChecked();
+});
+
+test('the first collection is named in the chosen language', async () => {
+  await renderApp();
+
+  await pressControl('Français');
+  await pressControl('Passer');
+
+  expect(await screen.findByText('Ma collection')).toBeOnTheScreen();
+});
+
+test('onboarding does not return after a relaunch', async () => {
+  const services = await renderApp();
+  await pressControl('Skip');
+  await screen.findByText('No sets yet');
+
+  await renderApp(services);
+
+  expect(await screen.findByText('No sets yet')).toBeOnTheScreen();
+});
+
+test('a failed start shows an error screen from which a retry recovers', async () => {
+  const services = createTestServices();
+  jest.spyOn(services.sqlite, 'openConnection').mockRejectedValueOnce(new Error('Disk I/O error.'));
+  await renderApp(services);
+  await screen.findByText('Studshelf couldn’t start');
+
+  await pressControl('Try again');
+
+  expect(await screen.findByLabelText('Add your first set')).toBeOnTheScreen();
+});
