@@ -1,0 +1,18 @@
+import { useUserDataQuery } from './useDatabase';
+import { filterOwnedFigNums, listCopyGroups } from '../database/ownershipRepository';
+import type { ItemKind } from '../domain/item';
+import { loadMinifigSeries } from '../services/scan/loadMinifigSeries';
+
+export function useCopyGroups(kind: ItemKind, number: string) {
+  return useUserDataQuery(['copyGroups', kind, number], ({ database }) =>
+    listCopyGroups(database, kind, number),
+  );
+}
+
+export function useOwnedFigNums(figNums: readonly string[]) {
+  return useUserDataQuery(['ownedFigNums', figNums], ({ database }) => filterOwnedFigNums(database, figNums));
+}
+
+export function useMinifigSeries(figNum: string) {
+  return useUserDataQuery(['minifigSeries', figNum], (context) => loadMinifigSeries(context, figNum));
+}
