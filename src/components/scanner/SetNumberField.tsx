@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { NumberRejection } from '../../domain/scanResult';
+import { IconButton } from '../Button';
+import { Column, Row } from '../Stack';
+import { FieldError, SearchField } from '../TextField';
+
+/** Set numbers can contain letters and a hyphen, which a digit keypad lacks. */
+export const SET_NUMBER_INPUT_PROPS = {
+  keyboardType: 'numbers-and-punctuation',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  returnKeyType: 'go',
+  submitBehavior: 'submit',
+} as const;
+
+interface SetNumberFieldProps {
+  /** Resolves to the reason for a refusal, or to null when the input was handled. */
+  onSubmit: (input: string) => Promise<NumberRejection | null>;
+}
+
+/** The typed alternative below a compact scanner. It clears itself for the next number. */
+export function SetNumberField({ onSubmit }: SetNumberFieldProps) {
+  const { t } = useTranslation();
+  const [input, setInput] = useState('');
+  const [rejection, setRejection] = useState<NumberRejection | null>(null);
+
+  function changeInput(text: string) {
+    setInput(text);
+    setRejection(null);
+  }
+
+  async function submitInput() {
+    setInput('');
+    const reason = await onSubmit(input);
+    setRejection(reason);
+    if (reason) setInput(input);
+  }
+
+  return (
+    <Column gap="xs">
+      <Row>
+        <Column fills>
+          <SearchField
+            {...SET_NUMBER_INPUT_PROPS}
+            label={t('add.number.label')}
+            placeholder={t('add.number.compactPlaceholder')}
+            value={input}
+            onChangeText={changeInput}
+            onSubmitEditing={() => void submitInput()}
+          />
+        </Column>
+        <IconButton
+          icon="arrow-right"
+          color="accentText"
+          accessibilityLabel={t('add.number.submit')}
+          onPress={() => void submitInput()}
+        />
+      </Row>
+      {rejection && <FieldError message={t(`add.number.${rejection}`)} />}
+    </Column>
+  );
+}

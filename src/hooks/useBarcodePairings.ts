@@ -1,0 +1,21 @@
+import { useUserDataMutation, useUserDataQuery } from './useDatabase';
+import {
+  deleteBarcodePairing,
+  listBarcodePairings,
+  saveBarcodePairing,
+} from '../database/barcodePairingRepository';
+import type { BarcodePairing } from '../domain/scanResult';
+
+export function useBarcodePairings() {
+  return useUserDataQuery(['barcodePairings'], ({ database }) => listBarcodePairings(database));
+}
+
+export function useSaveBarcodePairing() {
+  return useUserDataMutation(({ database }, pairing: BarcodePairing) =>
+    saveBarcodePairing(database, pairing),
+  );
+}
+
+export function useDeleteBarcodePairing() {
+  return useUserDataMutation(({ database }, barcode: string) => deleteBarcodePairing(database, barcode));
+}
