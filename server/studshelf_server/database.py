@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from datetime import datetime
+from enum import Enum
 from typing import ClassVar, cast
 
 import psycopg
@@ -20,6 +21,12 @@ class Base(DeclarativeBase):
         }
     )
     type_annotation_map: ClassVar = {str: Text, datetime: DateTime(timezone=True)}
+
+
+class AdvisoryLock(Enum):
+    PUBLICATION = 1
+    TELEMETRY_ROWS = 2
+    LOGIN_ATTEMPTS = 3
 
 
 db = SQLAlchemy(metadata=Base.metadata, engine_options={"pool_pre_ping": True})

@@ -5,9 +5,7 @@ from contextlib import contextmanager
 
 from sqlalchemy import func, select
 
-from studshelf_server.database import db
-
-PUBLICATION_LOCK_ID = 1
+from studshelf_server.database import AdvisoryLock, db
 
 
 class BuildInProgressError(Exception):
@@ -19,6 +17,7 @@ class BuildInProgressError(Exception):
 def acquire_publication_lock() -> Iterator[None]:
     """Hold an advisory lock, which PostgreSQL releases even when the process is killed."""
     with db.engine.begin() as connection:
-        if not connection.scalar(select(func.pg_try_advisory_xact_lock(PUBLICATION_LOCK_ID))):
+        statement = select(func.pg_try_advisory_xact_lock(AdvisoryLock.PUBLICATION.value))
+        if not connection.scalar(statement):
             raise BuildInProgressError
         yield
