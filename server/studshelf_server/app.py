@@ -6,7 +6,9 @@ from flask import Flask
 from flask_migrate import Migrate
 
 from studshelf_server import api
+from studshelf_server.alerts import init_alerts
 from studshelf_server.catalog.cli import catalog_cli
+from studshelf_server.catalog.tasks import init_celery
 from studshelf_server.database import db
 from studshelf_server.openapi import openapi_cli
 from studshelf_server.settings import Settings, load_settings
@@ -25,6 +27,8 @@ def create_app(settings: Settings | None = None) -> Flask:
 
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    init_alerts(app, settings)
+    init_celery(app, settings)
 
     app.register_blueprint(api.blueprint)
     app.cli.add_command(catalog_cli)

@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import cast
 
 from flask import current_app
-from pydantic import Field, ValidationError
+from pydantic import Field, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MAX_UPLOAD_BYTES = 50 * 1024 * 1024
@@ -29,6 +29,33 @@ class Settings(BaseSettings):
 
     bundle_base_url: str = "/catalog/bundles"
     retained_bundle_count: int = Field(default=8, ge=2)
+    celery_queue: str = "studshelf"
+
+    mail_server: str | None = None
+    mail_port: int = 25
+    mail_use_tls: bool = False
+    mail_use_ssl: bool = False
+    mail_username: str | None = None
+    mail_password: str | None = None
+    mail_default_sender: str | None = None
+    alert_recipients: str = ""
+
+    def list_alert_recipients(self) -> list[str]:
+        return self.alert_recipients.replace(",", " ").split()
+
+    @field_validator("alert_recipients")
+    @classmethod
+    def require_recipient(cls, recipients: str, info: ValidationInfo) -> str:
+        if info.data.get("mail_server") and "@" not in recipients:
+            raise ValueError("MAIL_SERVER needs at least one recipient")
+        return recipients
+
+    @field_validator("database_url")
+    @classmethod
+    def require_psycopg_url(cls, url: str) -> str:
+        if not url.startswith("postgresql+psycopg://"):
+            raise ValueError("expected the form postgresql+psycopg://user@host/database")
+        return url
 
 
 def load_settings() -> Settings:

@@ -6,11 +6,14 @@ from datetime import UTC, datetime
 from pathlib import Path
 
 from flask import current_app
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
+from studshelf_server.alerts import send_operator_alert
 from studshelf_server.bundles.archive import prune_bundles, store_bundle
-from studshelf_server.bundles.storage import read_manifest, switch_manifest
 from studshelf_server.catalog.assemble import assemble_catalog_bundle
+from studshelf_server.catalog.errors import BuildFailedError, BuildInProgressError
+from studshelf_server.catalog.history import start_build
 from studshelf_server.catalog.imports import (
     import_fetched_file,
     import_rate_table,
@@ -18,6 +21,7 @@ from studshelf_server.catalog.imports import (
 )
 from studshelf_server.catalog.lock import acquire_publication_lock
 from studshelf_server.catalog.models import Build, BuildStatus, ImportedSet
+from studshelf_server.catalog.publish import publish_bundle
 from studshelf_server.database import db
 from studshelf_server.settings import get_settings
 from studshelf_server.sources import fetch
@@ -36,38 +40,44 @@ class BuildOptions:
 
 
 def build_catalog(options: BuildOptions) -> Build:
-    """Run a build and return its record. A failure leaves the data and the manifest unchanged.
+    """Run a build and return its record.
 
+    A failure keeps the current bundle, alerts the operator and raises BuildFailedError.
     Raises BuildInProgressError when another build holds the lock.
     """
-    with acquire_publication_lock():
-        build = start_build(options.started_by)
-        try:
-            import_sources(options)
-            sha256 = store_bundle(assemble_catalog_bundle()).sha256
-            db.session.commit()
-            build.status = publish_bundle(sha256)
-            build.sha256 = sha256
-        except Exception as error:
-            db.session.rollback()
-            build.status = BuildStatus.FAILED
-            build.error = describe_failure(error)
-        build.finished_at = datetime.now(UTC)
+    try:
+        with acquire_publication_lock():
+            return run_recorded_build(options)
+    except BuildInProgressError:
+        raise
+    except Exception as error:
+        if not isinstance(error, SourceError | OperationalError | ProgrammingError):
+            current_app.logger.exception("The catalog build failed unexpectedly.")
+        message = describe_failure(error)
+        send_operator_alert(
+            "The catalog build failed",
+            f"{message}\n\nStarted by: {options.started_by}\nThe published catalog is unchanged.\n",
+        )
+        raise BuildFailedError(message) from error
+
+
+def run_recorded_build(options: BuildOptions) -> Build:
+    build = start_build(options.started_by)
+    try:
+        import_sources(options)
+        sha256 = store_bundle(assemble_catalog_bundle()).sha256
         db.session.commit()
         prune_bundles()
-    return build
-
-
-def start_build(started_by: str) -> Build:
-    # The caller holds the lock, so the process of any build still marked as running is gone.
-    db.session.execute(
-        update(Build)
-        .where(Build.status == BuildStatus.RUNNING)
-        .values(status=BuildStatus.FAILED, error="The process ended before the build finished.")
-    )
-    build = Build(started_by=started_by, status=BuildStatus.RUNNING, started_at=datetime.now(UTC))
-    db.session.add(build)
-    db.session.commit()
+        build.status = publish_bundle(sha256)
+        build.sha256 = sha256
+    except Exception as error:
+        db.session.rollback()
+        build.status = BuildStatus.FAILED
+        build.error = describe_failure(error)
+        raise
+    finally:
+        build.finished_at = datetime.now(UTC)
+        db.session.commit()
     return build
 
 
@@ -101,30 +111,15 @@ def check_set_count(set_count: int) -> None:
     if (previous_count - set_count) * 100 > previous_count * MAX_SET_COUNT_DROP_PERCENT:
         raise SourceError(
             f"The set count fell from {previous_count:,} to {set_count:,}, by more than "
-            f"{MAX_SET_COUNT_DROP_PERCENT}%. If that is correct, build with "
-            "--allow-set-count-drop."
+            f"{MAX_SET_COUNT_DROP_PERCENT}%. If that is correct, allow the drop on the admin "
+            "overview or with --allow-set-count-drop."
         )
-
-
-def publish_bundle(sha256: str) -> BuildStatus:
-    manifest = read_manifest()
-    previous_build = find_last_successful_build()
-    # Comparing with the previous build keeps a rollback in force until the data changes.
-    is_repeated = previous_build is not None and previous_build.sha256 == sha256
-    if manifest is not None and (is_repeated or manifest.sha256 == sha256):
-        return BuildStatus.UNCHANGED
-    switch_manifest(sha256)
-    return BuildStatus.PUBLISHED
-
-
-def find_last_successful_build() -> Build | None:
-    return db.session.scalar(
-        select(Build).where(Build.sha256.is_not(None)).order_by(Build.id.desc()).limit(1)
-    )
 
 
 def describe_failure(error: Exception) -> str:
     if isinstance(error, SourceError):
         return str(error)
-    current_app.logger.error("The catalog build failed unexpectedly.", exc_info=error)
+    if isinstance(error, OperationalError | ProgrammingError):
+        cause = str(error.orig).partition("\n")[0]
+        return f"Database error: {cause}. Check DATABASE_URL and run `db upgrade`."
     return f"Unexpected {type(error).__name__}. The server log has the traceback."

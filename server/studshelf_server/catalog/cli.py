@@ -9,7 +9,8 @@ from flask.cli import AppGroup
 from studshelf_server.bundles.models import Bundle
 from studshelf_server.bundles.storage import get_bundle_path, get_version, read_manifest
 from studshelf_server.catalog.build import BuildOptions, build_catalog
-from studshelf_server.catalog.lock import BuildInProgressError
+from studshelf_server.catalog.errors import CatalogError
+from studshelf_server.catalog.tasks import enqueue_build
 from studshelf_server.database import db
 from studshelf_server.sources.fetch import OperatorFileKind
 
@@ -33,15 +34,23 @@ def run_build(
     }
     try:
         build = build_catalog(BuildOptions(STARTED_BY, allow_set_count_drop, paths))
-    except BuildInProgressError as error:
+    except CatalogError as error:
         raise click.ClickException(str(error)) from error
-    if build.error is not None:
-        raise click.ClickException(build.error)
     bundle = db.session.get_one(Bundle, build.sha256)
     click.echo(
         f"Catalog {get_version(bundle.sha256)} {build.status}: "
         f"{bundle.set_count:,} sets, {bundle.minifig_count:,} minifigures."
     )
+
+
+@catalog_cli.command("enqueue")
+def send_build_task() -> None:
+    """Send a build to the Celery worker, and return without waiting for it."""
+    try:
+        enqueue_build(STARTED_BY)
+    except CatalogError as error:
+        raise click.ClickException(str(error)) from error
+    click.echo("Queued a catalog build.")
 
 
 @catalog_cli.command("export")

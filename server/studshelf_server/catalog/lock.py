@@ -5,12 +5,8 @@ from contextlib import contextmanager
 
 from sqlalchemy import func, select
 
+from studshelf_server.catalog.errors import BuildInProgressError
 from studshelf_server.database import AdvisoryLock, db
-
-
-class BuildInProgressError(Exception):
-    def __init__(self) -> None:
-        super().__init__("Another catalog build is running.")
 
 
 @contextmanager
