@@ -30,6 +30,8 @@ class Settings(BaseSettings):
     bundle_base_url: str = "/catalog/bundles"
     retained_bundle_count: int = Field(default=8, ge=2)
     celery_queue: str = "studshelf"
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    session_cookie_secure: bool = True
 
     mail_server: str | None = None
     mail_port: int = 25

@@ -53,4 +53,4 @@ def describe_error(error: requests.RequestException) -> str:
         return "timeout"
     if isinstance(error, requests.exceptions.ChunkedEncodingError):
         return "the response is truncated"
-    return type(error).__name__
+    return f"the request did not complete ({type(error).__name__})"
