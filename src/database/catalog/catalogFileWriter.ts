@@ -11,7 +11,7 @@ const ROWS_PER_SEARCH_BLOCK = 16;
 
 export type CatalogRelease = Pick<CatalogInfo, 'version' | 'updatedAt'>;
 
-/** `connection` must be open on an empty file. A failed build discards the file, so it needs no journal. */
+/** `connection` must be open on an empty file. A failed build discards the file, so it needs no journal file. */
 export function startCatalogFile(connection: SqlExecutor): Promise<void> {
   return connection.execute(`
     PRAGMA journal_mode = MEMORY;
@@ -67,10 +67,14 @@ async function deriveSearchColumns(connection: SqlExecutor): Promise<void> {
     INSERT INTO minifig_search_blocks ${selectSearchBlocks('minifigs')}`);
 }
 
-/** Builds the tables from the appended chunks. Rejects a bundle that is malformed or has no sets. */
+/** Builds the tables from the appended chunks. Rejects a bundle that is malformed or incomplete. */
 export async function finishCatalogFile(connection: SqlExecutor, release: CatalogRelease): Promise<void> {
   await runInTransaction(connection, async () => {
     await connection.execute(`${CATALOG_SCHEMA}; ${IMPORT_BUNDLE_SQL}`);
+    const isComplete = await connection.getFirst(
+      "SELECT 1 FROM themes, exchange_rates WHERE currency <> 'EUR'",
+    );
+    if (!isComplete) throw new Error('The bundle has no themes or no exchange rates.');
     await connection.run('INSERT INTO catalog_info SELECT ?, ?, count(*) FROM sets', [
       release.version,
       release.updatedAt,
