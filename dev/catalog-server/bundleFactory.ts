@@ -1,5 +1,8 @@
+import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import type { CatalogBundle } from '../../src/api/types';
+import type { CatalogBundle, CatalogManifest } from '../../src/api/types';
+
+export const BUNDLE_PATH = '/catalog/bundle.json.gz';
 
 export type SetRecord = CatalogBundle['sets'][number];
 
@@ -34,4 +37,9 @@ export function buildCatalogBundle(fields: Partial<CatalogBundle> = {}): Catalog
 
 export function compressBundle(bundle: unknown): Uint8Array {
   return gzipSync(JSON.stringify(bundle));
+}
+
+export function buildManifest(bundleBytes: Uint8Array, updatedAt: Date): CatalogManifest {
+  const sha256 = createHash('sha256').update(bundleBytes).digest('hex');
+  return { version: sha256.slice(0, 12), updatedAt: updatedAt.toISOString(), url: BUNDLE_PATH, sha256 };
 }

@@ -1,11 +1,9 @@
-import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { buildCatalogBundle, compressBundle } from './bundleFactory';
-import type { CatalogManifest } from '../../src/api/types';
+import { buildCatalogBundle, buildManifest, BUNDLE_PATH, compressBundle } from './bundleFactory';
 
 export const SERVER_BEHAVIORS = [
   'normal',
@@ -33,7 +31,6 @@ export interface FakeCatalogServer {
   close: () => Promise<void>;
 }
 
-const BUNDLE_PATH = '/catalog/bundle.json.gz';
 const SLOW_CHUNK_COUNT = 30;
 const SLOW_CHUNK_INTERVAL_MS = 50;
 
@@ -43,13 +40,8 @@ function getServedBytes({ behavior, bundleBytes }: FakeCatalogServer): Uint8Arra
 }
 
 function sendManifest(server: FakeCatalogServer, response: ServerResponse): void {
-  const sha256 = createHash('sha256').update(getServedBytes(server)).digest('hex');
-  const manifest: CatalogManifest = {
-    version: sha256.slice(0, 12),
-    updatedAt: new Date().toISOString(),
-    url: BUNDLE_PATH,
-    sha256: server.behavior === 'badHash' ? '0'.repeat(64) : sha256,
-  };
+  const manifest = buildManifest(getServedBytes(server), new Date());
+  if (server.behavior === 'badHash') manifest.sha256 = '0'.repeat(64);
   if (server.behavior === 'manifestTimeout') return;
   if (server.behavior === 'manifestStatus500') response.writeHead(500).end();
   else if (server.behavior === 'invalidManifest') response.end('<html>Sign in to use this network</html>');
