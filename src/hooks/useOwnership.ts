@@ -1,5 +1,5 @@
 import { useUserDataQuery } from './useDatabase';
-import { filterOwnedFigNums, listCopyGroups } from '../database/ownershipRepository';
+import { filterOwnedFigNums, listCopyGroups, listWishes } from '../database/ownershipRepository';
 import type { ItemKind } from '../domain/item';
 import { loadMinifigSeries } from '../services/scan/loadMinifigSeries';
 
@@ -15,4 +15,8 @@ export function useOwnedFigNums(figNums: readonly string[]) {
 
 export function useMinifigSeries(figNum: string) {
   return useUserDataQuery(['minifigSeries', figNum], (context) => loadMinifigSeries(context, figNum));
+}
+
+export function useWishes(setNum: string) {
+  return useUserDataQuery(['wishesForSet', setNum], ({ database }) => listWishes(database, setNum));
 }

@@ -89,7 +89,6 @@ export const add: Translation<typeof english> = {
     chooseLocation: 'Ort wählen',
     chooseLocationHint: 'Oder scanne sein Etikett',
     collectionTitle: 'Sammlung für Neues',
-    collectionChip: 'Neues: {{name}}',
     emptyTitle: 'Noch nichts gescannt',
     emptyMessage: 'Sets, die du schon hast, werden hierher verschoben, die anderen hinzugefügt.',
     new: 'Neu',
@@ -122,8 +121,6 @@ export const add: Translation<typeof english> = {
     reserved: 'Das kauft schon jemand',
     retailPrice: 'UVP',
     noPrice: 'Unbekannt',
-    add: 'Zur Sammlung',
-    wish: 'Auf die Wunschliste',
     added: 'Zu {{name}} hinzugefügt',
   },
 };

@@ -84,7 +84,6 @@ export const add = {
     chooseLocation: 'Choose a location',
     chooseLocationHint: 'Or scan its label',
     collectionTitle: 'Collection for new items',
-    collectionChip: 'New: {{name}}',
     emptyTitle: 'Nothing scanned yet',
     emptyMessage: 'Sets that you already own are moved here, and the others are added.',
     new: 'New',
@@ -116,8 +115,6 @@ export const add = {
     reserved: 'Someone is buying this',
     retailPrice: 'Retail price',
     noPrice: 'Unknown',
-    add: 'Add to collection',
-    wish: 'Add to wishlist',
     added: 'Added to {{name}}',
   },
 };

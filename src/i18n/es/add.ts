@@ -87,7 +87,6 @@ export const add: Translation<typeof english> = {
     chooseLocation: 'Elige un lugar',
     chooseLocationHint: 'O escanea su etiqueta',
     collectionTitle: 'Colección para lo nuevo',
-    collectionChip: 'Nuevos: {{name}}',
     emptyTitle: 'Aún no has escaneado nada',
     emptyMessage: 'Los sets que ya tienes se mueven aquí y los demás se añaden.',
     new: 'Nuevo',
@@ -119,8 +118,6 @@ export const add: Translation<typeof english> = {
     reserved: 'Alguien lo va a comprar',
     retailPrice: 'Precio oficial',
     noPrice: 'Desconocido',
-    add: 'A la colección',
-    wish: 'A la lista de deseos',
     added: 'Añadido a {{name}}',
   },
 };

@@ -88,7 +88,6 @@ export const add: Translation<typeof english> = {
     chooseLocation: 'Choisir un lieu',
     chooseLocationHint: 'Ou scannez son étiquette',
     collectionTitle: 'Collection des nouveautés',
-    collectionChip: 'Nouveaux : {{name}}',
     emptyTitle: 'Rien de scanné pour l’instant',
     emptyMessage: 'Les sets que vous avez déjà sont déplacés ici, les autres sont ajoutés.',
     new: 'Nouveau',
@@ -120,8 +119,6 @@ export const add: Translation<typeof english> = {
     reserved: 'Quelqu’un l’achète déjà',
     retailPrice: 'Prix officiel',
     noPrice: 'Inconnu',
-    add: 'À la collection',
-    wish: 'À la liste d’envies',
     added: 'Ajouté à {{name}}',
   },
 };

@@ -1,10 +1,22 @@
+import { AddScreen } from '../../screens/add/AddScreen';
+import type { NewItemOptions } from '../../screens/add/useEditorNavigation';
+import { BarcodePairingsScreen } from '../../screens/scan/BarcodePairingsScreen';
+import { BatchScanScreen } from '../../screens/scan/BatchScanScreen';
+import { OwnershipLookupScreen } from '../../screens/scan/OwnershipLookupScreen';
+import { MODAL_OPTIONS, Stack } from '../navigators';
+
 export type AddParamList = {
-  Add:
-    | { tab?: 'scan' | 'number' | 'search'; query?: string; locationId?: string | null; isWish?: boolean }
-    | undefined;
+  Add: ({ tab?: 'scan' | 'number' | 'search'; query?: string } & NewItemOptions) | undefined;
   BatchScan: { locationId?: string | null } | undefined;
   OwnershipLookup: undefined;
   BarcodePairings: undefined;
 };
 
-export const addScreens = <></>;
+export const addScreens = (
+  <>
+    <Stack.Screen name="Add" component={AddScreen} options={MODAL_OPTIONS} />
+    <Stack.Screen name="BatchScan" component={BatchScanScreen} options={MODAL_OPTIONS} />
+    <Stack.Screen name="OwnershipLookup" component={OwnershipLookupScreen} options={MODAL_OPTIONS} />
+    <Stack.Screen name="BarcodePairings" component={BarcodePairingsScreen} />
+  </>
+);

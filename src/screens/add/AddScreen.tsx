@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NumberTab } from './NumberTab';
+import { ScanTab } from './ScanTab';
+import { SearchTab } from './SearchTab';
+import { ScreenHeader } from '../../components/Headers';
+import { CONTENT_STYLE, Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme/tokens';
+
+export function AddScreen({ route }: ScreenProps<'Add'>) {
+  const { t } = useTranslation();
+  const { tab: initialTab = 'scan', query: initialQuery = '', ...options } = route.params ?? {};
+  const [tab, setTab] = useState(initialTab);
+  // The typed texts outlive their tabs.
+  const [numberInput, setNumberInput] = useState('');
+  const [query, setQuery] = useState(initialQuery);
+
+  return (
+    <Screen>
+      <ScreenHeader isModal title={t(options.isWish ? 'add.wishTitle' : 'add.title')} />
+      <View style={[CONTENT_STYLE, { paddingBottom: spacing.md }]}>
+        <SegmentedControl
+          role="tab"
+          value={tab}
+          onChange={setTab}
+          options={[
+            { value: 'scan', icon: 'barcode', label: t('common.scan') },
+            { value: 'number', icon: 'hashtag', label: t('add.tabs.number') },
+            { value: 'search', icon: 'search', label: t('common.search') },
+          ]}
+        />
+      </View>
+      {tab === 'scan' && <ScanTab options={options} />}
+      {tab === 'number' && <NumberTab options={options} input={numberInput} onChangeInput={setNumberInput} />}
+      {tab === 'search' && <SearchTab options={options} query={query} onChangeQuery={setQuery} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ManualEntryRows } from './ManualEntryRows';
+import { useAddLookup } from './useAddLookup';
+import type { NewItemOptions } from './useEditorNavigation';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { ScrollBody } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { CatalogSetRow } from '../../components/items/CatalogSetRow';
+import { SET_NUMBER_INPUT_PROPS } from '../../components/scanner/SetNumberField';
+import type { NumberRejection } from '../../domain/scanResult';
+import { cleanSetNumberInput } from '../../domain/setNumber';
+import { useCatalogSearch } from '../../hooks/useCatalogSearch';
+
+const MIN_SUGGESTION_INPUT_LENGTH = 3;
+const MAX_SUGGESTION_COUNT = 4;
+
+interface NumberTabProps {
+  options: NewItemOptions;
+  input: string;
+  onChangeInput: (input: string) => void;
+}
+
+function NumberSuggestions({ input, onSelect }: { input: string; onSelect: (setNum: string) => void }) {
+  const prefix = cleanSetNumberInput(input).toLowerCase();
+  const { data: listings = [] } = useCatalogSearch(prefix.length < MIN_SUGGESTION_INPUT_LENGTH ? '' : prefix);
+  const suggestions = listings
+    .filter(({ setNum }) => setNum.toLowerCase().startsWith(prefix))
+    .slice(0, MAX_SUGGESTION_COUNT);
+  if (suggestions.length === 0) return null;
+  return (
+    <RowGroup>
+      {suggestions.map((listing) => (
+        <CatalogSetRow
+          key={listing.setNum}
+          catalogSet={listing}
+          isOwned={listing.isOwned}
+          onPress={() => onSelect(listing.setNum)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function NumberTab({ options, input, onChangeInput }: NumberTabProps) {
+  const { t } = useTranslation();
+  const { handleNumber, result, clearResult } = useAddLookup(options);
+  const [rejection, setRejection] = useState<NumberRejection | null>(null);
+  const submitNumber = (number: string) => void handleNumber(number).then(setRejection);
+
+  function changeInput(text: string) {
+    onChangeInput(text);
+    setRejection(null);
+    clearResult();
+  }
+
+  return (
+    <ScrollBody>
+      <TextField
+        {...SET_NUMBER_INPUT_PROPS}
+        autoFocus
+        label={t('add.number.label')}
+        placeholder={t('add.number.placeholder')}
+        value={input}
+        errorMessage={rejection && t(`add.number.${rejection}`)}
+        onChangeText={changeInput}
+        onSubmitEditing={() => submitNumber(input)}
+      />
+      {result ?? (
+        <>
+          <Button label={t('add.number.submit')} onPress={() => submitNumber(input)} />
+          <NumberSuggestions input={input} onSelect={submitNumber} />
+          <ManualEntryRows options={options} typedText={input} />
+        </>
+      )}
+    </ScrollBody>
+  );
+}

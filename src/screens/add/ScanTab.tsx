@@ -1,0 +1,31 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAddLookup } from './useAddLookup';
+import type { NewItemOptions } from './useEditorNavigation';
+import { RowGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { ScrollBody } from '../../components/Screen';
+import { ScannerPanel } from '../../components/scanner/ScannerPanel';
+
+export function ScanTab({ options }: { options: NewItemOptions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { handleCode, result } = useAddLookup(options);
+  return (
+    <ScrollBody>
+      <ScannerPanel hint={t('add.scanner.hint')} onCode={handleCode} />
+      {result}
+      {!options.isWish && (
+        <RowGroup>
+          <ListRow
+            icon="layer-group"
+            title={t('add.scanSeveral')}
+            onPress={() =>
+              navigation.dispatch(StackActions.replace('BatchScan', { locationId: options.locationId }))
+            }
+          />
+        </RowGroup>
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ManualEntryRows } from './ManualEntryRows';
+import { SearchResultList } from './SearchResultList';
+import { useEditorNavigation, type NewItemOptions } from './useEditorNavigation';
+import { Badge } from '../../components/Badge';
+import { Chip } from '../../components/Chip';
+import { ListRow } from '../../components/ListRow';
+import { CONTENT_STYLE } from '../../components/Screen';
+import { Column, Row } from '../../components/Stack';
+import { SearchField } from '../../components/TextField';
+import { CatalogSetRow } from '../../components/items/CatalogSetRow';
+import { ItemImage } from '../../components/items/ItemImage';
+import type { ItemKind } from '../../domain/item';
+import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { useCatalogSearch } from '../../hooks/useCatalogSearch';
+import { useMinifigListingSearch } from '../../hooks/useMinifigListingSearch';
+import { spacing } from '../../theme/tokens';
+
+interface ResultsProps {
+  options: NewItemOptions;
+  query: string;
+}
+
+function SetResults({ options, query }: ResultsProps) {
+  const editors = useEditorNavigation(options);
+  return (
+    <SearchResultList
+      query={query}
+      search={useCatalogSearch(query)}
+      getKey={({ setNum }) => setNum}
+      renderRow={(listing) => (
+        <CatalogSetRow
+          catalogSet={listing}
+          isOwned={listing.isOwned}
+          onPress={() => editors.openCatalogSet(listing.setNum)}
+        />
+      )}
+      footer={<ManualEntryRows options={options} typedText={query} />}
+    />
+  );
+}
+
+function MinifigResults({ options, query }: ResultsProps) {
+  const { t } = useTranslation();
+  const editors = useEditorNavigation(options);
+  return (
+    <SearchResultList
+      query={query}
+      search={useMinifigListingSearch(query)}
+      getKey={({ figNum }) => figNum}
+      renderRow={({ figNum, name, imageUrl, isOwned }) => (
+        <ListRow
+          isTitleStrong
+          title={name}
+          subtitle={figNum}
+          leading={<ItemImage kind="minifig" seed={figNum} imageUrl={imageUrl} size={56} />}
+          trailing={isOwned && <Badge icon="check" color="success" label={t('common.owned')} />}
+          onPress={() => editors.openMinifig(figNum)}
+        />
+      )}
+      footer={<ManualEntryRows options={options} typedText={query} />}
+    />
+  );
+}
+
+export function SearchTab({
+  options,
+  query,
+  onChangeQuery,
+}: ResultsProps & { onChangeQuery: (query: string) => void }) {
+  const { t } = useTranslation();
+  const [kind, setKind] = useState<ItemKind>('set');
+  const Results = kind === 'set' ? SetResults : MinifigResults;
+  return (
+    <>
+      <Column gap="xs" style={[CONTENT_STYLE, { paddingBottom: options.isWish ? spacing.md : spacing.xs }]}>
+        <SearchField
+          autoFocus
+          label={t('add.search.label')}
+          maxLength={MAX_NAME_LENGTH}
+          value={query}
+          onChangeText={onChangeQuery}
+        />
+        {!options.isWish && (
+          <Row>
+            <Chip label={t('add.search.sets')} isSelected={kind === 'set'} onPress={() => setKind('set')} />
+            <Chip
+              label={t('add.search.minifigs')}
+              isSelected={kind === 'minifig'}
+              onPress={() => setKind('minifig')}
+            />
+          </Row>
+        )}
+      </Column>
+      <Results options={options} query={query} />
+    </>
+  );
+}

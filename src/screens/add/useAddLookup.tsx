@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { DuplicateResult } from './DuplicateResult';
+import { useEditorNavigation, type NewItemOptions } from './useEditorNavigation';
+import { Button } from '../../components/Button';
+import { MinifigMatchCard } from '../../components/scanner/MinifigMatchCard';
+import { useCodeLookup } from '../../components/scanner/useCodeLookup';
+import { listItemIds } from '../../database/itemRepository';
+import type { ScannedProduct } from '../../domain/batchScan';
+import type { SetMatch } from '../../domain/scanResult';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useOpenLocationLink } from '../../hooks/useLocationLinks';
+
+/** Opens the editor for a match. A duplicate, a sealed box's figure or a failed lookup gives a `result` to render. */
+export function useAddLookup(options: NewItemOptions) {
+  const { t } = useTranslation();
+  const { database } = useAppContext();
+  const editors = useEditorNavigation(options);
+  const openLocationLink = useOpenLocationLink();
+  const [product, setProduct] = useState<ScannedProduct | null>(null);
+
+  async function handleSet(match: SetMatch) {
+    const ownedIds = await listItemIds(database, { kind: 'set', number: match.setNum });
+    Keyboard.dismiss();
+    setProduct(ownedIds.length > 0 ? { kind: 'set', match } : null);
+    if (ownedIds.length === 0) editors.openSetMatch(match);
+  }
+
+  const { handleCode, handleNumber, notice, clearNotice } = useCodeLookup({
+    onSet: handleSet,
+    onMinifig: (minifig, isPicked) =>
+      isPicked ? editors.openMinifig(minifig.figNum) : setProduct({ kind: 'minifig', minifig }),
+    onLocationLabel: openLocationLink,
+    onAddByHand: (setNum) => editors.openCustomSet({ setNum }),
+    onUnresolved: () => setProduct(null),
+  });
+
+  function renderProduct() {
+    if (!product) return null;
+    if (product.kind === 'set') {
+      return (
+        <DuplicateResult
+          match={product.match}
+          isWish={options.isWish}
+          onAdd={() => editors.openSetMatch(product.match)}
+        />
+      );
+    }
+    return (
+      <MinifigMatchCard minifig={product.minifig}>
+        <Button label={t('add.minifig.add')} onPress={() => editors.openMinifig(product.minifig.figNum)} />
+      </MinifigMatchCard>
+    );
+  }
+
+  function clearResult() {
+    setProduct(null);
+    clearNotice();
+  }
+
+  return { handleCode, handleNumber, result: notice ?? renderProduct(), clearResult };
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { Column, Row } from '../../components/Stack';
+import { getProductSummary, type ScannedProduct } from '../../domain/batchScan';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useSaveBatch } from '../../hooks/useBatchScan';
+import { useCollections, useDefaultCollection } from '../../hooks/useCollections';
+import { useWishes } from '../../hooks/useOwnership';
+import { useAddToWishlist } from '../../hooks/useWishlist';
+
+/** Adds or wishlists `product` with one tap. The collection that wishes for it is preselected. */
+export function QuickAddActions({ product, newItemId }: { product: ScannedProduct; newItemId: string }) {
+  const { t } = useTranslation();
+  const { haptics } = useAppContext();
+  const { data: collections = [] } = useCollections();
+  const defaultCollection = useDefaultCollection();
+  const { data: wishes } = useWishes(getProductSummary(product).number);
+  const saveBatch = useSaveBatch();
+  const addToWishlist = useAddToWishlist();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const [isAdded, setIsAdded] = useState(false);
+
+  const collectionId = chosenId ?? wishes?.[0]?.collectionId ?? defaultCollection?.id;
+  const collection = collections.find(({ id }) => id === collectionId);
+  if (!collection || !wishes) return null;
+  if (isAdded)
+    return <Banner icon="check" color="success" title={t('add.shop.added', { name: collection.name })} />;
+
+  const catalogSet = product.kind === 'set' ? product.match.catalogSet : null;
+  const isWished = wishes.some((wish) => wish.collectionId === collection.id);
+
+  const addProduct = () => {
+    // Fulfilling the wish removes it, which would change the preselection.
+    setChosenId(collection.id);
+    const entries = [{ id: newItemId, product, ownedCopy: null }];
+    saveBatch.run({ collectionId: collection.id, locationId: null, entries }, () => {
+      haptics.playFeedback('success');
+      setIsAdded(true);
+    });
+  };
+
+  return (
+    <Column gap="sm">
+      {collections.length > 1 && (
+        <ChipRow>
+          {collections.map(({ id, name }) => (
+            <Chip key={id} label={name} isSelected={id === collection.id} onPress={() => setChosenId(id)} />
+          ))}
+        </ChipRow>
+      )}
+      <Row wraps>
+        {catalogSet && (
+          <Button
+            fills
+            variant="secondary"
+            icon="heart"
+            label={t('common.tabs.wishlist')}
+            isDisabled={isWished}
+            onPress={() => addToWishlist.run({ catalogSet, collectionId: collection.id })}
+          />
+        )}
+        <Button fills icon="plus" label={t('common.add')} isBusy={saveBatch.isPending} onPress={addProduct} />
+      </Row>
+    </Column>
+  );
+}

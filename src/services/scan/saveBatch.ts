@@ -1,0 +1,64 @@
+import { updateItemField } from '../../database/itemEditRepository';
+import { saveOwnedMinifigs } from '../../database/ownedMinifigRepository';
+import { selectOwnedSets } from '../../database/ownedSetRepository';
+import { selectJsonValues } from '../../database/sql';
+import type { BatchDestination, BatchEntry } from '../../domain/batchScan';
+import type { OwnedMinifig, OwnedSet } from '../../domain/item';
+import { buildOwnedMinifig } from '../../domain/ownedItemFactory';
+import type { SqlExecutor } from '../../platform/sqlite';
+import { getTimestamp, type AppContext } from '../AppContext';
+import { convertWishToOwnedSet, prepareOwnedSet, writeOwnedSets } from '../items/ownedSetService';
+import { removeObsoleteNotices } from '../notices/retireNoticeService';
+
+export interface Batch extends BatchDestination {
+  entries: readonly BatchEntry[];
+}
+
+/** A set that the destination's collection wishes for fulfills that wish. */
+async function buildNewSets(
+  context: AppContext,
+  transaction: SqlExecutor,
+  { entries, ...destination }: Batch,
+): Promise<OwnedSet[]> {
+  const newSets = entries.flatMap(({ id, product, ownedCopy }) => {
+    if (ownedCopy || product.kind !== 'set') return [];
+    const { catalogSet, ...identity } = product.match;
+    return [prepareOwnedSet(context, identity, { id, ...destination })];
+  });
+  const wishes = await selectOwnedSets(
+    transaction,
+    `buildState = 'wanted' AND collectionId = ? AND setNum IN ${selectJsonValues()}`,
+    [destination.collectionId, JSON.stringify(newSets.map(({ setNum }) => setNum))],
+  );
+  const wishesBySetNum = new Map(wishes.map((wish) => [wish.setNum, wish]));
+  return newSets.map((newSet) => {
+    const wish = wishesBySetNum.get(newSet.setNum);
+    wishesBySetNum.delete(newSet.setNum);
+    return wish ? { ...convertWishToOwnedSet(context, wish), ...destination } : newSet;
+  });
+}
+
+function buildNewMinifigs(context: AppContext, { entries, ...destination }: Batch): OwnedMinifig[] {
+  const fields = {
+    ...destination,
+    currency: context.settings.getState().currency,
+    createdAt: getTimestamp(context),
+  };
+  return entries.flatMap(({ id, product, ownedCopy }) =>
+    ownedCopy || product.kind !== 'minifig' ? [] : [buildOwnedMinifig({ id, ...product.minifig, ...fields })],
+  );
+}
+
+/** Moves the owned copies and adds the new items, in one transaction. */
+export async function saveBatch(context: AppContext, batch: Batch): Promise<void> {
+  const movedIds = batch.entries.filter(({ ownedCopy }) => ownedCopy).map(({ id }) => id);
+  await context.database.runTransaction(async (transaction) => {
+    await updateItemField(transaction, movedIds, 'locationId', batch.locationId);
+    await writeOwnedSets(transaction, await buildNewSets(context, transaction, batch));
+    await saveOwnedMinifigs(transaction, buildNewMinifigs(context, batch));
+  });
+  for (const { product, ownedCopy } of batch.entries) {
+    if (!ownedCopy) context.telemetry.track(product.kind === 'set' ? 'set_added' : 'minifig_added');
+  }
+  await removeObsoleteNotices(context);
+}
