@@ -26,7 +26,7 @@ def parse_digits(text: str) -> str:
     """Return the digits of a code, without the decoration that a spreadsheet adds."""
     if re.fullmatch(r"\d([.,]\d+)?E\+?\d+", text, re.IGNORECASE):
         raise ValueError("is in scientific notation; format the column as text and export again")
-    digits = re.sub(r"""[.,]0{1,2}$|[\s'"=-]""", "", text)
+    digits = re.sub(r"""[.,]0{1,2}$|[.,](?=[0-9]{3})|[\s'"=-]""", "", text)
     if not re.fullmatch(r"[0-9]+", digits):
         raise ValueError("must contain only digits")
     return digits
