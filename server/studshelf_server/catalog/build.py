@@ -1,6 +1,8 @@
 """The catalog build: fetch the sources, import them in one transaction, publish a bundle."""
 
-from collections.abc import Mapping
+import gc
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from pathlib import Path
@@ -46,7 +48,7 @@ def build_catalog(options: BuildOptions) -> Build:
     Raises BuildInProgressError when another build holds the lock.
     """
     try:
-        with acquire_publication_lock():
+        with acquire_publication_lock(), pause_garbage_collection():
             return run_recorded_build(options)
     except BuildInProgressError:
         raise
@@ -59,6 +61,17 @@ def build_catalog(options: BuildOptions) -> Build:
             f"{message}\n\nStarted by: {options.started_by}\nThe published catalog is unchanged.\n",
         )
         raise BuildFailedError(message) from error
+
+
+@contextmanager
+def pause_garbage_collection() -> Iterator[None]:
+    # A build allocates many long-lived, acyclic objects, which the cycle collector would
+    # traverse repeatedly without freeing any.
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
 
 
 def run_recorded_build(options: BuildOptions) -> Build:
