@@ -1,8 +1,20 @@
-import { searchCatalogSets } from './catalog/catalogSetRepository';
+import { searchCatalogSets, selectCatalogSets } from './catalog/catalogSetRepository';
+import type { PageRange } from './itemRepository';
 import { selectJsonValues } from './sql';
 import type { CatalogSet } from '../domain/catalog';
-import type { CatalogListing } from '../domain/catalogListing';
+import type { CatalogListing, OwnershipFilter } from '../domain/catalogListing';
 import type { SqlExecutor } from '../platform/sqlite';
+
+const IS_OWNED = "EXISTS (SELECT 1 FROM owned_sets o WHERE o.setNum = s.setNum AND o.buildState <> 'wanted')";
+
+const OWNERSHIP_CONDITIONS: Record<OwnershipFilter, string> = {
+  all: 'true',
+  owned: IS_OWNED,
+  notOwned: `NOT ${IS_OWNED}`,
+};
+
+/** Within a year, entries without pieces (gear and books) follow the sets. */
+const THEME_SET_ORDER = 'ORDER BY s.year DESC, s.numParts = 0, s.numberSortKey DESC';
 
 async function addOwnership(executor: SqlExecutor, catalogSets: CatalogSet[]): Promise<CatalogListing[]> {
   const rows = await executor.getAll<{ setNum: string; isOwned: number; wishlistRows: string }>(
@@ -26,4 +38,23 @@ export async function searchCatalogListings(
   limit: number,
 ): Promise<CatalogListing[]> {
   return addOwnership(executor, await searchCatalogSets(executor, query, limit));
+}
+
+/** Returns a page of the sets of a theme and its sub-themes, newest first. */
+export async function listThemeSets(
+  executor: SqlExecutor,
+  themeId: number,
+  filter: OwnershipFilter,
+  { offset, limit }: PageRange,
+): Promise<CatalogListing[]> {
+  // The subquery reads only the index sets_by_theme, so that whole rows are read for one page only.
+  const catalogSets = await selectCatalogSets(
+    executor,
+    `WHERE s.searchRank IN (
+       SELECT s.searchRank FROM catalog.theme_ancestors a CROSS JOIN catalog.sets s ON s.themeId = a.themeId
+       WHERE a.ancestorId = ? AND ${OWNERSHIP_CONDITIONS[filter]} ${THEME_SET_ORDER} LIMIT ? OFFSET ?
+     ) ${THEME_SET_ORDER}`,
+    [themeId, limit, offset],
+  );
+  return addOwnership(executor, catalogSets);
 }

@@ -6,3 +6,6 @@ export interface CatalogListing extends CatalogSet {
   isOwned: boolean;
   wishlistRows: Pick<OwnedSet, 'id' | 'collectionId'>[];
 }
+
+export const OWNERSHIP_FILTERS = ['all', 'owned', 'notOwned'] as const;
+export type OwnershipFilter = (typeof OWNERSHIP_FILTERS)[number];

@@ -1,7 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { useUserDataMutation } from './useDatabase';
+import { useAppContext } from './useAppContext';
+import { useUserDataMutation, useUserDataQuery } from './useDatabase';
+import { useMarkSetOwned } from './useItemEdits';
+import { useSetting } from './useSettings';
+import { listWishlistEntries } from '../database/wishlistRepository';
+import type { WishlistEntry } from '../domain/wishlist';
 import { addToWishlist, type WishlistAddition } from '../services/wishlist/addToWishlist';
+import { undoMarkSetOwned, updateGiftFlags } from '../services/wishlist/editWishlistRow';
 import { showToast } from '../store/toastStore';
+
+/** A null `collectionId` covers every collection. */
+export function useWishlist(collectionId: string | null) {
+  const currency = useSetting('currency');
+  return useUserDataQuery(
+    ['wishlist', collectionId, currency],
+    ({ database }) => listWishlistEntries(database, collectionId, currency),
+    { keepsPreviousData: true },
+  );
+}
 
 /** Confirms with a toast and haptic feedback. */
 export function useAddToWishlist() {
@@ -12,4 +28,25 @@ export function useAddToWishlist() {
     showToast({ message: t(`wishlist.${result.status}`) });
     return result;
   });
+}
+
+export function useUpdateGiftFlags() {
+  return useUserDataMutation(updateGiftFlags);
+}
+
+/** Returns a function that turns a wishlist row into an owned set, and then offers an undo in a toast. */
+export function useMarkEntryOwned(): (entry: WishlistEntry) => void {
+  const { t } = useTranslation();
+  const { haptics } = useAppContext();
+  const markSetOwned = useMarkSetOwned();
+  const undo = useUserDataMutation(undoMarkSetOwned);
+  return (entry) =>
+    markSetOwned.run(entry.id, () => {
+      const { name, collectionName } = entry;
+      haptics.playFeedback('success');
+      showToast({
+        message: t('wishlist.markedOwned', { name, collectionName }),
+        onUndo: () => undo.run(entry),
+      });
+    });
 }

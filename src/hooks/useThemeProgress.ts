@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useUserDataQuery } from './useDatabase';
+import { usePagedQuery } from './usePagedQuery';
+import { listThemeSets } from '../database/catalogListingRepository';
+import { listThemeProgress } from '../database/themeProgressRepository';
+import type { OwnershipFilter } from '../domain/catalogListing';
+
+export function useThemeProgress() {
+  const subscribed = useIsFocused();
+  return useUserDataQuery(['themeProgress'], ({ database }) => listThemeProgress(database), { subscribed });
+}
+
+export function useThemeSets(themeId: number, filter: OwnershipFilter) {
+  return usePagedQuery(['themeSets', themeId, filter], ({ database }, range) =>
+    listThemeSets(database, themeId, filter, range),
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CatalogListingList } from './CatalogListingList';
+import { ThemeRow } from './ThemeRow';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { SectionHeader } from '../../components/Headers';
+import { QueryView } from '../../components/QueryView';
+import { Column } from '../../components/Stack';
+import { searchThemes, type ThemeProgress } from '../../domain/themeProgress';
+import { MAX_CATALOG_RESULT_COUNT, useCatalogSearch } from '../../hooks/useCatalogSearch';
+import { spacing } from '../../theme/tokens';
+
+const MAX_THEME_RESULT_COUNT = 2;
+
+function NoResults({ query }: { query: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const initialFields = /^\S*\d\S*$/.test(query) ? { setNum: query } : { name: query };
+  return (
+    <EmptyState
+      icon="search"
+      title={t('explore.search.noResultTitle')}
+      message={t('explore.search.noResultMessage', { query })}
+    >
+      <Button
+        variant="secondary"
+        icon="pen"
+        label={t('explore.search.addByHand')}
+        onPress={() => navigation.navigate('ItemEditor', { mode: 'custom', ...initialFields })}
+      />
+    </EmptyState>
+  );
+}
+
+export function CatalogSearchResults({ query, themes }: { query: string; themes: readonly ThemeProgress[] }) {
+  const { t } = useTranslation();
+  const searchQuery = useCatalogSearch(query);
+  const listings = searchQuery.data ?? [];
+  const matchingThemes = searchThemes(themes, query).slice(0, MAX_THEME_RESULT_COUNT);
+
+  const header = matchingThemes.length > 0 && (
+    <Column gap="sm" style={styles.themes}>
+      <SectionHeader title={t('explore.themes.title')} />
+      <RowGroup>
+        {matchingThemes.map((theme) => (
+          <ThemeRow key={theme.id} theme={theme} />
+        ))}
+      </RowGroup>
+      <SectionHeader title={t('explore.search.sets')} />
+    </Column>
+  );
+  const footer = listings.length === MAX_CATALOG_RESULT_COUNT && (
+    <AppText variant="label" color="textMuted" isCentered style={styles.footer}>
+      {t('explore.search.truncated', { resultCount: MAX_CATALOG_RESULT_COUNT })}
+    </AppText>
+  );
+
+  return (
+    <CatalogListingList
+      listings={listings}
+      ListHeaderComponent={<Column style={styles.header}>{header}</Column>}
+      ListFooterComponent={footer || null}
+      ListEmptyComponent={
+        <QueryView query={searchQuery}>{() => <NoResults query={query.trim()} />}</QueryView>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.xs },
+  themes: { paddingBottom: spacing.sm },
+  footer: { padding: spacing.lg },
+});

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CatalogSearchResults } from './CatalogSearchResults';
+import { ThemeOverview } from './ThemeOverview';
+import { TabHeader } from '../../components/Headers';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { FindField } from '../../components/find/FindField';
+import type { ThemeProgress } from '../../domain/themeProgress';
+import { useBuildQueueTotals } from '../../hooks/useBuildQueue';
+import { useThemeProgress } from '../../hooks/useThemeProgress';
+
+export function ExploreScreen() {
+  const { t } = useTranslation();
+  const themesQuery = useThemeProgress();
+  const queueQuery = useBuildQueueTotals();
+  const [query, setQuery] = useState('');
+
+  function renderBody(themes: ThemeProgress[]) {
+    if (query.trim() !== '') return <CatalogSearchResults query={query} themes={themes} />;
+    return (
+      <QueryView query={queueQuery}>
+        {({ setCount }) => <ThemeOverview themes={themes} queuedSetCount={setCount} />}
+      </QueryView>
+    );
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.explore')} subtitle={t('explore.subtitle')} />
+      <FindField label={t('explore.search.placeholder')} query={query} onChangeQuery={setQuery} />
+      <QueryView query={themesQuery}>{renderBody}</QueryView>
+    </Screen>
+  );
+}

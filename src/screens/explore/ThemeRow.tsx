@@ -1,0 +1,69 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Column, Row } from '../../components/Stack';
+import { Touchable } from '../../components/Touchable';
+import { ItemImage } from '../../components/items/ItemImage';
+import type { ThemeProgress } from '../../domain/themeProgress';
+import { useFormatters } from '../../hooks/useSettings';
+import { spacing } from '../../theme/tokens';
+
+export function useOpenTheme(): (themeId: number) => void {
+  const navigation = useNavigation();
+  return (themeId) => navigation.dispatch(StackActions.push('ThemeDetail', { themeId }));
+}
+
+export function ThemeRow({ theme }: { theme: ThemeProgress }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const openTheme = useOpenTheme();
+  const { name, parentName, ownedSetCount, setCount } = theme;
+  const progressLabel = t('explore.themes.progress', { ownedSetCount, setCount });
+  return (
+    <Touchable
+      accessibilityLabel={[name, parentName, progressLabel].filter(Boolean).join(', ')}
+      onPress={() => openTheme(theme.id)}
+      style={styles.row}
+    >
+      <ItemImage seed={name} imageUrl={theme.imageUrl} size={46} />
+      <Column fills gap="sm">
+        <Row justify="space-between">
+          <Column fills gap="none">
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {name}
+            </AppText>
+            {!!parentName && (
+              <AppText variant="caption" color="textMuted">
+                {parentName}
+              </AppText>
+            )}
+          </Column>
+          <AppText variant="label" color="textMuted">
+            <AppText variant="labelStrong" style={styles.ownedCount}>
+              {formatNumber(ownedSetCount)}
+            </AppText>
+            {` / ${formatNumber(setCount)}`}
+          </AppText>
+        </Row>
+        {ownedSetCount > 0 && (
+          <ProgressBar fraction={ownedSetCount / setCount} accessibilityLabel={progressLabel} />
+        )}
+      </Column>
+      <Icon name="chevron-right" size={12} color="textMuted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  ownedCount: { fontWeight: '700' },
+});

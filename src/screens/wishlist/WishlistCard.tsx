@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEntryDetails } from './useEntryDetails';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { IconButton, TextButton } from '../../components/Button';
+import { useCardStyles } from '../../components/Card';
+import { Column, Row } from '../../components/Stack';
+import { Touchable } from '../../components/Touchable';
+import { ItemImage } from '../../components/items/ItemImage';
+import { RetirementBadge, useRetirementHint } from '../../components/items/RetirementBadge';
+import type { WishlistEntry } from '../../domain/wishlist';
+import { spacing } from '../../theme/tokens';
+
+/** Below this width, in units of the font size, the picture is smaller. */
+const MIN_WIDTH_FOR_LARGE_PICTURE = 360;
+
+interface WishlistCardProps {
+  entry: WishlistEntry;
+  showsCollection: boolean;
+  onMarkOwned: () => void;
+  onOpenActions: () => void;
+}
+
+export function WishlistCard({ entry, showsCollection, onMarkOwned, onOpenActions }: WishlistCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cardStyles = useCardStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const details = useEntryDetails(entry, showsCollection);
+  const retirementHint = useRetirementHint(entry.retireDate);
+  const { id, name, setNum, imageUrl, photoPath } = entry;
+  const badges = [
+    entry.isFavorite && ({ icon: 'star', color: 'accentText', label: t('wishlist.favorite') } as const),
+    entry.isReserved && ({ icon: 'gift', color: 'info', label: t('wishlist.reserved') } as const),
+    entry.isOwned && ({ icon: 'check', color: 'success', label: t('wishlist.alreadyOwned') } as const),
+  ].filter((badge) => !!badge);
+
+  return (
+    <View style={[cardStyles.card, styles.card]}>
+      <Touchable
+        accessibilityLabel={[name, details, retirementHint?.label, ...badges.map(({ label }) => label)]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => navigation.navigate('SetDetail', { id })}
+        style={styles.target}
+      >
+        <ItemImage
+          seed={setNum}
+          imageUrl={imageUrl}
+          photoPath={photoPath}
+          size={width / fontScale < MIN_WIDTH_FOR_LARGE_PICTURE ? 52 : 76}
+        />
+        <Column fills gap="xs">
+          <AppText variant="bodyStrong" numberOfLines={3}>
+            {name}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {details}
+          </AppText>
+          {(!!retirementHint || badges.length > 0) && (
+            <Row wraps gap="xs" style={styles.badges}>
+              <RetirementBadge retireDate={entry.retireDate} />
+              {badges.map((badge) => (
+                <Badge key={badge.icon} {...badge} />
+              ))}
+            </Row>
+          )}
+        </Column>
+      </Touchable>
+      <Column gap="none" align="flex-end" justify="space-between" style={styles.actions}>
+        <TextButton
+          label={t('wishlist.markOwned')}
+          accessibilityLabel={t('wishlist.markOwnedNamed', { name })}
+          onPress={onMarkOwned}
+        />
+        <IconButton
+          isPlain
+          icon="ellipsis-h"
+          accessibilityLabel={t('wishlist.moreActions', { name })}
+          onPress={onOpenActions}
+        />
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', marginBottom: spacing.md },
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.md,
+    paddingVertical: 10,
+  },
+  badges: { marginTop: spacing.xs },
+  actions: { paddingVertical: 2, paddingLeft: spacing.xs, paddingRight: 10 },
+});
