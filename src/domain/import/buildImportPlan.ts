@@ -17,7 +17,9 @@ import {
 import type { RowContent } from './readRow';
 import type { ParsedRow, ParsedSheet } from './readSheetRows';
 
-export interface PlanInput {
+const MIN_TRANSLATED_NAME_COUNT = 5;
+
+interface PlanInput {
   sheet: ParsedSheet;
   hasBrickLinkNumbers: boolean;
   options: ImportOptions;
@@ -71,6 +73,14 @@ export function listNewCollectionNames(
     knownKeys.add(createNameKey(name));
     return isNew;
   });
+}
+
+/** When many names differ from the catalog's, the sheet is in another language and the difference means nothing. */
+function omitTranslatedNames(warnings: ImportPlan['warnings'], entryCount: number): ImportPlan['warnings'] {
+  const otherWarnings = warnings.filter(({ reason }) => reason !== 'nameDiffers');
+  const differenceCount = warnings.length - otherWarnings.length;
+  const isTranslated = differenceCount >= MIN_TRANSLATED_NAME_COUNT && differenceCount > entryCount / 4;
+  return isTranslated ? otherWarnings : warnings;
 }
 
 function findBlocker({ sheet, options }: PlanInput, counts: ImportCounts): ImportPlan['blocker'] {
@@ -129,7 +139,7 @@ export function buildImportPlan(input: PlanInput): ImportPlan {
     ...counts,
     entries,
     skippedRows,
-    warnings,
+    warnings: omitTranslatedNames(warnings, entries.length),
     questions: sheet.questions,
     newCollectionNames: listNewCollectionNames(entries, collections),
     blocker: findBlocker(input, counts),

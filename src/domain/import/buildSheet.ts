@@ -1,3 +1,4 @@
+import type { BuildState } from '../item';
 import {
   COLOR_KEYS,
   findHeaderMatches,
@@ -9,12 +10,17 @@ import type { ColumnMapping } from './importFields';
 import { getCellText, isBlankCell, type Cell, type ImportSheet, type SourceRow } from './importFile';
 import { resemblesItemNumber } from './itemNumber';
 import { isMajority, sampleColumn, suggestMapping } from './suggestMapping';
-import { findStatusMeaning } from './valueAliases';
+import { findStatusMeaning, isWishlistName } from './valueAliases';
 
 /** Titles and summaries can precede the header by this many non-blank rows. */
 export const MAX_HEADER_SEARCH_ROW_COUNT = 30;
 const MAX_HEADER_LENGTH = 80;
 const MAX_COLUMN_COUNT = 256;
+
+/** True for a set number that is not a year, which a title or a header can hold. */
+function isDataNumber(text: string): boolean {
+  return /^\d{3,7}(-\d+)?$/.test(text) && !/^20\d\d$/.test(text);
+}
 
 /** Scores how much a row resembles a header. The header of a number column outweighs any other. */
 function scoreHeaderRow(cells: readonly Cell[]): number {
@@ -29,12 +35,13 @@ function scoreHeaderRow(cells: readonly Cell[]): number {
     else if (fields.length > 0) score += 1;
   }
   // A data row can hold words that are also headers: "Set", "Sealed", "No".
-  return texts.some((text) => /^\d{4,7}(-\d+)?$/.test(text) && !/^20\d\d$/.test(text)) ? 0 : score;
+  return texts.some(isDataNumber) ? 0 : score;
 }
 
 /** Returns the index of the row that most resembles a header, or -1 when none does. */
 export function findHeaderIndex(rows: readonly (readonly Cell[])[]): number {
-  const scores = rows.slice(0, MAX_HEADER_SEARCH_ROW_COUNT).map(scoreHeaderRow);
+  const firstDataIndex = rows.findIndex(([firstCell]) => isDataNumber(getCellText(firstCell)));
+  const scores = rows.slice(0, firstDataIndex < 0 ? undefined : firstDataIndex).map(scoreHeaderRow);
   const bestScore = Math.max(...scores);
   return bestScore > 0 ? scores.indexOf(bestScore) : -1;
 }
@@ -54,6 +61,12 @@ function suggestHeaderlessMapping(columnCount: number, rows: readonly SourceRow[
   const samples = sampleColumn(rows, 0);
   const isNumberColumn = samples.length > 0 && isMajority(samples, resemblesItemNumber);
   return Array.from({ length: columnCount }, (_, index) => (index === 0 && isNumberColumn ? 'setNum' : null));
+}
+
+function suggestBuildState(name: string, mapping: ColumnMapping): BuildState {
+  const hasStatusColumn = mapping.includes('wanted') || mapping.includes('buildState');
+  if (isWishlistName(name)) return hasStatusColumn ? 'built' : 'wanted';
+  return findStatusMeaning(name)?.buildState ?? 'built';
 }
 
 /** Separates the header from the data. `table` holds every row from the first, blank ones included. */
@@ -81,7 +94,7 @@ export function buildSheet(name: string, table: readonly (readonly Cell[])[]): I
     headers,
     rows,
     suggestedMapping,
-    suggestedBuildState: findStatusMeaning(name)?.buildState ?? 'built',
+    suggestedBuildState: suggestBuildState(name, suggestedMapping),
     isPartsList: isPartsList(headers, suggestedMapping),
   };
 }

@@ -28,7 +28,7 @@ const HEADER_ALIASES: Record<ImportField, string> = {
   quantity: `quantity, qty, qnty, copies, count, number of copies, number of sets, set count, units, anzahl,
     menge, stück, stückzahl, anz, stk, cantidad, cant, unidades, uds, copias, quantité, qté, exemplaires,
     nombre d'exemplaires, nb, nombre, amount`,
-  owned: `qty owned, quantity owned, owned qty, owned quantity, number owned, no owned, owned loose, owned, own,
+  owned: `qty owned, quantity owned, owned qty, owned quantity, number owned, no owned, owned loose, qty loose, owned, own,
     have, i own, in collection, besitz, im besitz, vorhanden, tengo, lo tengo, en posesión, possédé, j'ai`,
   wanted: `qty wanted, quantity wanted, wanted, want, wishlist, on wishlist, wunschliste, wunsch, gewünscht,
     deseado, lista de deseos, quiero, souhaité, liste de souhaits, liste d'envies`,
@@ -100,12 +100,20 @@ export const COLOR_KEYS = new Set(
   parseAliases('color, colour, color id, colour id, color name, colour name, bl color id, farbe, couleur'),
 );
 
+export function splitHeaderCurrency(header: string) {
+  return splitCurrency(header.replace(/[_()[\]]/g, ' '));
+}
+
 /** Returns the alias key of a header without its currency: "Paid (EUR)" and "Preis in €" lose the unit. */
 export function getHeaderKey(header: string): string {
-  const { text } = splitCurrency(header.replace(/[_()[\]]/g, ' '));
+  const { text } = splitHeaderCurrency(header);
   return createAliasKey(text.replace(/\s(in|en)$/i, '') || header);
 }
 
 export function findHeaderMatches(header: string): readonly HeaderMatch[] {
-  return MATCHES_BY_KEY.get(getHeaderKey(header)) ?? [];
+  const matches = MATCHES_BY_KEY.get(getHeaderKey(header));
+  if (matches) return matches;
+  // A remark in parentheses changes the meaning of an amount, as in "Price (retail)", but of no other field.
+  const matchesWithoutRemark = MATCHES_BY_KEY.get(getHeaderKey(header.replace(/\(.*\)/, ''))) ?? [];
+  return matchesWithoutRemark.filter(({ field }) => field !== 'pricePaid' && field !== 'ownValue');
 }

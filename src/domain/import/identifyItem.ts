@@ -67,6 +67,13 @@ function matchBaseNumber(variants: readonly SetIdentity[], { name, year }: ItemR
   return variant && identifyCatalogSet(variant, candidates.length > 1 ? 'assumedVariant' : undefined);
 }
 
+/** A name that shares no word with the catalog's suggests a mistyped number or another brand's set. */
+function checkName(match: Identification, { name }: ItemReference): Identification {
+  const { identity } = match;
+  if (identity.kind !== 'set' || name === '' || name === identity.set.name) return match;
+  return compareNames(name, identity.set.name) > 0 ? match : identifyCatalogSet(identity.set, 'nameDiffers');
+}
+
 function identifyMinifig({ number, name }: ItemReference, catalog: CatalogExcerpt) {
   const catalogMinifig = catalog.minifigsByNumber.get(number.toLowerCase());
   if (!catalogMinifig && name === '') {
@@ -101,7 +108,7 @@ export function identifyItem(
   const match = isCustom
     ? undefined
     : (hasSuffix ? matchSuffixedNumber : matchBaseNumber)(variants, reference);
-  if (match) return match;
+  if (match) return match.warning ? match : checkName(match, reference);
 
   const setNum = normalizeSetNumber(number);
   const isPlausible = isCustom || (/\d/.test(number) && !MONTH_YEAR_PATTERN.test(number));

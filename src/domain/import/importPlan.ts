@@ -40,6 +40,8 @@ export type WarningReason =
   | 'customSet'
   | 'assumedVariant'
   | 'variantByName'
+  | 'nameDiffers'
+  | 'invalidValue'
   | 'invalidDate'
   | 'unknownStatus'
   | 'mixedCurrencies'

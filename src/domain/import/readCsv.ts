@@ -8,11 +8,11 @@ function findHeaderDelimiter(text: string): string | undefined {
   return lines[findHeaderIndex(lines.map(({ data }) => data[0] ?? []))]?.meta.delimiter;
 }
 
-export function readCsv(input: string): ReadResult {
+export function readCsv(fileName: string, input: string): ReadResult {
   const text = input.replace(/\r\n?/g, '\n');
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: findHeaderDelimiter(text) });
   // After a stray quotation mark, the parser joins the following rows into one cell.
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) return { status: 'refused', reason: 'invalidQuotes', rowNumber: (quoteError.row ?? 0) + 1 };
-  return { status: 'read', file: { format: 'csv', sheets: [buildSheet('', data)] } };
+  return { status: 'read', file: { format: 'csv', sheets: [buildSheet(fileName, data)] } };
 }

@@ -5,12 +5,12 @@ import { readCsv } from './readCsv';
 import { readWantList } from './readWantList';
 import { readWorkbook } from './readWorkbook';
 
-function readText(bytes: Uint8Array): ReadResult {
+function readText(fileName: string, bytes: Uint8Array): ReadResult {
   const text = legacyHookDecode(bytes);
   // The decoder writes U+FFFD for bytes that are not Unicode text, and NUL occurs only in binary files.
   if (text.includes('\uFFFD') || text.includes('\0'))
     return { status: 'refused', reason: 'unsupportedEncoding' };
-  return text.trimStart().startsWith('<') ? readWantList(text) : readCsv(text);
+  return text.trimStart().startsWith('<') ? readWantList(text) : readCsv(fileName, text);
 }
 
 function selectImportableSheets(file: ImportFile): ReadResult {
@@ -29,6 +29,8 @@ function selectImportableSheets(file: ImportFile): ReadResult {
 
 /** Reads a CSV, TSV, xlsx or BrickLink XML file. A file that is read has at least one sheet. */
 export async function readImportFile(fileName: string, bytes: Uint8Array): Promise<ReadResult> {
-  const result = /\.xls[xm]$/i.test(fileName) ? await readWorkbook(bytes) : readText(bytes);
+  const result = /\.xls[xm]$/i.test(fileName)
+    ? await readWorkbook(fileName, bytes)
+    : readText(fileName, bytes);
   return result.status === 'read' ? selectImportableSheets(result.file) : result;
 }

@@ -21,7 +21,7 @@ function readAmount(
   const value = reader.getValue(row, field);
   if (value === '') return null;
   const cell = reader.getCell(row, field);
-  const { text, currencies } = splitCurrency(value);
+  const { text, currencies } = splitCurrency(value.replace(/^(~|≈|ca\.?|approx\.?)/i, ''));
   if (text === '' || isPlaceholder(text)) return null;
   const cents = typeof cell === 'number' ? roundToCents(cell) : parseCents(text, decimalSeparator);
   if (cents === 'ambiguous') return { reason: 'ambiguousAmount', value };
@@ -53,8 +53,10 @@ export function readRowAmounts(
 ): RowAmounts | Issue<SkipReason> {
   const paid = readAmount(reader, row, 'pricePaid', options);
   if (paid && 'reason' in paid) return paid;
-  const ownValue = readAmount(reader, row, 'ownValue', options);
-  if (ownValue && 'reason' in ownValue) return ownValue;
+  const valueResult = readAmount(reader, row, 'ownValue', options);
+  const isValueInvalid = valueResult !== null && 'reason' in valueResult;
+  if (isValueInvalid) warnings.push({ reason: 'invalidValue', value: valueResult.value });
+  const ownValue = isValueInvalid ? null : valueResult;
   const currencyText = reader.getValue(row, 'currency');
   const rowCurrency = readRowCurrency(currencyText, options.currency);
   if (rowCurrency === null) return { reason: 'invalidCurrency', value: currencyText };

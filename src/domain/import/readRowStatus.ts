@@ -46,16 +46,14 @@ function readMeaning(
   const value = reader.getValue(row, field);
   if (value === '') return {};
   // A column named after a state, such as "Sealed", holds yes or no.
-  const headerState = reader.findStatusMeaning(reader.getHeader(field))?.buildState;
+  const headerState = reader.listStatusMeanings(reader.getHeader(field))[0]?.buildState;
   const flag = headerState && parseFlag(value);
   if (flag === true) return { buildState: headerState };
   if (flag === false) return headerState === 'sealed' ? { isOpened: true } : { buildState: 'sealed' };
 
-  const meaning = reader.findStatusMeaning(value);
-  if (meaning) return meaning;
-  const partMeanings = value.split(/[,;/(]| - /).flatMap((part) => reader.findStatusMeaning(part) ?? []);
-  if (partMeanings.length === 0) warnings.push({ reason: 'unknownStatus', value });
-  return partMeanings.reduce((merged, partMeaning) => ({ ...partMeaning, ...merged }), {});
+  const meanings = reader.listStatusMeanings(value);
+  if (meanings.length === 0) warnings.push({ reason: 'unknownStatus', value });
+  return meanings.reduce((merged, meaning) => ({ ...meaning, ...merged }), {});
 }
 
 function selectBuildState(meaning: StatusMeaning, hasBuiltDate: boolean, defaultState: BuildState) {
@@ -85,14 +83,16 @@ export function readRowStatus(
   const meaning = { ...stateMeaning, ...readMeaning(reader, row, 'condition', warnings) };
   meaning.buildState = stateMeaning.buildState ?? meaning.buildState;
   const buildState = selectBuildState(meaning, reader.getValue(row, 'builtAt') !== '', defaultState);
-  const isWishlistRow = (meaning.buildState ?? defaultState) === 'wanted';
+  const isWishlistRow = meaning.buildState
+    ? meaning.buildState === 'wanted'
+    : defaultState === 'wanted' && !meaning.isOwned;
 
   const counts = { ownedCount: 0, wishlistCount: wishlistCount ?? 0 };
   if (ownedCount) counts.ownedCount = Math.max(ownedCount, quantity ?? 0);
   else if (wishlistCount || isWishlistRow)
     counts.wishlistCount = Math.max(wishlistCount ?? 0, quantity ?? 0, 1);
   else if (ownedCount === null) counts.ownedCount = quantity ?? (reader.hasField('owned') ? 0 : 1);
-  if (meaning.isNotOwned || counts.ownedCount + counts.wishlistCount === 0)
+  if (meaning.isOwned === false || counts.ownedCount + counts.wishlistCount === 0)
     return { reason: 'notOwned', value: '' };
 
   const isNew = buildState === 'sealed' || counts.ownedCount === 0;

@@ -1,10 +1,10 @@
 import { IMPORT_FIELDS } from './importFields';
-import { isBlankCell, type ImportSheet, type SourceRow } from './importFile';
+import { getCellText, isBlankCell, type ImportSheet, type SourceRow } from './importFile';
 import type { ImportOptions, ImportQuestion, Issue, SkipReason } from './importPlan';
 import { inferFormats } from './inferFormats';
 import { readItemReference, readRowContent, type ItemReference, type RowContent } from './readRow';
 import { createSheetReader, type SheetReader } from './sheetReader';
-import { parseFlag } from './valueAliases';
+import { isTotalLabel, parseFlag } from './valueAliases';
 
 export interface ParsedRow {
   rowNumber: number;
@@ -26,10 +26,16 @@ function hasContent(reader: SheetReader, row: SourceRow): boolean {
   });
 }
 
+/** A row of sums can hold a sum in the number column. A row that states its kind is always an item. */
+function isTotalRow(reader: SheetReader, row: SourceRow): boolean {
+  const labels = [getCellText(row.cells[0]), reader.getValue(row, 'setNum'), reader.getValue(row, 'name')];
+  return labels.some(isTotalLabel) && reader.getValue(row, 'kind') === '';
+}
+
 /** Reads every row without the catalog. */
 export function readSheetRows(sheet: ImportSheet, options: ImportOptions): ParsedSheet {
   const reader = createSheetReader(sheet, options.mapping);
-  const rows = sheet.rows.filter((row) => hasContent(reader, row));
+  const rows = sheet.rows.filter((row) => hasContent(reader, row) && !isTotalRow(reader, row));
   const { questions, ...formats } = inferFormats(reader, rows, options);
   const sheetOptions = { ...options, ...formats };
   const isMinifigSheet =

@@ -4,6 +4,7 @@ import { buildSheet } from './buildSheet';
 import type { Cell, ReadResult } from './importFile';
 import { BYTES_PER_MEGABYTE, MAX_WORKBOOK_MEGABYTES } from './importLimits';
 import { formatUtcDate } from './parseDate';
+import { isWishlistName } from './valueAliases';
 
 /** The reader fills the rectangle up to a sheet's last cell, however few cells hold a value. */
 const MAX_CELL_COUNT = 20_000_000;
@@ -34,7 +35,7 @@ function toCell(value: unknown): Cell {
   return value instanceof Date ? formatUtcDate(value) : '';
 }
 
-export async function readWorkbook(bytes: Uint8Array): Promise<ReadResult> {
+export async function readWorkbook(fileName: string, bytes: Uint8Array): Promise<ReadResult> {
   try {
     const entries = extractXmlEntries(bytes);
     if (!entries || Object.values(entries).some((entry) => countDeclaredCells(entry) > MAX_CELL_COUNT)) {
@@ -44,7 +45,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<ReadResult> {
     const worksheets = await readXlsxFile(zipSync(entries, { level: 0 }).buffer);
     const sheets = worksheets.map(({ sheet, data }) =>
       buildSheet(
-        sheet,
+        worksheets.length === 1 && isWishlistName(fileName) ? fileName : sheet,
         data.map((row) => row.map(toCell)),
       ),
     );

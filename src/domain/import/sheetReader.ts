@@ -1,9 +1,9 @@
-import { GENERIC_PRICE_KEYS, getHeaderKey } from './headerAliases';
+import { GENERIC_PRICE_KEYS, getHeaderKey, splitHeaderCurrency } from './headerAliases';
 import type { ColumnMapping, ImportField } from './importFields';
 import { getCellText, type Cell, type ImportSheet, type SourceRow } from './importFile';
-import { splitCurrency } from './parseAmount';
+
 import { readDate, type DateReadings } from './parseDate';
-import { findStatusMeaning, isPlaceholder, type StatusMeaning } from './valueAliases';
+import { isPlaceholder, listStatusMeanings, type StatusMeaning } from './valueAliases';
 
 /** Reads a sheet's rows by field. A field without a column reads as an empty cell. */
 export interface SheetReader {
@@ -17,7 +17,7 @@ export interface SheetReader {
   /** False when the header is a bare "Price", which on a wishlist row is the shop's price. */
   isPriceExplicit: boolean;
   readDate: (text: string) => DateReadings;
-  findStatusMeaning: (text: string) => StatusMeaning | undefined;
+  listStatusMeanings: (text: string) => StatusMeaning[];
 }
 
 /** Dates and states repeat across thousands of rows, and parsing them dominates a large import. */
@@ -53,11 +53,9 @@ export function createSheetReader({ headers }: ImportSheet, mapping: ColumnMappi
     getCell,
     getCells: ({ cells }, field) => indexesByField[field]?.map((index) => cells[index] ?? '') ?? [],
     getValue: (row, field) => (field in indexesByField ? getCellValue(getCell(row, field)) : ''),
-    getHeaderCurrencies: memoize(
-      (field) => splitCurrency(getHeader(field).replace(/[_()[\]]/g, ' ')).currencies,
-    ),
+    getHeaderCurrencies: memoize((field) => splitHeaderCurrency(getHeader(field)).currencies),
     isPriceExplicit: !GENERIC_PRICE_KEYS.has(getHeaderKey(getHeader('pricePaid'))),
     readDate: memoize(readDate),
-    findStatusMeaning: memoize(findStatusMeaning),
+    listStatusMeanings: memoize(listStatusMeanings),
   };
 }

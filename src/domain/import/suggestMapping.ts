@@ -1,12 +1,13 @@
 import { BOX_KEYS, findHeaderMatches, GENERIC_NUMBER_KEYS, getHeaderKey } from './headerAliases';
 import { IMPORT_FIELDS, REPEATABLE_FIELDS, type ColumnMapping, type ImportField } from './importFields';
-import { getCellText, type SourceRow } from './importFile';
+import { getCellText, isBlankCell, type SourceRow } from './importFile';
 import { isCatalogFigNum, isMinifigNumber, resemblesItemNumber } from './itemNumber';
 import { parseDecimal } from './parseAmount';
 import { readDate } from './parseDate';
-import { isPlaceholder, parseFlag, parseKind } from './valueAliases';
+import { isPlaceholder, listStatusMeanings, parseFlag, parseKind } from './valueAliases';
 
 const MAX_SAMPLE_COUNT = 40;
+const LAST_RANK = Number.MAX_SAFE_INTEGER;
 
 /** Returns the first values of a column that are not blank. */
 export function sampleColumn(rows: readonly SourceRow[], columnIndex: number): string[] {
@@ -36,6 +37,10 @@ function isDate(text: string): boolean {
   return (dayFirst ?? monthFirst) !== null;
 }
 
+function hasSeveralMeanings(headerKey: string): boolean {
+  return findHeaderMatches(headerKey).length > 1;
+}
+
 /** Decides from the values whether a header that has several meanings denotes `field`. */
 function fitsField(field: ImportField, headerKey: string, samples: readonly string[]): boolean {
   switch (field) {
@@ -44,12 +49,16 @@ function fitsField(field: ImportField, headerKey: string, samples: readonly stri
     case 'figNum':
       return headerKey !== 'rebrickableid' || samples.some(isMinifigNumber);
     case 'name':
-      return !samples.every(isNumeric);
+      return !hasSeveralMeanings(headerKey) || !samples.every(isNumeric);
     case 'quantity':
       if (headerKey === 'amount') return samples.every((text) => /^\d$/.test(text));
       return headerKey !== 'nombre' || isMajority(samples, isNumeric);
     case 'buildState':
-      return !isMajority(samples, isDate);
+      // "Status" can also be the shop's: "Retired", "Available".
+      return (
+        !isMajority(samples, isDate) &&
+        samples.some((text) => isFlag(text) || listStatusMeanings(text).length > 0)
+      );
     case 'purchaseDate':
       return !isMajority(samples, isFlag);
     case 'location':
@@ -68,12 +77,18 @@ function fitsField(field: ImportField, headerKey: string, samples: readonly stri
   }
 }
 
-/** Assigns each field to the column with its best alias. A column without values gets no field. */
+/** Assigns each field to the column with its best alias. */
 export function suggestMapping(headers: readonly string[], rows: readonly SourceRow[]): ColumnMapping {
   const candidates = headers.flatMap((header, columnIndex) => {
     const matches = findHeaderMatches(header);
-    const samples = matches.length > 0 ? sampleColumn(rows, columnIndex) : [];
-    if (samples.length === 0) return [];
+    if (matches.length === 0) return [];
+    if (rows.every(({ cells }) => isBlankCell(cells[columnIndex]))) {
+      // A list of custom minifigures has a number column without values.
+      return matches
+        .filter(({ field }) => field === 'setNum')
+        .map(({ field }) => ({ field, columnIndex, rank: LAST_RANK }));
+    }
+    const samples = sampleColumn(rows, columnIndex);
     const hasCatalogFigNums = samples.some(isCatalogFigNum);
     return matches
       .filter(({ field }) => fitsField(field, getHeaderKey(header), samples))

@@ -6,7 +6,7 @@ export interface StatusMeaning {
   buildState?: BuildState;
   condition?: Condition;
   isOpened?: boolean;
-  isNotOwned?: boolean;
+  isOwned?: boolean;
 }
 
 const STATUS_MEANINGS = indexAliases<StatusMeaning>([
@@ -40,10 +40,13 @@ const STATUS_MEANINGS = indexAliases<StatusMeaning>([
   ],
   [{ isOpened: true }, 'opened, open, open box, geöffnet, offen, abierto, ouvert'],
   [
-    { isNotOwned: true },
+    { isOwned: false },
     `sold, given away, gave away, returned, lost, not owned, verkauft, verschenkt, vendido, vendu, donné`,
   ],
-  [{}, 'owned, own, have, complete, im besitz, vorhanden, vollständig, tengo, completo, possédé, complet'],
+  [
+    { isOwned: true },
+    'owned, own, have, complete, im besitz, vorhanden, vollständig, tengo, completo, possédé, complet',
+  ],
   [{ condition: 'new' }, 'new, n, brand new, mint, neu, nuevo, neuf'],
   [
     { condition: 'new', isOpened: true },
@@ -80,11 +83,21 @@ const FREE_KEYS = new Set(
   parseAliases('free, gift, present, gwp, gratis, geschenk, geschenkt, regalo, gratuit, cadeau, offert'),
 );
 
+const TOTAL_PATTERN = /^(grand total|(sub)?totals?|totaux|totales|sum|summe|suma|somme|gesamt(summe)?):?$/i;
+
+const WISHLIST_NAME_PATTERN = /wish|want|wunsch|wünsche|dese[oa]|souhait|envies/i;
+
 const PLACEHOLDER_PATTERN =
   /^([-–—?]+|#?n\/?a|null|none|nan|unknown|tbd|k\. ?a\.|unbekannt|desconocido|inconnu)$/i;
 
 export function findStatusMeaning(text: string): StatusMeaning | undefined {
   return STATUS_MEANINGS.get(createAliasKey(text));
+}
+
+/** Returns the meaning of the whole text, or else those of its parts, as in "built, damaged". */
+export function listStatusMeanings(text: string): StatusMeaning[] {
+  const meaning = findStatusMeaning(text);
+  return meaning ? [meaning] : text.split(/[,;/(]| - /).flatMap((part) => findStatusMeaning(part) ?? []);
 }
 
 export function parseFlag(text: string): boolean | undefined {
@@ -99,6 +112,15 @@ export function parseKind(text: string): ItemKind | 'part' | undefined {
 /** True for a word that stands for a price of 0. */
 export function isFreePrice(text: string): boolean {
   return FREE_KEYS.has(createAliasKey(text));
+}
+
+export function isTotalLabel(text: string): boolean {
+  return TOTAL_PATTERN.test(text);
+}
+
+/** True when the name of a file or a sheet says that it is a wishlist. */
+export function isWishlistName(name: string): boolean {
+  return WISHLIST_NAME_PATTERN.test(name);
 }
 
 /** True for text that a sheet uses in the sense of an empty cell. */

@@ -138,6 +138,8 @@ export const importExport: Translation<typeof english> = {
       customSet: 'Nicht im Katalog; kommt als eigenes Set dazu',
       assumedVariant: 'Zu dieser Nummer gibt es mehrere Varianten; kommt als {{value}} dazu',
       variantByName: 'Über den Namen erkannt als {{value}}',
+      nameDiffers: 'Im Katalog hat diese Nummer einen anderen Namen; kommt als {{value}} dazu',
+      invalidValue: 'Der Wert „{{value}}“ ist kein Betrag; kommt ohne Wert dazu',
       invalidDate: '„{{value}}“ ist kein vollständiges Datum; kommt ohne Datum dazu',
       unknownStatus: '„{{value}}“ ist kein bekannter Status oder Zustand; es gilt die Vorgabe',
       mixedCurrencies: 'Der Wert {{value}} hat eine andere Währung als der Preis; kommt ohne Wert dazu',

@@ -133,6 +133,8 @@ export const importExport = {
       customSet: 'Not in the catalog; added as a custom set',
       assumedVariant: 'This number has several versions; added as {{value}}',
       variantByName: 'Matched by its name to {{value}}',
+      nameDiffers: 'The catalog has another name for this number; added as {{value}}',
+      invalidValue: 'The value “{{value}}” isn’t an amount; added without it',
       invalidDate: '“{{value}}” isn’t a complete date; added without it',
       unknownStatus: '“{{value}}” isn’t a known state or condition; the default applies',
       mixedCurrencies: 'The value {{value}} is in another currency than the price; added without it',

@@ -137,6 +137,8 @@ export const importExport: Translation<typeof english> = {
       customSet: 'No está en el catálogo; se añade como set propio',
       assumedVariant: 'Este número tiene varias versiones; se añade como {{value}}',
       variantByName: 'Identificado por su nombre como {{value}}',
+      nameDiffers: 'En el catálogo este número tiene otro nombre; se añade como {{value}}',
+      invalidValue: 'El valor «{{value}}» no es un importe; se añade sin él',
       invalidDate: '«{{value}}» no es una fecha completa; se añade sin ella',
       unknownStatus: '«{{value}}» no es un estado conocido; se usa el predeterminado',
       mixedCurrencies: 'El valor {{value}} está en otra moneda que el precio; se añade sin él',

@@ -141,6 +141,8 @@ export const importExport: Translation<typeof english> = {
       customSet: 'Absent du catalogue ; ajouté comme set personnalisé',
       assumedVariant: 'Ce numéro a plusieurs versions ; ajouté comme {{value}}',
       variantByName: 'Reconnu par son nom comme {{value}}',
+      nameDiffers: 'Ce numéro porte un autre nom au catalogue ; ajouté comme {{value}}',
+      invalidValue: 'La valeur « {{value}} » n’est pas un montant ; ajouté sans valeur',
       invalidDate: '« {{value}} » n’est pas une date complète ; ajouté sans date',
       unknownStatus: '« {{value}} » n’est pas un état connu ; la valeur par défaut s’applique',
       mixedCurrencies: 'La valeur {{value}} est dans une autre devise que le prix ; ajouté sans valeur',

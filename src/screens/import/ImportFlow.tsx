@@ -1,13 +1,13 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ImportPreview } from './ImportPreview';
+import { ImportReport, type CompletedImport } from './ImportReport';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useCommitImport, type OpenedFile } from '../../hooks/useImport';
-import { ImportPreview } from './ImportPreview';
-import { ImportReport, type CompletedImport } from './ImportReport';
 
 interface ImportFlowProps {
   openedFile: OpenedFile;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
 import { SectionHeader } from '../../components/Headers';
-import { BUILD_STATE_APPEARANCE } from '../../components/items/BuildStateBadge';
 import { ListRow, SwitchRow } from '../../components/ListRow';
+import { BUILD_STATE_APPEARANCE } from '../../components/items/BuildStateBadge';
 import { CollectionPickerSheet } from '../../components/pickers/CollectionPickerSheet';
 import { OptionSheet, type SheetOption } from '../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
