@@ -48,7 +48,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       // An async function without await is the plainest way to implement an asynchronous interface.
       '@typescript-eslint/require-await': 'off',
-      'import/order': ['error', { alphabetize: { order: 'asc' }, groups: ['builtin', 'external'] }],
+      'import/order': [
+        'error',
+        { alphabetize: { order: 'asc' }, groups: ['builtin', 'external', 'parent', 'index', 'sibling'] },
+      ],
       // tsc performs these checks, several times faster.
       'import/namespace': 'off',
       'import/no-unresolved': 'off',
