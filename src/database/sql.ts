@@ -1,4 +1,4 @@
-import type { SqlExecutor } from '../platform/sqlite';
+import type { SqlExecutor, SqlParameters } from '../platform/sqlite';
 
 type ColumnValue = string | number | boolean | null;
 
@@ -37,4 +37,15 @@ export async function insertRows<Column extends string>(
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     await executor.run(sql, [JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT))]);
   }
+}
+
+/** For a query that always returns a row, such as an aggregate. */
+export async function getRequiredRow<Row>(
+  executor: SqlExecutor,
+  sql: string,
+  parameters?: SqlParameters,
+): Promise<Row> {
+  const row = await executor.getFirst<Row>(sql, parameters);
+  if (!row) throw new Error(`Expected a row from: ${sql}`);
+  return row;
 }

@@ -1,7 +1,8 @@
-import { buildItemCondition, type SqlCondition } from './itemFilterSql';
 import type { ItemFilter } from '../domain/itemList';
-import { calculateGain, type Valuation, type ValueTotals } from '../domain/valuation';
+import { calculateGain, type ItemValuation, type Valuation, type ValueTotals } from '../domain/valuation';
 import type { SqlExecutor } from '../platform/sqlite';
+import { buildItemCondition, type SqlCondition } from './itemFilterSql';
+import { getRequiredRow } from './sql';
 
 /** The columns that `buildValuedItemsQuery` adds to those of the `items` view. */
 export interface ValuationColumns {
@@ -29,6 +30,7 @@ export function buildValuedItemsQuery(filter: ItemFilter, currency: string): Sql
     sql: `(
       SELECT i.*, i.currency <> target.currency AS isConverted, i.ownValueCents IS NOT NULL AS isOwnValue,
         ${convert('i.pricePaidCents', 'i.currency')} AS paidCents,
+        ${convert(estimateUsdCents, "'USD'")} AS estimateCents,
         CASE WHEN i.ownValueCents IS NOT NULL THEN ${convert('i.ownValueCents', 'i.currency')}
           ELSE ${convert(estimateUsdCents, "'USD'")} END AS valueCents
       FROM (
@@ -59,10 +61,16 @@ export async function getItemValuation(
   executor: SqlExecutor,
   id: string,
   currency: string,
-): Promise<Valuation | null> {
+): Promise<ItemValuation | null> {
   const { sql, parameters } = buildValuedItemsQuery({ ids: [id] }, currency);
-  const row = await executor.getFirst<ValuationColumns>(`SELECT * FROM ${sql}`, parameters);
-  return row && toValuation(row, currency);
+  const row = await executor.getFirst<ValuationColumns & { estimateCents: number | null }>(
+    `SELECT * FROM ${sql}`,
+    parameters,
+  );
+  if (!row) return null;
+  const estimate =
+    row.estimateCents === null ? null : { cents: row.estimateCents, currency, isApproximate: true };
+  return { ...toValuation(row, currency), estimate };
 }
 
 const TOTAL_EXPRESSIONS = {
@@ -114,10 +122,10 @@ export async function getValueTotals(
   currency: string,
 ): Promise<ValueTotals> {
   const { sql, parameters } = buildValuedItemsQuery(filter, currency);
-  const row = await executor.getFirst<ValueTotalsRow>(
+  const row = await getRequiredRow<ValueTotalsRow>(
+    executor,
     `SELECT ${VALUE_TOTALS_COLUMNS} FROM ${sql}`,
     parameters,
   );
-  if (!row) throw new Error('The aggregate query on valued items returned no row.');
   return toValueTotals(row, currency);
 }

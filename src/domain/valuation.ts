@@ -8,6 +8,11 @@ export interface Valuation {
   isOwnValue: boolean;
 }
 
+export interface ItemValuation extends Valuation {
+  /** The resale estimate, also when the user's own value replaces it. */
+  estimate: DisplayAmount | null;
+}
+
 export interface Gain extends DisplayAmount {
   /** Gain divided by the price paid; null when that price is 0. */
   ratio: number | null;

@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { MinifigPlaceholder } from './MinifigPlaceholder';
 import { getThumbnailUrl } from '../../domain/catalog';
 import type { ItemKind } from '../../domain/item';
 import { useAppContext } from '../../hooks/useAppContext';
 import { getPhotoUri } from '../../services/photos/photoFiles';
 import { getPlaceholderBackground, selectPlaceholder } from '../../theme/placeholders';
 import { PICTURE_BACKGROUND, radius } from '../../theme/tokens';
+import { MinifigPlaceholder } from './MinifigPlaceholder';
 
 interface ItemImageProps {
   kind?: ItemKind;
@@ -19,11 +19,14 @@ interface ItemImageProps {
   size?: number;
   /** Loads the full picture and not its thumbnail. */
   isLarge?: boolean;
+  /** Omits the placeholder's background, for a parent that paints it. */
+  isUntinted?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Shows the catalog picture, or else the user's first photo, and a placeholder until one of them loads. */
-export function ItemImage({ kind = 'set', seed, imageUrl, photoPath, size, isLarge, style }: ItemImageProps) {
+export function ItemImage(props: ItemImageProps) {
+  const { kind = 'set', seed, imageUrl, photoPath, size, isLarge, isUntinted, style } = props;
   const context = useAppContext();
   // The state holds URIs and not flags, so that it stays valid when a list recycles the row.
   const [failedUris, setFailedUris] = useState<readonly string[]>([]);
@@ -35,7 +38,8 @@ export function ItemImage({ kind = 'set', seed, imageUrl, photoPath, size, isLar
   const uri = [...catalogUris, photoUri].find((candidate) => candidate && !failedUris.includes(candidate));
   const isLoaded = uri === loadedUri;
   const placeholder = selectPlaceholder(seed);
-  const backgroundColor = isLoaded ? PICTURE_BACKGROUND : getPlaceholderBackground(placeholder);
+  const tint = isUntinted ? undefined : getPlaceholderBackground(placeholder);
+  const backgroundColor = isLoaded ? PICTURE_BACKGROUND : tint;
 
   return (
     <View
