@@ -1,7 +1,8 @@
-import type { AppContext } from './AppContext';
 import { openCollectionDatabase } from '../database/openCollectionDatabase';
 import type { Services } from '../platform/Services';
 import { createSettingsStore } from '../store/settingsStore';
+import type { AppContext } from './AppContext';
+import { applyPendingSettings, removeBackupLeftovers } from './backup/restoreRecovery';
 import { attachCatalog } from './catalog/attachCatalog';
 import { removeUnreferencedPhotoFiles } from './photos/photoFiles';
 import { applyTelemetryConsent } from './telemetry/applyTelemetryConsent';
@@ -21,6 +22,7 @@ export async function startApp(
   };
   try {
     await attachCatalog(context);
+    await applyPendingSettings(context);
     return context;
   } catch (error) {
     await database.close();
@@ -31,7 +33,11 @@ export async function startApp(
 /** Does the launch work that no screen waits for. A failed task is reported, and runs again on the next launch. */
 export async function runLaunchTasks(context: AppContext): Promise<void> {
   context.telemetry.track('app_opened');
-  const tasks = [context.files.excludeFromCloudBackup(), removeUnreferencedPhotoFiles(context)];
+  const tasks = [
+    context.files.excludeFromCloudBackup(),
+    removeUnreferencedPhotoFiles(context),
+    removeBackupLeftovers(context),
+  ];
   await Promise.all(
     tasks.map((task) => task.catch((error: unknown) => context.telemetry.captureError(error))),
   );

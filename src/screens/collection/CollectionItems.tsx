@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CollectionToolbar } from './CollectionToolbar';
-import { FilterChips } from './FilterChips';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -11,6 +9,9 @@ import { getDefaultLayout, type ItemFilter } from '../../domain/itemList';
 import { ALL_COLLECTIONS_KEY } from '../../domain/settings';
 import { useItemSelection } from '../../hooks/useItemSelection';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { BackupReminder } from './BackupReminder';
+import { CollectionToolbar } from './CollectionToolbar';
+import { FilterChips } from './FilterChips';
 
 interface CollectionItemsProps {
   /** Undefined shows every collection. */
@@ -32,6 +33,7 @@ export function CollectionItems({ collectionId, itemCount }: CollectionItemsProp
 
   const header = (
     <>
+      <BackupReminder />
       <FilterChips collectionId={collectionId} filter={chipFilter} onChange={setChipFilter} />
       <CollectionToolbar
         sort={sort}

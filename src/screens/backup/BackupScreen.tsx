@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button, TextButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenHeader } from '../../components/Headers';
+import { QueryView } from '../../components/QueryView';
+import { BottomBar, Screen, ScrollBody } from '../../components/Screen';
+import { useCreateBackup, useLastBackupText, useUserDataCounts } from '../../hooks/useBackup';
+import { useSetting } from '../../hooks/useSettings';
+import type { ScreenProps } from '../../navigation/types';
+import type { BackupRequest, BackupResult } from '../../services/backup/createBackup';
+import { BackupProblem } from './BackupProblem';
+import { BackupProgress } from './BackupProgress';
+import { UserDataSummary } from './UserDataSummary';
+
+function BackupPreview({ onStart }: { onStart: (destination: BackupRequest['destination']) => void }) {
+  const { t } = useTranslation();
+  const countsQuery = useUserDataCounts();
+  const hasBackup = useSetting('lastBackupAt') !== null;
+  const lastBackupText = useLastBackupText();
+  return (
+    <QueryView query={countsQuery}>
+      {(counts) => (
+        <>
+          <ScrollBody>
+            <EmptyState
+              icon="shield-alt"
+              iconColor="success"
+              title={t('backup.introTitle')}
+              message={t('backup.introMessage')}
+            />
+            <UserDataSummary counts={counts} />
+            <Banner
+              icon="history"
+              color={hasBackup ? 'success' : 'warning'}
+              title={lastBackupText}
+              message={hasBackup ? t('backup.changes', { count: counts.changedItemCount }) : undefined}
+            />
+          </ScrollBody>
+          <BottomBar>
+            <Button icon="download" label={t('backup.backUpNow')} onPress={() => onStart('directory')} />
+            <TextButton label={t('backup.shareFile')} onPress={() => onStart('shareSheet')} />
+          </BottomBar>
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
+  const { t } = useTranslation();
+  const createBackup = useCreateBackup();
+  const [outcome, setOutcome] = useState<BackupResult | { status: 'idle' | 'failed' }>({ status: 'idle' });
+
+  function renderBody() {
+    if (createBackup.isPending)
+      return <BackupProgress title={t('backup.writing')} fraction={createBackup.fraction} />;
+    switch (outcome.status) {
+      case 'idle':
+      case 'cancelled':
+        return <BackupPreview onStart={(destination) => createBackup.run(destination, setOutcome)} />;
+      case 'saved':
+      case 'shared':
+        return (
+          <ScrollBody>
+            <EmptyState
+              icon={outcome.status === 'saved' ? 'check' : 'share-alt'}
+              iconColor={outcome.status === 'saved' ? 'success' : 'info'}
+              title={t(`backup.${outcome.status}.title`)}
+              message={t(`backup.${outcome.status}.message`, { fileName: outcome.fileName })}
+            >
+              <Button label={t('common.done')} onPress={navigation.goBack} />
+            </EmptyState>
+          </ScrollBody>
+        );
+      default:
+        return (
+          <BackupProblem
+            problem={outcome.status}
+            actionLabel={t('common.retry')}
+            onAction={() => setOutcome({ status: 'idle' })}
+          />
+        );
+    }
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('backup.title')} />
+      {renderBody()}
+    </Screen>
+  );
+}

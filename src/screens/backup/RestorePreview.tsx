@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button, TextButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { BottomBar, ScrollBody } from '../../components/Screen';
+import { countAllItems, countUserData } from '../../domain/backupFormat';
+import { useUserDataCounts } from '../../hooks/useBackup';
+import { useFormatters } from '../../hooks/useSettings';
+import type { StagedRestore } from '../../services/backup/restoreBackup';
+import { UserDataSummary } from './UserDataSummary';
+
+interface RestorePreviewProps {
+  staged: StagedRestore;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function RestorePreview({ staged: { backup, isUndo }, onConfirm, onCancel }: RestorePreviewProps) {
+  const { t } = useTranslation();
+  const { formatLongDate } = useFormatters();
+  const { data: currentCounts } = useUserDataCounts();
+  const currentItemCount = currentCounts ? countAllItems(currentCounts) : 0;
+  return (
+    <>
+      <ScrollBody>
+        <EmptyState
+          icon="file-archive"
+          iconColor="success"
+          title={t('backup.restore.previewTitle', { date: formatLongDate(backup.createdAt) })}
+          message={t(isUndo ? 'backup.restore.undoMessage' : 'backup.restore.previewMessage')}
+        />
+        <UserDataSummary counts={countUserData(backup.data)} />
+        {currentItemCount > 0 && (
+          <Banner
+            icon="exclamation-triangle"
+            color="warning"
+            title={t('backup.restore.warningTitle')}
+            message={t('backup.restore.warningMessage', { count: currentItemCount })}
+          />
+        )}
+      </ScrollBody>
+      <BottomBar>
+        <Button
+          variant={currentItemCount > 0 ? 'danger' : 'primary'}
+          label={t('backup.restore.confirm')}
+          onPress={onConfirm}
+        />
+        <TextButton color="textMuted" label={t('common.cancel')} onPress={onCancel} />
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { countAllItems } from '../../domain/backupFormat';
+import { isBackupDue } from '../../domain/backupReminder';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useUserDataCounts } from '../../hooks/useBackup';
+import { useFormatters, useSetting } from '../../hooks/useSettings';
+import { joinDetails } from '../../i18n/descriptions';
+import { spacing } from '../../theme/tokens';
+
+export function BackupReminder() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getCurrentTime } = useAppContext();
+  const { formatDate } = useFormatters();
+  const lastBackupAt = useSetting('lastBackupAt');
+  const { data: counts } = useUserDataCounts();
+  if (!counts) return null;
+
+  const { changedItemCount } = counts;
+  if (!isBackupDue({ lastBackupAt, changedItemCount, itemCount: countAllItems(counts) }, getCurrentTime()))
+    return null;
+
+  const message = lastBackupAt
+    ? joinDetails([
+        t('backup.reminder.last', { date: formatDate(lastBackupAt) }),
+        t('backup.changes', { count: changedItemCount }),
+      ])
+    : t('backup.reminder.never');
+  return (
+    <View style={{ paddingVertical: spacing.xs }}>
+      <Banner
+        icon="shield-alt"
+        title={t('backup.reminder.title')}
+        message={message}
+        actionLabel={t('backup.reminder.action')}
+        onPress={() => navigation.navigate('Backup')}
+      />
+    </View>
+  );
+}
