@@ -1,5 +1,6 @@
 import { insertRows, selectJsonValues } from './sql';
 import type { MinifigCheck } from '../domain/item';
+import type { ChecklistEntry } from '../domain/minifigChecklist';
 import type { SqlExecutor } from '../platform/sqlite';
 
 const COLUMNS = ['ownedSetId', 'figNum', 'presentCount', 'requiredCount'] as const;
@@ -31,4 +32,34 @@ export function listMinifigChecks(
 
 export function insertMinifigChecks(executor: SqlExecutor, checks: readonly MinifigCheck[]): Promise<void> {
   return insertRows(executor, 'minifig_checks', COLUMNS, checks);
+}
+
+/** A figure that the catalog no longer lists has its number as its name. */
+export function listChecklistEntries(executor: SqlExecutor, ownedSetId: string): Promise<ChecklistEntry[]> {
+  return executor.getAll(
+    `SELECT c.ownedSetId, c.figNum, c.presentCount, c.requiredCount, coalesce(m.name, c.figNum) AS name, m.imageUrl
+     FROM minifig_checks c LEFT JOIN catalog.minifigs m ON m.figNum = c.figNum
+     WHERE c.ownedSetId = ? ORDER BY m.searchName, c.figNum`,
+    [ownedSetId],
+  );
+}
+
+/** Clamps `presentCount` to the range from 0 to the required count. */
+export async function updatePresentCount(
+  executor: SqlExecutor,
+  { ownedSetId, figNum, presentCount }: Omit<MinifigCheck, 'requiredCount'>,
+): Promise<void> {
+  await executor.run(
+    'UPDATE minifig_checks SET presentCount = max(0, min(?, requiredCount)) WHERE ownedSetId = ? AND figNum = ?',
+    [presentCount, ownedSetId, figNum],
+  );
+}
+
+/** Returns the IDs of the sets whose checklist lists the figure. */
+export async function listSetIdsByMinifig(executor: SqlExecutor, figNum: string): Promise<string[]> {
+  const rows = await executor.getAll<{ ownedSetId: string }>(
+    'SELECT ownedSetId FROM minifig_checks WHERE figNum = ?',
+    [figNum],
+  );
+  return rows.map(({ ownedSetId }) => ownedSetId);
 }

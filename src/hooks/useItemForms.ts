@@ -1,0 +1,39 @@
+import { useId } from 'react';
+import { useCatalogQuery, useUserDataMutation, useUserDataQuery } from './useDatabase';
+import { searchCatalogMinifigs } from '../database/catalog/catalogMinifigRepository';
+import { loadMinifigDraft, saveMinifigForm, type MinifigFormRequest } from '../services/items/minifigForm';
+import { findWish, loadSetDraft, saveSetForm, type SetFormRequest } from '../services/items/setForm';
+
+const MAX_SEARCH_RESULT_COUNT = 60;
+
+// A draft's key is unique to its editor, so that no editor opens with the cached draft of another.
+
+export function useSetDraft(request: SetFormRequest) {
+  return useUserDataQuery(['setDraft', useId()], (context) => loadSetDraft(context, request));
+}
+
+export function useMinifigDraft(request: MinifigFormRequest) {
+  return useUserDataQuery(['minifigDraft', useId()], (context) => loadMinifigDraft(context, request));
+}
+
+export function useSaveSetForm() {
+  return useUserDataMutation(saveSetForm);
+}
+
+export function useSaveMinifigForm() {
+  return useUserDataMutation(saveMinifigForm);
+}
+
+export function useWish(setNum: string, collectionId: string) {
+  return useUserDataQuery(['wish', setNum, collectionId], ({ database }) =>
+    findWish(database, setNum, collectionId),
+  );
+}
+
+export function useCatalogMinifigSearch(query: string) {
+  return useCatalogQuery(
+    ['minifigPicker', query],
+    ({ database }) => searchCatalogMinifigs(database, query, MAX_SEARCH_RESULT_COUNT),
+    { keepsPreviousData: true },
+  );
+}
