@@ -1,0 +1,85 @@
+import { useState, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { getPlaceholderBackground, selectPlaceholder } from '../../theme/placeholders';
+import { radius, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { ScreenHeader } from '../Headers';
+import { BottomBar, CONTENT_STYLE, Screen } from '../Screen';
+import { Column, Row } from '../Stack';
+import { ItemImage } from '../items/ItemImage';
+
+const HEADER_HEIGHT = 60;
+const PICTURE_HEIGHT = 210;
+
+interface DetailLayoutProps {
+  image: Pick<ComponentProps<typeof ItemImage>, 'kind' | 'seed' | 'imageUrl' | 'photoPath'>;
+  name: string;
+  description: string;
+  badges?: ReactNode;
+  headerActions?: ReactNode;
+  /** The buttons of a BottomBar. */
+  footer?: ReactNode;
+}
+
+/** A hero picture and a title above the children. The header floats, and turns opaque past the picture. */
+export function DetailLayout(props: PropsWithChildren<DetailLayoutProps>) {
+  const { image, name, description, badges, headerActions, footer, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [isPastPicture, setIsPastPicture] = useState(false);
+  const heroStyle = {
+    paddingTop: insets.top + HEADER_HEIGHT,
+    backgroundColor: getPlaceholderBackground(selectPlaceholder(image.seed)),
+  };
+  return (
+    <Screen isEdgeToEdge>
+      <View style={[styles.header, { paddingTop: insets.top }, isPastPicture && styles.opaqueHeader]}>
+        <ScreenHeader title={isPastPicture ? name : undefined} actions={headerActions} />
+      </View>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setIsPastPicture(nativeEvent.contentOffset.y > PICTURE_HEIGHT)}
+        contentContainerStyle={{ paddingBottom: (footer ? 0 : insets.bottom) + spacing.xl }}
+      >
+        <View style={heroStyle}>
+          <View style={CONTENT_STYLE}>
+            <ItemImage {...image} isLarge style={styles.picture} />
+          </View>
+        </View>
+        <Column style={styles.content}>
+          <Column gap="xs">
+            <AppText variant="label" color="textMuted">
+              {description}
+            </AppText>
+            <AppText role="heading" variant="title">
+              {name}
+            </AppText>
+          </Column>
+          {badges && (
+            <Row wraps style={styles.badges}>
+              {badges}
+            </Row>
+          )}
+          {children}
+        </Column>
+      </ScrollView>
+      {footer && (
+        <BottomBar>
+          <Row wraps align="stretch">
+            {footer}
+          </Row>
+        </BottomBar>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  opaqueHeader: { backgroundColor: colors.background, borderBottomWidth: 1, borderColor: colors.border },
+  picture: { height: PICTURE_HEIGHT, marginBottom: spacing.lg, borderRadius: radius.hero },
+  content: { ...CONTENT_STYLE, paddingTop: spacing.lg },
+  badges: { gap: 6, marginTop: -spacing.xs },
+}));

@@ -1,0 +1,59 @@
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { RowGroup } from '../../components/Card';
+import { SwitchRow } from '../../components/ListRow';
+import { parseAmountInput } from '../../domain/amountInput';
+import type { SetFormValues } from '../../domain/itemFormSchemas';
+import { useWish } from '../../hooks/useItemForms';
+
+export function WishSwitch() {
+  const { t } = useTranslation();
+  const { getValues, resetField } = useFormContext<SetFormValues>();
+  const { field } = useController<SetFormValues, 'isWish'>({ name: 'isWish' });
+
+  function handleChange(isWish: boolean) {
+    // A wish hides the amount fields, so an error in one of them would block Save invisibly.
+    for (const name of ['pricePaidCents', 'ownValueCents'] as const) {
+      if (parseAmountInput(getValues(name)).status === 'invalid') resetField(name);
+    }
+    field.onChange(isWish);
+  }
+
+  return (
+    <SwitchRow
+      icon="heart"
+      title={t('common.buildState.wanted')}
+      subtitle={t('items.editor.wishHint')}
+      isOn={field.value}
+      onChange={handleChange}
+    />
+  );
+}
+
+interface WishOfferProps {
+  setNum: string;
+  collectionId: string;
+  isWish: boolean;
+}
+
+/** Appears when the chosen collection already has the new set on its wishlist. */
+export function WishOffer({ setNum, collectionId, isWish }: WishOfferProps) {
+  const { t } = useTranslation();
+  const { data: wish } = useWish(setNum, collectionId);
+  const { field } = useController<SetFormValues, 'replacesWish'>({ name: 'replacesWish' });
+  if (!wish) return null;
+  if (isWish) return <Banner icon="heart" color="danger" title={t('items.editor.alreadyWished')} />;
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon="gift"
+        iconColor="success"
+        title={t('items.gotIt')}
+        subtitle={t('items.editor.gotItHint')}
+        isOn={field.value}
+        onChange={field.onChange}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { SearchSheet } from '../../components/form/SearchSheet';
+import { ItemImage } from '../../components/items/ItemImage';
+import type { CatalogMinifig } from '../../domain/catalog';
+import { useCatalogMinifigSearch } from '../../hooks/useItemForms';
+
+interface MinifigSearchSheetProps {
+  initialQuery: string;
+  onSelect: (minifig: CatalogMinifig) => void;
+}
+
+export function MinifigSearchSheet({ initialQuery, onSelect }: MinifigSearchSheetProps) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState(initialQuery);
+  const searchQuery = useCatalogMinifigSearch(query);
+  const hasNoMatch = query.trim() !== '' && !searchQuery.isPlaceholderData;
+  return (
+    <SearchSheet
+      title={t('items.minifig.findInCatalog')}
+      field={{ label: t('items.minifig.searchLabel'), autoFocus: true, value: query, onChangeText: setQuery }}
+      entries={searchQuery.data ?? []}
+      getRowProps={({ figNum, name, imageUrl }) => ({
+        title: name,
+        subtitle: figNum,
+        leading: <ItemImage kind="minifig" seed={figNum} imageUrl={imageUrl} size={48} />,
+      })}
+      emptyState={
+        <QueryView query={searchQuery}>
+          {() => (
+            <EmptyState
+              icon="search"
+              title={t(hasNoMatch ? 'collection.noMatchTitle' : 'items.minifig.searchTitle')}
+              message={t(hasNoMatch ? 'items.minifig.noMatchMessage' : 'items.minifig.searchMessage')}
+            />
+          )}
+        </QueryView>
+      }
+      onSelect={onSelect}
+    />
+  );
+}
