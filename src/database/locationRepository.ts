@@ -1,4 +1,5 @@
-import { insertRows } from './sql';
+import { insertRows, selectJsonValues } from './sql';
+import type { Timestamp } from '../domain/dates';
 import type { Location } from '../domain/location';
 import { buildLocationTree, type LocationItemCounts, type LocationTree } from '../domain/locationTree';
 import { createNameKey, createSortKey, normalizeSearchText } from '../domain/text';
@@ -42,4 +43,29 @@ export async function loadLocationTree(executor: SqlExecutor): Promise<LocationT
 
 export async function hasLocation(executor: SqlExecutor, id: string): Promise<boolean> {
   return (await executor.getFirst('SELECT 1 FROM locations WHERE id = ?', [id])) !== null;
+}
+
+/** Includes wishlist rows, which no count shows but which also refer to the location. */
+export async function listReferringItemIds(executor: SqlExecutor, locationId: string): Promise<string[]> {
+  const rows = await executor.getAll<{ id: string }>(
+    `SELECT id FROM owned_sets WHERE locationId = $locationId
+     UNION ALL SELECT id FROM owned_minifigs WHERE locationId = $locationId`,
+    { locationId },
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function deleteLocationRow(transaction: SqlExecutor, id: string): Promise<void> {
+  await transaction.run('DELETE FROM locations WHERE id = ?', [id]);
+}
+
+export async function updateLastCheckedAt(
+  executor: SqlExecutor,
+  ids: readonly string[],
+  timestamp: Timestamp,
+): Promise<void> {
+  await executor.run(`UPDATE locations SET lastCheckedAt = ? WHERE id IN ${selectJsonValues()}`, [
+    timestamp,
+    JSON.stringify(ids),
+  ]);
 }

@@ -35,6 +35,12 @@ export interface Location {
   lastCheckedAt: Timestamp | null;
 }
 
+const PATH_SEPARATOR_PATTERN = /[>›]/;
+
+export function hasPathSeparator(name: string): boolean {
+  return PATH_SEPARATOR_PATTERN.test(name);
+}
+
 export function formatLocationPath(names: readonly string[]): string {
   return names.join(' › ');
 }
@@ -42,7 +48,7 @@ export function formatLocationPath(names: readonly string[]): string {
 /** Splits "Attic > Bin 3" or "Attic › Bin 3" into its names. */
 export function parseLocationPath(path: string): string[] {
   return path
-    .split(/[>›]/)
+    .split(PATH_SEPARATOR_PATTERN)
     .map((name) => name.trim())
     .filter(Boolean);
 }

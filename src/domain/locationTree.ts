@@ -84,6 +84,19 @@ export function listSubtreeIds(node: LocationNode): string[] {
   return flattenNodes([node]).map(({ id }) => id);
 }
 
+/** A null `parentId` gives the top level. */
+export function listChildren(tree: LocationTree, parentId: string | null): LocationNode[] {
+  return parentId === null ? tree.roots : (tree.nodesById.get(parentId)?.children ?? []);
+}
+
+/** Returns the ancestors of `location`, starting at its root. */
+export function listAncestors({ nodesById }: LocationTree, location: Location): LocationNode[] {
+  const getParent = ({ parentId }: Location) => (parentId === null ? undefined : nodesById.get(parentId));
+  const ancestors: LocationNode[] = [];
+  for (let parent = getParent(location); parent; parent = getParent(parent)) ancestors.push(parent);
+  return ancestors.reverse();
+}
+
 /** Returns the locations whose path contains every word of `query`. */
 export function searchLocations(
   nodes: readonly LocationNode[],
@@ -102,4 +115,10 @@ export function sumItemCounts(allCounts: readonly ItemCounts[]): ItemCounts {
     }),
     NO_ITEMS,
   );
+}
+
+export function getLocationNode(tree: LocationTree, id: string): LocationNode {
+  const node = tree.nodesById.get(id);
+  if (!node) throw new Error(`Location ${id} does not exist.`);
+  return node;
 }

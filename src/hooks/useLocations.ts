@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useUserDataMutation, useUserDataQuery } from './useDatabase';
 import { loadLocationTree } from '../database/locationRepository';
+import { deleteLocation, undoLocationDeletion } from '../services/locations/deleteLocation';
+import {
+  createLocations,
+  moveLocation,
+  reorderLocations,
+  updateLocation,
+} from '../services/locations/editLocations';
 import { resolveLocationPaths } from '../services/locations/resolveLocationPaths';
+import { showToast } from '../store/toastStore';
 
 export function useLocationTree() {
   return useUserDataQuery(['locationTree'], ({ database }) => loadLocationTree(database));
@@ -23,4 +31,34 @@ export function useCreateLocationPath() {
     );
     return locationIds[0] ?? null;
   });
+}
+
+export function useCreateLocations() {
+  return useUserDataMutation(createLocations);
+}
+
+export function useUpdateLocation() {
+  return useUserDataMutation(updateLocation);
+}
+
+export function useMoveLocation() {
+  return useUserDataMutation(moveLocation);
+}
+
+export function useReorderLocations() {
+  return useUserDataMutation(reorderLocations);
+}
+
+/** Returns a function that deletes a location, and then offers an undo in a toast. */
+export function useDeleteLocation() {
+  const { t } = useTranslation();
+  const remove = useUserDataMutation(deleteLocation);
+  const undo = useUserDataMutation(undoLocationDeletion);
+
+  return (id: string, replacementId: string | null, onDone: () => void) =>
+    remove.run({ id, replacementId }, (deletion) => {
+      const message = t('locations.deletion.done', { name: deletion.location.name });
+      showToast({ message, onUndo: () => undo.run(deletion) });
+      onDone();
+    });
 }
