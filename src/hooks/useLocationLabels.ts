@@ -1,0 +1,19 @@
+import { useAsyncAction } from './useAsyncAction';
+import { useUserDataQuery } from './useDatabase';
+import { useSetting } from './useSettings';
+import { loadLocationTree } from '../database/locationRepository';
+import { loadLocationLabel } from '../services/labels/locationLabel';
+import { printLocationLabels } from '../services/labels/printLocationLabels';
+
+export function useLocationLabel(locationId: string) {
+  const language = useSetting('language');
+  return useUserDataQuery(
+    ['locationLabel', locationId, language],
+    async (context) => loadLocationLabel(context, await loadLocationTree(context.database), locationId),
+    { keepsPreviousData: true },
+  );
+}
+
+export function usePrintLocationLabels() {
+  return useAsyncAction(printLocationLabels);
+}
