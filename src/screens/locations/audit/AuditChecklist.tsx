@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { AuditScanner } from './AuditScanner';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { GroupedRow } from '../../../components/Card';
+import { SectionHeader } from '../../../components/Headers';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { BottomBar, CONTENT_STYLE } from '../../../components/Screen';
+import { Column } from '../../../components/Stack';
+import { ItemRow } from '../../../components/items/ItemRow';
+import type { ItemSummary } from '../../../domain/itemList';
+import type { LocationNode } from '../../../domain/locationTree';
+import type { LocationAudit } from '../../../hooks/useLocationAudit';
+import { joinDetails } from '../../../i18n/descriptions';
+import { spacing } from '../../../theme/tokens';
+import { getItemCaption } from '../getItemCaption';
+
+interface AuditChecklistProps {
+  node: LocationNode;
+  audit: LocationAudit;
+  expectedItems: readonly ItemSummary[];
+  onFinish: () => void;
+}
+
+export function AuditChecklist({ node, audit, expectedItems, onFinish }: AuditChecklistProps) {
+  const { t } = useTranslation();
+  const { foundCount, missingItems, misplacedItems, unownedItems } = audit.report;
+  const missingIds = new Set(missingItems.map(({ id }) => id));
+  const expectedCount = expectedItems.length;
+  const surplusCount = misplacedItems.length + unownedItems.length;
+  const progress = joinDetails([
+    t('locations.audit.progress', { foundCount, expectedCount }),
+    surplusCount > 0 && t('locations.audit.surplus', { count: surplusCount }),
+  ]);
+
+  return (
+    <>
+      <FlashList
+        data={expectedItems}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === expectedCount - 1}>
+            <ItemRow
+              item={item}
+              {...getItemCaption(item, node.id)}
+              isSelected={!missingIds.has(item.id)}
+              onPress={audit.toggleItem}
+            />
+          </GroupedRow>
+        )}
+        ListHeaderComponent={
+          <Column style={{ paddingBottom: spacing.md }}>
+            <AuditScanner audit={audit} />
+            <SectionHeader
+              title={t('locations.audit.expected')}
+              action={
+                missingIds.size > 0
+                  ? { label: t('locations.audit.tickAll'), onPress: audit.markAllSeen }
+                  : undefined
+              }
+            />
+          </Column>
+        }
+        ListEmptyComponent={<AppText color="textMuted">{t('locations.audit.nothingExpected')}</AppText>}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        style={CONTENT_STYLE}
+        contentContainerStyle={{ paddingBottom: spacing.lg }}
+      />
+      <BottomBar>
+        <AppText variant="labelStrong">{progress}</AppText>
+        <ProgressBar fraction={foundCount / Math.max(1, expectedCount)} accessibilityLabel={progress} />
+        <Button label={t('locations.audit.finish')} onPress={onFinish} style={{ marginTop: spacing.xs }} />
+      </BottomBar>
+    </>
+  );
+}

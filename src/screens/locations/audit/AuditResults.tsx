@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAuditFindings, type Finding, type FindingGroup } from './useAuditFindings';
+import { Banner } from '../../../components/Banner';
+import { Button, TextButton } from '../../../components/Button';
+import { GroupedRow } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { SectionHeader } from '../../../components/Headers';
+import { ListRow } from '../../../components/ListRow';
+import { BottomBar, CONTENT_STYLE, ScrollBody } from '../../../components/Screen';
+import { Row } from '../../../components/Stack';
+import { ItemImage } from '../../../components/items/ItemImage';
+import type { LocationNode } from '../../../domain/locationTree';
+import type { LocationAudit } from '../../../hooks/useLocationAudit';
+import { spacing } from '../../../theme/tokens';
+
+function FindingRow({ group, finding }: { group: FindingGroup; finding: Finding }) {
+  const { findings, title, fixAll } = group;
+  const { name, details, image, fix, onPress } = finding;
+  const isFirst = finding === findings[0];
+  return (
+    <>
+      {isFirst && (
+        <View style={styles.groupHeader}>
+          <SectionHeader title={title} action={findings.length > 1 ? fixAll : undefined} />
+        </View>
+      )}
+      <GroupedRow isFirst={isFirst} isLast={finding === findings.at(-1)}>
+        <ListRow
+          isTitleStrong
+          leading={<ItemImage {...image} size={48} />}
+          title={name}
+          subtitle={details}
+          onPress={onPress}
+          action={<TextButton {...fix} accessibilityLabel={`${fix.label}: ${name}`} />}
+        />
+      </GroupedRow>
+    </>
+  );
+}
+
+interface AuditResultsProps {
+  node: LocationNode;
+  audit: LocationAudit;
+  onResume: () => void;
+}
+
+export function AuditResults({ node, audit, onResume }: AuditResultsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const groups = useAuditFindings(node, audit);
+  const rows = groups.flatMap((group) => group.findings.map((finding) => ({ group, finding })));
+  const { foundCount, missingItems } = audit.report;
+  const progress = t('locations.audit.progress', {
+    foundCount,
+    expectedCount: foundCount + missingItems.length,
+  });
+
+  return (
+    <>
+      {rows.length === 0 ? (
+        <ScrollBody>
+          <EmptyState
+            icon="check"
+            iconColor="success"
+            title={t('locations.audit.allClear')}
+            message={progress}
+          />
+        </ScrollBody>
+      ) : (
+        <FlashList
+          data={rows}
+          keyExtractor={({ finding }) => finding.key}
+          renderItem={({ item }) => <FindingRow {...item} />}
+          ListHeaderComponent={
+            <Banner
+              icon="clipboard-check"
+              title={t('locations.audit.differences', { count: rows.length })}
+              message={progress}
+            />
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          style={CONTENT_STYLE}
+          contentContainerStyle={styles.content}
+        />
+      )}
+      <BottomBar>
+        <Row wraps>
+          <Button fills variant="secondary" label={t('locations.audit.resume')} onPress={onResume} />
+          <Button fills label={t('common.done')} onPress={() => navigation.goBack()} />
+        </Row>
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  groupHeader: { paddingVertical: spacing.md },
+  content: { paddingBottom: spacing.lg },
+});

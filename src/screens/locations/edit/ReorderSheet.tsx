@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '../../../components/Button';
+import { GroupedRow } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { Row } from '../../../components/Stack';
+import { Sheet } from '../../../components/sheets/Sheet';
+import { useSheetControls } from '../../../components/sheets/SheetHost';
+import type { Location } from '../../../domain/location';
+import { useAppContext } from '../../../hooks/useAppContext';
+import { useReorderLocations } from '../../../hooks/useLocations';
+
+interface ReorderSheetProps {
+  parentId: string | null;
+  /** The children of `parentId`, in display order. */
+  locations: readonly Location[];
+}
+
+export function ReorderSheet({ parentId, locations }: ReorderSheetProps) {
+  const { t } = useTranslation();
+  const { haptics } = useAppContext();
+  const { closeSheet } = useSheetControls();
+  const reorderLocations = useReorderLocations();
+  const [orderedLocations, setOrderedLocations] = useState(locations);
+  const lastIndex = orderedLocations.length - 1;
+
+  function moveToIndex(location: Location, targetIndex: number) {
+    haptics.playFeedback('selection');
+    const others = orderedLocations.filter(({ id }) => id !== location.id);
+    setOrderedLocations([...others.slice(0, targetIndex), location, ...others.slice(targetIndex)]);
+  }
+
+  function renderButtons(location: Location, index: number) {
+    const moves = [
+      { icon: 'angle-double-up', labelKey: 'moveFirst', targetIndex: 0 },
+      { icon: 'arrow-up', labelKey: 'moveUp', targetIndex: Math.max(0, index - 1) },
+      { icon: 'arrow-down', labelKey: 'moveDown', targetIndex: Math.min(lastIndex, index + 1) },
+    ] as const;
+    return moves.map(({ icon, labelKey, targetIndex }) => (
+      <IconButton
+        key={icon}
+        isPlain
+        icon={icon}
+        accessibilityLabel={t(`locations.reorder.${labelKey}`, { name: location.name })}
+        isDisabled={targetIndex === index}
+        onPress={() => moveToIndex(location, targetIndex)}
+      />
+    ));
+  }
+
+  const saveOrder = (orderedIds: string[] | null) =>
+    reorderLocations.run({ parentId, orderedIds }, closeSheet);
+  const footer = (
+    <Row wraps>
+      <Button
+        fills
+        variant="secondary"
+        label={t('locations.reorder.byName')}
+        onPress={() => saveOrder(null)}
+      />
+      <Button
+        fills
+        label={t('common.save')}
+        onPress={() => saveOrder(orderedLocations.map(({ id }) => id))}
+      />
+    </Row>
+  );
+
+  return (
+    <Sheet title={t('locations.reorder.title')} hasOwnList footer={footer}>
+      <FlashList
+        data={orderedLocations}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item, index }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === lastIndex}>
+            <ListRow
+              icon={item.icon}
+              title={item.name}
+              action={<Row gap="none">{renderButtons(item, index)}</Row>}
+            />
+          </GroupedRow>
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,117 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { LabelOutputBar } from './LabelOutputBar';
+import { LabelPreview } from './LabelPreview';
+import { AppText } from '../../../components/AppText';
+import { GroupedRow } from '../../../components/Card';
+import { ScreenHeader, SectionHeader } from '../../../components/Headers';
+import { IconTile } from '../../../components/Icon';
+import { CheckIndicator } from '../../../components/Indicators';
+import { QueryView } from '../../../components/QueryView';
+import { CONTENT_STYLE, Screen } from '../../../components/Screen';
+import { Column } from '../../../components/Stack';
+import { Touchable } from '../../../components/Touchable';
+import { flattenNodes, type LocationNode } from '../../../domain/locationTree';
+import { toggleMember } from '../../../domain/toggleMember';
+import { useLocationTree } from '../../../hooks/useLocations';
+import type { ScreenProps } from '../../../navigation/types';
+import { spacing } from '../../../theme/tokens';
+import { LocationView } from '../LocationView';
+
+const MAX_INDENTED_DEPTH = 4;
+
+/** `nodes` is in display order. The first one is the least deep. */
+function LabelChooser({ nodes, initialNodes }: Record<'nodes' | 'initialNodes', readonly LocationNode[]>) {
+  const { t } = useTranslation();
+  const [selectedIds, setSelectedIds] = useState(() => new Set(initialNodes.map(({ id }) => id)));
+  const previewNode = nodes.find(({ id }) => selectedIds.has(id)) ?? nodes[0];
+  const isAllSelected = selectedIds.size === nodes.length;
+  const hasChoice = nodes.length > 1;
+
+  function renderRow({ item, index }: { item: LocationNode; index: number }) {
+    const depth = Math.min(item.depth - (nodes[0]?.depth ?? 0), MAX_INDENTED_DEPTH);
+    return (
+      <GroupedRow isFirst={index === 0} isLast={index === nodes.length - 1}>
+        <Touchable
+          role="checkbox"
+          aria-checked={selectedIds.has(item.id)}
+          accessibilityLabel={item.path}
+          onPress={() => setSelectedIds(toggleMember(selectedIds, item.id))}
+          style={[styles.row, { paddingLeft: spacing.md + depth * spacing.lg }]}
+        >
+          <IconTile name={item.icon} />
+          <AppText numberOfLines={2} style={styles.name}>
+            {item.name}
+          </AppText>
+          <CheckIndicator isChecked={selectedIds.has(item.id)} />
+        </Touchable>
+      </GroupedRow>
+    );
+  }
+
+  const header = (
+    <Column style={styles.header}>
+      {previewNode && <LabelPreview locationId={previewNode.id} />}
+      <AppText variant="label" color="textMuted">
+        {t('locations.labels.purpose')} {t('locations.labels.durability')}
+      </AppText>
+      {hasChoice && (
+        <SectionHeader
+          title={t('common.tabs.locations')}
+          action={{
+            label: t(isAllSelected ? 'locations.selectNone' : 'collection.selection.selectAll'),
+            onPress: () => setSelectedIds(new Set(isAllSelected ? [] : nodes.map(({ id }) => id))),
+          }}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <>
+      <ScreenHeader isModal title={t('locations.labels.title')} />
+      <FlashList
+        data={hasChoice ? nodes : []}
+        keyExtractor={({ id }) => id}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        style={CONTENT_STYLE}
+        contentContainerStyle={styles.content}
+      />
+      <LabelOutputBar locationIds={selectedIds} />
+    </>
+  );
+}
+
+export function LocationLabelsScreen({ route }: ScreenProps<'LocationLabels'>) {
+  const { locationId } = route.params;
+  const treeQuery = useLocationTree();
+  return (
+    <Screen>
+      {locationId === null ? (
+        <QueryView query={treeQuery}>
+          {({ nodes }) => <LabelChooser nodes={nodes} initialNodes={nodes} />}
+        </QueryView>
+      ) : (
+        <LocationView locationId={locationId}>
+          {(node) => <LabelChooser nodes={flattenNodes([node])} initialNodes={[node]} />}
+        </LocationView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+  header: { paddingBottom: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingRight: spacing.md,
+    paddingVertical: 10,
+  },
+  name: { flex: 1 },
+});

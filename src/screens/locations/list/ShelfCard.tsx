@@ -1,0 +1,117 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LocationChips } from './LocationChips';
+import { AppText } from '../../../components/AppText';
+import { useCardStyles } from '../../../components/Card';
+import { Icon, IconTile, type IconName } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Stack';
+import { Touchable } from '../../../components/Touchable';
+import { ItemImage } from '../../../components/items/ItemImage';
+import { getItemImageProps } from '../../../components/items/itemPresentation';
+import { countItems, type ItemCounts, type LocationNode } from '../../../domain/locationTree';
+import { useItems } from '../../../hooks/useItems';
+import { useFormatters } from '../../../hooks/useSettings';
+import { describeItemCounts } from '../../../i18n/descriptions';
+import { createThemedStyles } from '../../../theme/ThemeContext';
+import { radius, spacing } from '../../../theme/tokens';
+import { useOpenLocation } from '../useOpenLocation';
+
+const PICTURE_SIZE = 58;
+const CARD_PADDING = 14;
+
+/** A top-level location, or "Unassigned" when `id` is null. */
+export interface ShelfLocation extends ItemCounts {
+  id: string | null;
+  name: string;
+  icon: IconName;
+  children: readonly LocationNode[];
+}
+
+interface ShelfCardProps {
+  location: ShelfLocation;
+  width: number;
+}
+
+/** Shows the newest items. When they do not all fit, the last slot counts the others. */
+function ShelfPictures({ location, width }: ShelfCardProps) {
+  const styles = useStyles();
+  const { formatNumber } = useFormatters();
+  const slotCount = Math.floor((width - 2 * CARD_PADDING) / (PICTURE_SIZE + spacing.sm));
+  const itemCount = countItems(location);
+  const pictureCount = itemCount > slotCount ? slotCount - 1 : itemCount;
+  const { data: items = [] } = useItems({ locationId: location.id }, 'dateAdded', slotCount);
+  return (
+    <View>
+      <Row style={styles.pictures}>
+        {items.slice(0, pictureCount).map((item, index) => (
+          <ItemImage key={index} {...getItemImageProps(item)} style={styles.picture} />
+        ))}
+        {itemCount > pictureCount && items.length > 0 && (
+          <AppText
+            variant="bodyStrong"
+            color="textMuted"
+            isCentered
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.1}
+            style={styles.remainder}
+          >
+            +{formatNumber(itemCount - pictureCount)}
+          </AppText>
+        )}
+      </Row>
+      <View style={styles.board} />
+    </View>
+  );
+}
+
+export function ShelfCard({ location, width }: ShelfCardProps) {
+  const { t } = useTranslation();
+  const cardStyles = useCardStyles();
+  const styles = useStyles();
+  const openLocation = useOpenLocation();
+  const { id, name, icon, children } = location;
+  const description = describeItemCounts(t, location);
+  return (
+    <View style={cardStyles.card}>
+      <Touchable
+        accessibilityLabel={`${name}, ${description}`}
+        onPress={() => openLocation(id)}
+        style={styles.summary}
+      >
+        <Row gap="md">
+          <IconTile name={icon} color={id === null ? 'textMuted' : 'accentText'} />
+          <Column fills gap="none">
+            <AppText variant="section" numberOfLines={2}>
+              {name}
+            </AppText>
+            <AppText variant="label" color="textMuted">
+              {description}
+            </AppText>
+          </Column>
+          <Icon name="chevron-right" size={12} color="textMuted" />
+        </Row>
+        {countItems(location) > 0 && <ShelfPictures location={location} width={width} />}
+      </Touchable>
+      {children.length > 0 && (
+        <View style={styles.chips}>
+          <LocationChips nodes={children} onShowAll={() => openLocation(id)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  summary: { gap: spacing.md, padding: CARD_PADDING },
+  pictures: { height: PICTURE_SIZE, paddingLeft: spacing.xs },
+  picture: {
+    width: PICTURE_SIZE,
+    height: PICTURE_SIZE,
+    borderTopLeftRadius: radius.tile,
+    borderTopRightRadius: radius.tile,
+  },
+  remainder: { flex: 1, fontSize: 14 },
+  board: { height: 5, borderRadius: radius.pill, backgroundColor: colors.switchTrack },
+  // Each chip's touch target is taller than the chip, and supplies part of the spacing.
+  chips: { marginTop: -spacing.sm, paddingHorizontal: CARD_PADDING, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,63 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ShelfCard, type ShelfLocation } from './ShelfCard';
+import { TextButton } from '../../../components/Button';
+import { useOpenSheet } from '../../../components/sheets/SheetHost';
+import { countItems, type LocationTree } from '../../../domain/locationTree';
+import { spacing } from '../../../theme/tokens';
+import { ReorderSheet } from '../edit/ReorderSheet';
+
+const MIN_CARD_WIDTH = 360;
+const CARD_MARGIN = spacing.md / 2;
+const LIST_PADDING = spacing.lg - CARD_MARGIN;
+
+/** Shows a card for each top-level location, and then one for the unassigned items. */
+export function ShelfList({ tree: { roots, unassignedCounts } }: { tree: LocationTree }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const listWidth = useWindowDimensions().width - 2 * LIST_PADDING;
+  const columnCount = Math.max(1, Math.floor(listWidth / MIN_CARD_WIDTH));
+  const cardWidth = listWidth / columnCount - 2 * CARD_MARGIN;
+
+  const locations: ShelfLocation[] = [...roots];
+  if (countItems(unassignedCounts) > 0) {
+    locations.push({
+      ...unassignedCounts,
+      id: null,
+      name: t('common.unassigned'),
+      icon: 'inbox',
+      children: [],
+    });
+  }
+
+  return (
+    <FlashList
+      data={locations}
+      numColumns={columnCount}
+      keyExtractor={({ id }) => id ?? 'unassigned'}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <ShelfCard location={item} width={cardWidth} />
+        </View>
+      )}
+      ListFooterComponent={
+        roots.length > 1 ? (
+          <TextButton
+            label={t('locations.reorder.title')}
+            onPress={() => openSheet(<ReorderSheet parentId={null} locations={roots} />)}
+          />
+        ) : null
+      }
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: LIST_PADDING, paddingBottom: spacing.lg },
+  cell: { padding: CARD_MARGIN },
+});
