@@ -1,19 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import type { DeviceLocale, KeyValueStorage } from '../../src/platform/device';
-import type { FileStore } from '../../src/platform/files';
-import type { CatalogClient } from '../../src/platform/server';
-import type { Services } from '../../src/platform/Services';
-import type { BundledCatalog, SqliteDriver } from '../../src/platform/sqlite';
-import { createFakeArchive } from '../fakes/archive/createFakeArchive';
-import { createSeededRandom } from '../fakes/createSeededRandom';
-import { createFakeHaptics } from '../fakes/FakeHaptics';
-import { createFakeLinks } from '../fakes/FakeLinks';
-import { createFakeNoticeService } from '../fakes/FakeNoticeService';
-import { createFakePermissions } from '../fakes/FakePermissions';
-import { createFakeTelemetry } from '../fakes/FakeTelemetry';
-import { createFakeDatePicker, createFakeScanner } from '../fakes/headlessComponents';
 import { createNodeFileStore } from './createNodeFileStore';
 import { createNodeSqliteDriver } from './createNodeSqliteDriver';
 import {
@@ -23,6 +10,19 @@ import {
   createFakeViewCapture,
 } from './nodeOutput';
 import { createFakeDocumentPicker, createFakePhotoPicker } from './nodePickers';
+import type { Services } from '../../src/platform/Services';
+import type { DeviceLocale, KeyValueStorage } from '../../src/platform/device';
+import type { FileStore } from '../../src/platform/files';
+import type { CatalogClient } from '../../src/platform/server';
+import type { BundledCatalog, SqliteDriver } from '../../src/platform/sqlite';
+import { createFakeHaptics } from '../fakes/FakeHaptics';
+import { createFakeLinks } from '../fakes/FakeLinks';
+import { createFakeNoticeService } from '../fakes/FakeNoticeService';
+import { createFakePermissions } from '../fakes/FakePermissions';
+import { createFakeTelemetry } from '../fakes/FakeTelemetry';
+import { createFakeArchive } from '../fakes/archive/createFakeArchive';
+import { createSeededRandom } from '../fakes/createSeededRandom';
+import { createFakeDatePicker, createFakeScanner } from '../fakes/headlessComponents';
 
 export interface NodeServicesOptions {
   /** Holds all persistent state, so a second call with the same directory is a relaunch. */

@@ -1,23 +1,24 @@
 import packageJson from '../../package.json';
-import { createCatalogClient } from '../../src/api/catalogClient';
-import { createTelemetryClient } from '../../src/api/telemetryClient';
-import { createSettingsStorageAdapter } from '../../src/platform/adapters/settingsStorageAdapter';
-import { createSqliteAdapter } from '../../src/platform/adapters/sqliteAdapter';
-import type { Device } from '../../src/platform/device';
-import type { Services } from '../../src/platform/Services';
-import { createFakeArchive } from '../fakes/archive/createFakeArchive';
-import { createFakeHaptics } from '../fakes/FakeHaptics';
-import { createFakeLinks } from '../fakes/FakeLinks';
-import { createFakeNoticeService } from '../fakes/FakeNoticeService';
-import { createFakePermissions } from '../fakes/FakePermissions';
+import { DateInput } from './fakes/DateInput';
+import { TypedCodeScanner } from './fakes/TypedCodeScanner';
 import { createBrowserFileStore } from './fakes/browserFileStore';
 import { createBrowserImageProcessor } from './fakes/browserImageProcessor';
 import { createBrowserPrinting, createBrowserSharing, createBrowserViewCapture } from './fakes/browserOutput';
 import { createBrowserDocumentPicker, createBrowserPhotoPicker } from './fakes/browserPickers';
-import { DateInput } from './fakes/DateInput';
 import { fetchBundledCatalog } from './fakes/fetchBundledCatalog';
-import { TypedCodeScanner } from './fakes/TypedCodeScanner';
 import type { PreviewOptions } from './previewOptions';
+import { createCatalogClient } from '../../src/api/catalogClient';
+import { createTelemetryClient } from '../../src/api/telemetryClient';
+import type { Services } from '../../src/platform/Services';
+import { createCryptoAdapter } from '../../src/platform/adapters/cryptoAdapter';
+import { createSettingsStorageAdapter } from '../../src/platform/adapters/settingsStorageAdapter';
+import { createSqliteAdapter } from '../../src/platform/adapters/sqliteAdapter';
+import type { Device } from '../../src/platform/device';
+import { createFakeHaptics } from '../fakes/FakeHaptics';
+import { createFakeLinks } from '../fakes/FakeLinks';
+import { createFakeNoticeService } from '../fakes/FakeNoticeService';
+import { createFakePermissions } from '../fakes/FakePermissions';
+import { createFakeArchive } from '../fakes/archive/createFakeArchive';
 
 function createBrowserDevice({ language = navigator.language, offline }: PreviewOptions): Device {
   const { language: languageCode, region } = new Intl.Locale(language).maximize();
@@ -34,11 +35,6 @@ function createBrowserDevice({ language = navigator.language, offline }: Preview
   };
 }
 
-async function calculateSha256(bytes: Uint8Array): Promise<string> {
-  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', new Uint8Array(bytes)));
-  return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
-}
-
 export async function createPreviewServices(options: PreviewOptions): Promise<Services> {
   const apiUrl = options.api ?? process.env.EXPO_PUBLIC_API_URL;
   const clockOffsetMs = options.now ? Date.parse(options.now) - Date.now() : 0;
@@ -49,6 +45,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
   links.initialUrl = options.link ?? null;
 
   return {
+    ...createCryptoAdapter(),
     sqlite: createSqliteAdapter(),
     bundledCatalog: await fetchBundledCatalog(),
     settingsStorage: createSettingsStorageAdapter(),
@@ -71,7 +68,5 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     telemetry: createTelemetryClient(apiUrl, packageJson.version),
     getCurrentTime: () => new Date(Date.now() + clockOffsetMs),
     getRandomNumber: Math.random,
-    createId: () => crypto.randomUUID(),
-    calculateSha256,
   };
 }

@@ -1,0 +1,4 @@
+declare module '*.db' {
+  const assetId: number;
+  export default assetId;
+}
