@@ -1,7 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './e2e/support/chromium';
 
-const { PREVIEW_URL, PREVIEW_PORT = '8083' } = process.env;
+/** A running preview to test. Without it, the preview is exported and served on PREVIEW_PORT. */
+const PREVIEW_URL = process.env.PREVIEW_URL;
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8083';
 
 export default defineConfig({
   globalSetup: './test/setup/prepareSampleCatalog.ts',

@@ -2,9 +2,9 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { getServerEnvironment } from '../dev/serverEnvironment';
 import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from './postgres';
 import { REPOSITORY_DIRECTORY, runServerCommand } from './runServerCommand';
+import { getServerEnvironment } from '../dev/serverEnvironment';
 
 /** Calls `operation` with the settings of a migrated database and a data directory that exist only meanwhile. */
 export function withTemporaryServer(operation: (settings: Record<string, string>) => void): void {
