@@ -42,4 +42,5 @@ def allow_cross_origin_requests(response: Response) -> Response:
     # The API is public and uses no credentials, so any origin may call it.
     response.access_control_allow_origin = "*"
     response.headers["Access-Control-Allow-Headers"] = "*"
+    response.headers["Access-Control-Expose-Headers"] = "Content-Range, ETag"
     return response

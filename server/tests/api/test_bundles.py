@@ -85,6 +85,12 @@ def test_bundle_download_can_resume(client, manifest):
     assert response.data == client.get(manifest["url"]).data[10:]
 
 
+def test_browser_can_read_the_content_range(client, manifest):
+    headers = client.head(manifest["url"]).headers
+
+    assert "Content-Range" in headers["Access-Control-Expose-Headers"]
+
+
 @pytest.mark.parametrize("name", ["0" * 64, "..%2Fdownloads%2Fsets", "%00"])
 def test_unknown_bundle_is_404(client, manifest, name):
     assert client.get(f"/catalog/bundles/{name}.json.gz").status_code == 404
