@@ -1,6 +1,6 @@
 import { selectJsonValues } from './sql';
 import type { ItemFilter } from '../domain/itemList';
-import { parseSearchTerms, type SearchTerm } from '../domain/searchTerm';
+import { parseSearchTerms } from '../domain/searchTerm';
 import type { SqlValue } from '../platform/sqlite';
 
 export interface SqlCondition {
@@ -28,14 +28,12 @@ function combineConditions(conditions: readonly SqlCondition[], operator: 'AND' 
   };
 }
 
-/** Normalization has removed every GLOB metacharacter from the term. */
-function matchTerm(column: string, { text, isWholeNumber }: SearchTerm): SqlCondition {
-  return isWholeNumber
-    ? { sql: `' ' || ${column} || ' ' GLOB ?`, parameters: [`*[^0-9]${text}[^0-9]*`] }
-    : { sql: `${column} GLOB ?`, parameters: [`*${text}*`] };
+function matchTerm(column: string, term: string): SqlCondition {
+  const text = term.startsWith(' ') ? `' ' || ${column} || ' '` : column;
+  return { sql: `instr(${text}, ?)`, parameters: [term] };
 }
 
-function matchTextLocationOrTheme(term: SearchTerm): SqlCondition {
+function matchTextLocationOrTheme(term: string): SqlCondition {
   const { sql, parameters } = matchTerm('searchText', term);
   const matchingThemes = `(SELECT themeId FROM catalog.themes CROSS JOIN catalog.theme_ancestors ON ancestorId = id WHERE ${sql})`;
   const alternatives = [
@@ -50,9 +48,9 @@ function matchTextLocationOrTheme(term: SearchTerm): SqlCondition {
 }
 
 /** Matches a set that contains one figure whose name has every term. The block table spares most rows. */
-function matchContainedMinifig(terms: readonly SearchTerm[]): SqlCondition {
+function matchContainedMinifig(terms: readonly string[]): SqlCondition {
   const { sql, parameters } = combineConditions(
-    ['blockText', 'searchName'].flatMap((column) => terms.map((term) => matchTerm(column, term))),
+    terms.flatMap((term) => [matchTerm('blockText', term.trim()), matchTerm('searchName', term)]),
     'AND',
   );
   return {
@@ -69,7 +67,7 @@ function matchContainedMinifig(terms: readonly SearchTerm[]): SqlCondition {
 function buildSearchCondition(query: string): SqlCondition {
   const terms = parseSearchTerms(query);
   const directMatch = combineConditions(terms.map(matchTextLocationOrTheme), 'AND');
-  if (terms.every(({ text }) => text.length < MIN_MINIFIG_QUERY_LENGTH)) return directMatch;
+  if (terms.every((term) => term.trim().length < MIN_MINIFIG_QUERY_LENGTH)) return directMatch;
   return combineConditions([directMatch, matchContainedMinifig(terms)], 'OR');
 }
 

@@ -1,21 +1,21 @@
 import { splitSearchTerms } from './text';
 
 const MAX_TERM_COUNT = 8;
+const MAX_SHORT_TERM_LENGTH = 2;
 
-export interface SearchTerm {
-  text: string;
-  /** True when the term must not be part of a longer number: "bin 3" excludes Bin 30 and set 31120. */
-  isWholeNumber: boolean;
-}
-
-export function parseSearchTerms(query: string): SearchTerm[] {
-  const texts = splitSearchTerms(query).slice(0, MAX_TERM_COUNT);
-  return texts.map((text) => ({ text, isWholeNumber: texts.length > 1 && /^\d{1,2}$/.test(text) }));
+/**
+ * Returns the strings that a search text, padded with a space on both sides, must contain. A short term that
+ * qualifies another one must start a word, and a short number must be a whole word: "bin 3" excludes Bin 30.
+ */
+export function parseSearchTerms(query: string): string[] {
+  const terms = splitSearchTerms(query).slice(0, MAX_TERM_COUNT);
+  return terms.map((term) => {
+    if (terms.length === 1 || term.length > MAX_SHORT_TERM_LENGTH) return term;
+    return /^\d+$/.test(term) ? ` ${term} ` : ` ${term}`;
+  });
 }
 
 /** `searchText` must be normalized. */
-export function matchesSearchTerms(searchText: string, terms: readonly SearchTerm[]): boolean {
-  return terms.every(({ text, isWholeNumber }) =>
-    isWholeNumber ? searchText.split(/\D+/).includes(text) : searchText.includes(text),
-  );
+export function matchesSearchTerms(searchText: string, terms: readonly string[]): boolean {
+  return terms.every((term) => ` ${searchText} `.includes(term));
 }
