@@ -10,8 +10,9 @@ import { createRandomSource } from './randomSource';
 import { selectCatalogSets } from '../../src/database/catalog/catalogSetRepository';
 import { listCollections, saveCollections } from '../../src/database/collectionRepository';
 import { saveOwnedMinifigs } from '../../src/database/ownedMinifigRepository';
+import { insertRetireNotices, listWishlistRetireDates } from '../../src/database/retireNoticeRepository';
 import { ACCENT_HEXES } from '../../src/domain/settings';
-import type { AppContext } from '../../src/services/AppContext';
+import { getTimestamp, type AppContext } from '../../src/services/AppContext';
 import { buildCollection } from '../../src/services/collections/collectionService';
 import { completeOnboarding } from '../../src/services/collections/completeOnboarding';
 import { writeOwnedSets } from '../../src/services/items/ownedSetService';
@@ -26,6 +27,7 @@ export async function loadDemoCollection(
   seed = 1,
 ): Promise<void> {
   await completeOnboarding(context);
+  await context.settings.updateSettings({ lastBackupAt: getTimestamp(context) });
   const random = createRandomSource(seed);
 
   await context.database.runTransaction(async (transaction) => {
@@ -49,6 +51,19 @@ export async function loadDemoCollection(
     await saveOwnedMinifigs(
       transaction,
       await buildDemoMinifigs(demo, transaction, Math.floor(setCount / SETS_PER_MINIFIG)),
+    );
+
+    const retireDates = await listWishlistRetireDates(transaction);
+    await insertRetireNotices(
+      transaction,
+      retireDates
+        .filter(({ setNum }) => WISHLIST_SET_NUMS.slice(0, 2).includes(setNum))
+        .map((entry) => ({
+          ...entry,
+          id: context.createId(),
+          isSeen: false,
+          createdAt: getTimestamp(context),
+        })),
     );
 
     // One figure is missing from the Medieval Blacksmith, and from about one checklist in twenty.

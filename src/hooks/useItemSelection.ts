@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { toggleMember } from '../domain/toggleMember';
 import { useAsyncAction } from './useAsyncAction';
 import { listItemIds } from '../database/itemRepository';
 import type { ItemFilter } from '../domain/itemList';
@@ -16,13 +17,7 @@ export function useItemSelection(): ItemSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const loadIds = useAsyncAction(({ database }, filter: ItemFilter) => listItemIds(database, filter));
 
-  const toggleItem = useCallback((id: string) => {
-    setSelectedIds((previousIds) => {
-      const ids = new Set(previousIds);
-      if (!ids.delete(id)) ids.add(id);
-      return ids;
-    });
-  }, []);
+  const toggleItem = useCallback((id: string) => setSelectedIds((ids) => toggleMember(ids, id)), []);
 
   return {
     selectedIds,

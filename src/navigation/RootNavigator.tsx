@@ -1,4 +1,3 @@
-import { useReducedMotion } from 'react-native-reanimated';
 import { TabNavigator } from './TabNavigator';
 import { useAppContext } from '../hooks/useAppContext';
 import { addScreens } from './groups/addScreens';
@@ -9,20 +8,22 @@ import { itemScreens } from './groups/itemScreens';
 import { locationScreens } from './groups/locationScreens';
 import { settingsScreens } from './groups/settingsScreens';
 import { statsScreens } from './groups/statsScreens';
-import { Stack, STACK_OPTIONS } from './navigators';
+import { Stack, useStackOptions } from './navigators';
 import { useLaunchCatalogCheck } from '../hooks/useCatalogUpdate';
 import { useLocationDeepLinks } from '../hooks/useLocationLinks';
+import { useNoticeTaps } from '../hooks/useRetireNotices';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 
 export function RootNavigator() {
   const { settings } = useAppContext();
-  const isMotionReduced = useReducedMotion();
+  const screenOptions = useStackOptions();
   useLaunchCatalogCheck();
   useLocationDeepLinks();
+  useNoticeTaps();
   return (
     <Stack.Navigator
       initialRouteName={settings.getState().isOnboardingComplete ? 'Tabs' : 'Onboarding'}
-      screenOptions={{ ...STACK_OPTIONS, ...(isMotionReduced && { animation: 'none' }) }}
+      screenOptions={screenOptions}
     >
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="Tabs" component={TabNavigator} />
