@@ -49,6 +49,7 @@ export function defineTour(
 
       async function capture(name: string) {
         await page.waitForTimeout(SETTLE_TIME_MS);
+        await page.waitForFunction(() => [...document.images].every((image) => image.complete));
         await page.screenshot({ path: `build/screenshots/${variantName}/${name}.png` });
         expect
           .soft(await page.locator('body').innerText(), `Unresolved text in ${name}`)

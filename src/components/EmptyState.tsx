@@ -9,14 +9,19 @@ import stackIllustration from '../../assets/images/illustration-stack.png';
 import type { ColorName } from '../theme/palettes';
 import { spacing } from '../theme/tokens';
 
-const ILLUSTRATIONS = { shelf: shelfIllustration, stack: stackIllustration };
+const ILLUSTRATIONS = {
+  shelf: { source: shelfIllustration, aspectRatio: 4 / 3 },
+  stack: { source: stackIllustration, aspectRatio: 1 },
+};
 
+/** `size` is the height. */
 export function Illustration({ name, size }: { name: keyof typeof ILLUSTRATIONS; size: number }) {
+  const { source, aspectRatio } = ILLUSTRATIONS[name];
   return (
     <Image
-      source={ILLUSTRATIONS[name]}
+      source={source}
       contentFit="contain"
-      style={{ width: size, height: size }}
+      style={{ width: size * aspectRatio, height: size }}
       aria-hidden
     />
   );

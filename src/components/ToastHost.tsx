@@ -13,8 +13,8 @@ import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens';
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 7_000;
 
-/** Clears a tab bar or a BottomBar. */
-const BOTTOM_OFFSET = 84;
+/** Clears a BottomBar, or a tab bar with its floating button. */
+const BOTTOM_OFFSET = 136;
 
 function ToastView({ toast }: { toast: Toast }) {
   const { t } = useTranslation();

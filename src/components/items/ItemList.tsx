@@ -86,6 +86,8 @@ export function ItemList(props: ItemListProps) {
   return (
     <>
       <FlashList
+        // FlashList keeps the old row positions when its column count changes.
+        key={columnCount}
         data={items}
         numColumns={columnCount}
         keyExtractor={({ id }) => id}

@@ -19,11 +19,17 @@ import {
 /** Below this width, in units of the font size, the badge shows only its icon. */
 const MIN_WIDTH_FOR_BADGE_LABEL = 360;
 
+/** A longer caption, such as a full path, takes the room of the badge's label. */
+const MAX_SHORT_CAPTION_LENGTH = 20;
+
 export const ItemRow = memo(function ItemRow(props: ItemViewProps) {
   const { item, caption, captionIcon, isSelected } = props;
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const isBadgeCompact = isSelected !== undefined || width / fontScale < MIN_WIDTH_FOR_BADGE_LABEL;
+  const isBadgeCompact =
+    isSelected !== undefined ||
+    caption.length > MAX_SHORT_CAPTION_LENGTH ||
+    width / fontScale < MIN_WIDTH_FOR_BADGE_LABEL;
   return (
     <Touchable {...getItemTouchableProps(t, props)} style={styles.row}>
       {isSelected !== undefined && <CheckIndicator isChecked={isSelected} />}

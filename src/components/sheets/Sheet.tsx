@@ -47,12 +47,14 @@ export function Sheet({
 
   useBackButton(isTopmost ? dismissSheet : null);
 
+  // A sheet that another one covers slides away, and returns when that one closes.
+  useEffect(() => offset.set(withTiming(isTopmost ? 0 : height, TIMING)), [isTopmost, height, offset]);
+
   useEffect(() => {
-    offset.set(withTiming(isClosing ? height : 0, TIMING));
     if (!isClosing) return;
     const timeout = setTimeout(removeSheet, TIMING.duration);
     return () => clearTimeout(timeout);
-  }, [isClosing, height, offset, removeSheet]);
+  }, [isClosing, removeSheet]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)

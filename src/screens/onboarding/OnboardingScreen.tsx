@@ -61,7 +61,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
     <Screen hasPattern>
       <ScrollBody style={styles.body}>
         <Column align="center" justify="flex-end" style={styles.introduction}>
-          <Illustration name="shelf" size={Math.min(width * 0.82, height * 0.36)} />
+          <Illustration name="shelf" size={Math.min(width * 0.74, height * (height < 700 ? 0.24 : 0.35))} />
           <Wordmark fontSize={40} />
           <AppText color="textMuted" isCentered style={styles.tagline}>
             {t('onboarding.tagline')}
