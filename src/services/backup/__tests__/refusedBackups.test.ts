@@ -89,9 +89,11 @@ test('too many entries are refused', async () => {
 });
 
 test('an oversized backup.json is refused', async () => {
-  jest
-    .spyOn(context.files, 'getInfo')
-    .mockResolvedValue({ sizeBytes: MAX_BACKUP_JSON_BYTES + 1, isDirectory: false });
+  const { getInfo } = context.files;
+  context.files.getInfo = async (uri) =>
+    uri.endsWith(BACKUP_JSON_NAME)
+      ? { sizeBytes: MAX_BACKUP_JSON_BYTES + 1, isDirectory: false }
+      : getInfo(uri);
 
   await expectRefusal(entries, 'tooLarge');
 });
