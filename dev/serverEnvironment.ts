@@ -13,3 +13,6 @@ export const SAMPLE_SOURCE_DIRECTORY = path.join(__dirname, 'catalog-sample');
 export function getServerEnvironment() {
   return { ...DEVELOPMENT_SETTINGS, ...process.env };
 }
+
+/** The admin login that `npm run dev` creates in the development database. */
+export const DEVELOPMENT_OPERATOR = { email: 'operator@example.com', password: 'studshelf-development' };

@@ -2,12 +2,30 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from './postgres';
-import { REPOSITORY_DIRECTORY, runServerCommand } from './runServerCommand';
 import { getServerEnvironment } from '../dev/serverEnvironment';
+import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from './postgres';
+import {
+  assertServerInstalled,
+  REPOSITORY_DIRECTORY,
+  runServerCommand,
+  type ServerSettings,
+} from './runServerCommand';
+
+/** The catalog that the app's bundle contains, and that the preview serves. */
+export const BUNDLED_CATALOG_PATH = path.join(REPOSITORY_DIRECTORY, 'assets/catalog/catalog.db');
+
+/** Converts the server's current bundle to a catalog database. */
+export function runBundleScript(outputPath: string, settings: ServerSettings = {}): void {
+  execFileSync('npx', ['tsx', 'scripts/bundleCatalog.ts', '--output', outputPath], {
+    cwd: REPOSITORY_DIRECTORY,
+    env: { ...process.env, ...settings },
+    stdio: 'pipe',
+  });
+}
 
 /** Calls `operation` with the settings of a migrated database and a data directory that exist only meanwhile. */
-export function withTemporaryServer(operation: (settings: Record<string, string>) => void): void {
+export function withTemporaryServer(operation: (settings: ServerSettings) => void): void {
+  assertServerInstalled();
   const databaseUrl = replaceDatabaseName(
     getServerEnvironment().DATABASE_URL,
     `studshelf_tmp_${process.pid}`,
@@ -32,10 +50,6 @@ export function buildIsolatedCatalog(sourceDirectory: string, outputPath: string
       { ...settings, CATALOG_SOURCE_DIRECTORY: sourceDirectory },
       'pipe',
     );
-    execFileSync('npx', ['tsx', 'scripts/bundleCatalog.ts', '--output', outputPath], {
-      cwd: REPOSITORY_DIRECTORY,
-      env: { ...process.env, ...settings },
-      stdio: 'pipe',
-    });
+    runBundleScript(outputPath, settings);
   });
 }

@@ -1,0 +1,46 @@
+import path from 'node:path';
+import { SAMPLE_SOURCE_DIRECTORY } from '../../dev/serverEnvironment';
+import { BUNDLED_CATALOG_PATH, runBundleScript } from '../buildIsolatedCatalog';
+import { classifyCatalog } from '../release/classifyCatalog';
+import { isSuccessful, runServerCommand, type ServerSettings } from '../runServerCommand';
+
+// The development database alternates between the sample and the complete sources.
+const BUILD_ARGUMENTS = ['catalog', 'build', '--allow-set-count-drop'];
+
+function buildFromDownloads(): void {
+  const operatorFileArguments = [
+    ...['--set-details', path.join(SAMPLE_SOURCE_DIRECTORY, 'set_details.csv')],
+    ...['--minifig-codes', path.join(SAMPLE_SOURCE_DIRECTORY, 'minifig_codes.csv')],
+  ];
+  runServerCommand([...BUILD_ARGUMENTS, ...operatorFileArguments], {
+    DOWNLOAD_TIMEOUT_SECONDS: '3',
+    DOWNLOAD_ATTEMPTS: '1',
+  });
+}
+
+/** Returns the settings with which later builds read the same sources. */
+function buildCatalog(): ServerSettings {
+  console.log('Building the catalog…');
+  if (process.env.CATALOG_SOURCE_DIRECTORY) {
+    const settings = { CATALOG_SOURCE_DIRECTORY: path.resolve(process.env.CATALOG_SOURCE_DIRECTORY) };
+    runServerCommand(BUILD_ARGUMENTS, settings);
+    return settings;
+  }
+  if (isSuccessful(buildFromDownloads)) return {};
+  console.log('The download failed, so the catalog is built from the sample in dev/catalog-sample.');
+  const settings = { CATALOG_SOURCE_DIRECTORY: SAMPLE_SOURCE_DIRECTORY };
+  runServerCommand(BUILD_ARGUMENTS, settings);
+  return settings;
+}
+
+/** Keeps a catalog from the complete sources. Otherwise builds one, so that a sample gives way once a download works. */
+export async function prepareCatalog(): Promise<ServerSettings> {
+  const isReusable =
+    !process.env.CATALOG_SOURCE_DIRECTORY &&
+    isSuccessful(() => runBundleScript(BUNDLED_CATALOG_PATH)) &&
+    (await classifyCatalog(BUNDLED_CATALOG_PATH)) !== 'sample';
+  if (isReusable) return {};
+  const settings = buildCatalog();
+  runBundleScript(BUNDLED_CATALOG_PATH);
+  return settings;
+}

@@ -1,0 +1,9 @@
+/** Runs a script's main function. A failure prints its message, without a stack trace, and exits with 1. */
+export function runScript(main: () => unknown): void {
+  Promise.resolve()
+    .then(main)
+    .catch((error: unknown) => {
+      console.error(String(error));
+      process.exitCode = 1;
+    });
+}
