@@ -1,0 +1,42 @@
+import { matchPrefix } from '../support/AppDriver';
+import { defineTour } from '../support/defineTour';
+
+defineTour('wishlist', { demo: true }, async ({ app, page, t, capture }) => {
+  await app.press(matchPrefix(t('common.tabs.wishlist')));
+  await app.getText('Tree House').waitFor();
+  await capture('wishlist');
+  await app.press(t('wishlist.switch', { name: t('common.allCollections') }));
+  await capture('wishlist-switcher');
+  await page.mouse.click(10, 10);
+
+  await app.press(t('wishlist.news.title'));
+  await capture('wishlist-news');
+  await app.press(t('common.back'));
+
+  await app.press(t('wishlist.moreActions', { name: 'Tree House' }));
+  await app.press(t('wishlist.favorite'));
+  await capture('wishlist-actions');
+  await page.mouse.click(10, 10);
+  await app.press(t('wishlist.moreActions', { name: 'Hogwarts Castle' }));
+  await app.press(t('wishlist.reserved'));
+  await page.mouse.click(10, 10);
+  await capture('wishlist-gift-flags');
+
+  await app.press(t('wishlist.gift.share'));
+  await capture('gift-list');
+  await app.press(t('wishlist.gift.preview'));
+  await capture('gift-list-preview');
+  await app.press(t('common.back'));
+  await app.press(t('wishlist.gift.selectNone'));
+  await app.press(matchPrefix('Tree House'));
+  await app.press(t('wishlist.gift.preview'));
+  await capture('gift-list-preview-one-set');
+});
+
+defineTour('empty wishlist', {}, async ({ app, t, capture }) => {
+  await app.press(t('onboarding.skip'));
+  await app.press(t('common.tabs.wishlist'));
+  await capture('wishlist-empty');
+  await app.press(t('wishlist.news.title'));
+  await capture('wishlist-news-empty');
+});

@@ -1,0 +1,82 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { createTestContext } from '../../../../test/createTestContext';
+import { addCollection, addLocation, addSet } from '../../../../test/factories';
+import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
+import { findOwnedSet } from '../../../database/ownedSetRepository';
+import { listWishlistEntries } from '../../../database/wishlistRepository';
+
+it('opens a sub-theme and filters its sets by ownership', async () => {
+  const context = await createTestContext();
+  await addSet(context, '76139-1');
+  await renderApp(context.fakes);
+
+  await pressControl('Explore');
+  await pressControl(/^Super Heroes, 1 of \d+ owned$/);
+  await pressControl(/^DC · 1 \//);
+  await pressControl('Batman · 1 / 3');
+  expect(await screen.findByLabelText('1989 Batmobile, 76139 · 2019 · 3,306 pieces, Owned')).toBeOnTheScreen();
+
+  await pressControl('Not owned');
+  await waitFor(() => expect(screen.queryByText('1989 Batmobile')).toBeNull());
+  expect(screen.getByText('Batmobile Tumbler')).toBeOnTheScreen();
+});
+
+it('adds a set from a theme', async () => {
+  await renderApp((await createTestContext()).fakes);
+  await pressControl('Explore');
+  await pressControl('All themes');
+  await enterText('Find a theme', 'batman');
+  await pressControl('Batman, DC, 0 of 3 owned');
+
+  await pressControl('Add 1989 Batmobile');
+  await pressControl(/^(Save|Add to collection)/);
+  await pressControl('Back');
+
+  expect(await screen.findByText('1 of 3 owned')).toBeOnTheScreen();
+});
+
+it('wishlists a search result, asks for notifications only then, and removes it again', async () => {
+  const context = await createTestContext();
+  const { permissions } = await renderApp(context.fakes);
+  await pressControl('Explore');
+  await enterText('Search the catalog', 'bonsai');
+  expect(permissions.requestedKinds).toEqual([]);
+
+  await pressControl('Add Bonsai Tree to the wishlist');
+  await screen.findByLabelText('Bonsai Tree is on the wishlist');
+  expect(permissions.requestedKinds).toEqual(['notifications']);
+
+  await pressControl('Bonsai Tree is on the wishlist');
+  await screen.findByLabelText('Add Bonsai Tree to the wishlist');
+  expect(await listWishlistEntries(context.database, null, 'USD')).toEqual([]);
+});
+
+it('asks whose wishlist when there are several collections', async () => {
+  const context = await createTestContext();
+  await addCollection(context, 'Kid A');
+  await renderApp(context.fakes);
+  await pressControl('Explore');
+  await enterText('Search the catalog', '10281');
+
+  await pressControl('Add Bonsai Tree to the wishlist');
+  await pressControl('Kid A');
+
+  await screen.findByText('Added to the wishlist');
+  expect(await listWishlistEntries(context.database, null, 'USD')).toMatchObject([{ collectionName: 'Kid A' }]);
+});
+
+it('shows where the picked set is, and marks it as built today', async () => {
+  const context = await createTestContext();
+  const { id } = await addSet(context, '10281-1', { locationId: await addLocation(context, 'Attic > Bin 3') });
+  const { haptics } = await renderApp(context.fakes);
+  await pressControl('Explore');
+
+  await pressControl('Pick one for me');
+  const card = await screen.findByLabelText(/^Your next build: Bonsai Tree/);
+  expect(await within(card).findByText(/Attic › Bin 3/)).toBeOnTheScreen();
+  expect(haptics.playedKinds).toContain('success');
+  await pressControl('Mark as built');
+
+  expect(await screen.findByLabelText('Build queue, Nothing waiting')).toBeOnTheScreen();
+  expect(await findOwnedSet(context.database, id)).toMatchObject({ buildState: 'built', builtAt: '2027-01-10' });
+});

@@ -1,0 +1,131 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { buildSetRecord } from '../../../../dev/catalog-server/bundleFactory';
+import { launchWithCatalog, updateToCatalog } from '../../../../test/catalogFixtures';
+import { createTestContext, type TestContext } from '../../../../test/createTestContext';
+import { addCollection, addSet } from '../../../../test/factories';
+import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
+import { findOwnedSet } from '../../../database/ownedSetRepository';
+
+async function openWishlist(context: TestContext, setNums: readonly string[] = []) {
+  for (const setNum of setNums) await addSet(context, setNum, { buildState: 'wanted' });
+  await renderApp(context.fakes);
+  await pressControl(/^Wishlist/);
+  return context.fakes;
+}
+
+describe('the list', () => {
+  it("shows retirement hints, and switches to one child's wishlist", async () => {
+    const context = await createTestContext();
+    await addSet(context, '21318-1', { buildState: 'wanted', collectionId: await addCollection(context, 'Kid A') });
+    await openWishlist(context, ['10297-1', '21325-1']);
+    for (const text of ['Retiring soon · Mar 2027', 'Expected until Jul 2027', 'Retired']) {
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+    }
+
+    await pressControl('Switch wishlist: All collections');
+    await pressControl('Kid A, 1 set');
+
+    expect(await screen.findByText('1 set · $250 at retail')).toBeOnTheScreen();
+    expect(screen.queryByText('Boutique Hotel')).toBeNull();
+  });
+
+  it('turns a wish into an owned set, and restores it on undo', async () => {
+    const context = await createTestContext();
+    const fields = { buildState: 'wanted', isFavorite: true, createdAt: '2026-05-01T00:00:00.000Z' } as const;
+    const wishlistSet = await addSet(context, '10281-1', fields);
+    await openWishlist(context);
+
+    await pressControl('Got it: Bonsai Tree');
+    await screen.findByText('No wishes yet');
+    expect(await findOwnedSet(context.database, wishlistSet.id)).toMatchObject({ buildState: 'sealed' });
+
+    await pressControl('Undo');
+    await screen.findByLabelText('Got it: Bonsai Tree');
+    expect(await findOwnedSet(context.database, wishlistSet.id)).toEqual(wishlistSet);
+  });
+});
+
+describe('retirement news', () => {
+  async function launchWithNotice(permission: 'granted' | 'denied') {
+    const context = await launchWithCatalog();
+    context.fakes.permissions.statuses.notifications = permission;
+    await addSet(context, '10281-1', { buildState: 'wanted' });
+    await updateToCatalog(context, { sets: [buildSetRecord({ retireDate: '2027-03-31' })] });
+    await renderApp(context.fakes);
+    return context.fakes;
+  }
+
+  it('shows the tab badge without the notifications permission, until the news is read', async () => {
+    await launchWithNotice('denied');
+
+    await pressControl('Wishlist, 1 new');
+    await pressControl('1 set has a new retirement date, Bonsai Tree');
+    expect(await screen.findByLabelText(/^New, Bonsai Tree, Retiring soon · Mar 2027/)).toBeOnTheScreen();
+    await pressControl('Back');
+
+    expect(await screen.findByLabelText('Wishlist')).toBeOnTheScreen();
+    await pressControl('Retirement news');
+    expect(await screen.findByLabelText(/^Bonsai Tree, Retiring soon/)).toBeOnTheScreen();
+  });
+
+  it('opens the news on a tap on a notification', async () => {
+    const { noticeService } = await launchWithNotice('granted');
+
+    act(() => noticeService.emitTap());
+
+    expect(await screen.findByLabelText(/^New, Bonsai Tree/)).toBeOnTheScreen();
+  });
+
+  it('cancels the notice of a removed wish', async () => {
+    const { noticeService } = await launchWithNotice('granted');
+    await pressControl('Wishlist, 1 new');
+
+    await pressControl('More actions: Bonsai Tree');
+    await pressControl('Remove from the wishlist');
+
+    await screen.findByText('No wishes yet');
+    expect(noticeService.cancelledIds).toEqual([noticeService.scheduledNotices[0]?.id]);
+    expect(screen.queryByLabelText('Wishlist, 1 new')).toBeNull();
+  });
+});
+
+describe('the gift list', () => {
+  async function enableFlag(name: string, label: string) {
+    await pressControl(`More actions: ${name}`);
+    await pressControl(label);
+    await waitFor(() => expect(screen.getByLabelText(label)).toBeChecked());
+    await pressControl('Close');
+  }
+
+  it('shares and copies the chosen sets as text, with favorites first and no reserved set', async () => {
+    const { sharing } = await openWishlist(await createTestContext(), ['21318-1', '10297-1', '10281-1', '21325-1']);
+    await enableFlag('Bonsai Tree', 'Favorite');
+    await enableFlag('Tree House', 'Someone is buying this');
+
+    await pressControl('Share gift list');
+    await enterText('Title', 'Birthday');
+    await pressControl(/^Medieval Blacksmith/);
+    await pressControl('Show retail prices');
+    await pressControl('Preview');
+    await pressControl('Share text');
+    await pressControl('Copy text');
+
+    const expectedText =
+      'Birthday\n\n★ Bonsai Tree · Set 10281\n• Boutique Hotel · Set 10297\n\n★ Favorite · Made with Studshelf';
+    await screen.findByText('Copied');
+    expect([...sharing.sharedTexts, ...sharing.copiedTexts]).toEqual([expectedText, expectedText]);
+  });
+
+  it('shares a long list as one picture after another', async () => {
+    const setNums = Array.from({ length: 11 }, (_, index) => `MOC${index + 1}-1`);
+    const { sharing } = await openWishlist(await createTestContext(), setNums);
+    await pressControl('Share gift list');
+    await pressControl('Preview');
+
+    await pressControl('Share picture 1 of 2');
+    expect(await screen.findByText('Set MOC11-1')).toBeOnTheScreen();
+    await pressControl('Share picture 2 of 2');
+
+    await waitFor(() => expect(sharing.sharedFiles.map(({ mimeType }) => mimeType)).toEqual(['image/png', 'image/png']));
+  });
+});
