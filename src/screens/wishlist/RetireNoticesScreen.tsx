@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NoticePermissionBanner } from './NoticePermissionBanner';
 import { RetireNoticeRow } from './RetireNoticeRow';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -65,6 +66,7 @@ export function RetireNoticesScreen({ navigation }: ScreenProps<'RetireNotices'>
   return (
     <Screen>
       <ScreenHeader title={t('wishlist.news.title')} />
+      <NoticePermissionBanner />
       <QueryView query={query}>
         {(notices) => (notices.length > 0 ? <NoticeList notices={notices} /> : emptyState)}
       </QueryView>

@@ -68,6 +68,17 @@ describe('retirement news', () => {
     expect(await screen.findByLabelText(/^Bonsai Tree, Retiring soon/)).toBeOnTheScreen();
   });
 
+  it("links to the system's settings after a refusal, and does not prompt again", async () => {
+    const { permissions } = await launchWithNotice('denied');
+    await pressControl('Wishlist, 1 new');
+    await pressControl('Retirement news');
+
+    await pressControl(/^Notifications are off/);
+
+    await waitFor(() => expect(permissions.settingsOpenCount).toBe(1));
+    expect(permissions.requestedKinds).toEqual([]);
+  });
+
   it('opens the news on a tap on a notification', async () => {
     const { noticeService } = await launchWithNotice('granted');
 
