@@ -1,23 +1,28 @@
 import type { ThemeProgress } from '../domain/themeProgress';
 import type { SqlExecutor } from '../platform/sqlite';
 
-/**
- * Aggregates the catalog sets that satisfy `condition` for each theme with its sub-themes. In a query with one
- * max(), SQLite takes a bare column from the row that has the maximum, so `searchRank` is the largest set's.
- */
-function selectThemeTotals(condition: string): string {
-  return `(
-    SELECT ancestorId AS themeId, sum(setCount) AS setCount, sum(pieceCount) AS pieceCount,
-      max(maxPieceCount), searchRank
-    FROM (
-      SELECT themeId, count(*) AS setCount, sum(numParts) AS pieceCount, max(numParts) AS maxPieceCount, searchRank
-      FROM catalog.sets WHERE ${condition} GROUP BY themeId
-    ) JOIN catalog.theme_ancestors USING (themeId)
-    GROUP BY ancestorId
-  )`;
-}
+// In a query with one max(), SQLite takes a bare column, here `largestRowId`, from the row with the maximum.
 
-const OWNED_CONDITION = "setNum IN (SELECT setNum FROM owned_sets WHERE buildState <> 'wanted')";
+const CATALOG_TOTALS = `(
+  SELECT ancestorId AS themeId, sum(setCount) AS setCount, sum(pieceCount) AS pieceCount, max(maxParts), largestRowId
+  FROM (
+    SELECT themeId, count(*) AS setCount, sum(numParts) AS pieceCount, max(numParts) AS maxParts, rowid AS largestRowId
+    FROM catalog.sets GROUP BY themeId
+  ) JOIN catalog.theme_ancestors USING (themeId)
+  GROUP BY ancestorId
+)`;
+
+/** A set that the catalog lacks does not count, so that the owned count never exceeds the total. */
+const OWNED_TOTALS = `(
+  SELECT ancestorId AS themeId, sum(setCount) AS setCount, max(maxParts), largestRowId
+  FROM (
+    SELECT themeId, count(DISTINCT setNum) AS setCount, max(numParts) AS maxParts, rowid AS largestRowId
+    FROM owned_sets o
+    WHERE buildState <> 'wanted' AND EXISTS (SELECT 1 FROM catalog.sets WHERE setNum = o.setNum)
+    GROUP BY themeId
+  ) JOIN catalog.theme_ancestors USING (themeId)
+  GROUP BY ancestorId
+)`;
 
 /** Returns every theme that has a set, at every depth, in name order. */
 export function listThemeProgress(executor: SqlExecutor): Promise<ThemeProgress[]> {
@@ -25,10 +30,13 @@ export function listThemeProgress(executor: SqlExecutor): Promise<ThemeProgress[
     `SELECT t.id, t.name, t.parentId, t.searchText, total.setCount, total.pieceCount,
        coalesce(owned.setCount, 0) AS ownedSetCount,
        (SELECT name FROM catalog.themes WHERE id = t.parentId) AS parentName,
-       (SELECT imageUrl FROM catalog.sets WHERE searchRank = coalesce(owned.searchRank, total.searchRank)) AS imageUrl
-     FROM ${selectThemeTotals('true')} total
+       coalesce(
+         (SELECT imageUrl FROM owned_sets WHERE rowid = owned.largestRowId),
+         (SELECT imageUrl FROM catalog.sets WHERE rowid = total.largestRowId)
+       ) AS imageUrl
+     FROM ${CATALOG_TOTALS} total
      JOIN catalog.themes t ON t.id = total.themeId
-     LEFT JOIN ${selectThemeTotals(OWNED_CONDITION)} owned ON owned.themeId = t.id
+     LEFT JOIN ${OWNED_TOTALS} owned ON owned.themeId = t.id
      ORDER BY t.searchText`,
   );
 }

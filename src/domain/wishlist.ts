@@ -47,11 +47,8 @@ export function sortWishlist(
   sort: WishlistSort,
   today: CalendarDate,
 ): WishlistEntry[] {
-  // Hermes does not guarantee a stable sort.
-  return entries
-    .map((entry, index) => ({ entry, index }))
-    .sort((left, right) => COMPARATORS[sort](left.entry, right.entry, today) || left.index - right.index)
-    .map(({ entry }) => entry);
+  const compareEntries = COMPARATORS[sort];
+  return [...entries].sort((left, right) => compareEntries(left, right, today));
 }
 
 /** Returns null when no entry has a price. The total is approximate when a price is converted or missing. */

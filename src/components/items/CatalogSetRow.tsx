@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ItemImage } from './ItemImage';
 import type { CatalogSet } from '../../domain/catalog';
 import { describeSet } from '../../i18n/descriptions';
 import { spacing } from '../../theme/tokens';
@@ -9,6 +8,7 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
+import { ItemImage } from './ItemImage';
 
 interface CatalogSetRowProps {
   catalogSet: CatalogSet;
@@ -24,7 +24,8 @@ interface CatalogSetRowProps {
 export function CatalogSetRow({ catalogSet, isOwned, hidesTheme, actions, onPress }: CatalogSetRowProps) {
   const { t } = useTranslation();
   const { setNum, name, imageUrl } = catalogSet;
-  const details = describeSet(t, hidesTheme ? { ...catalogSet, themeName: null } : catalogSet);
+  const themeName = hidesTheme ? null : catalogSet.themeName;
+  const details = describeSet(t, { ...catalogSet, themeName });
   return (
     <Row gap="none">
       <Touchable
@@ -38,9 +39,16 @@ export function CatalogSetRow({ catalogSet, isOwned, hidesTheme, actions, onPres
             {name}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {details}
+            {describeSet(t, { ...catalogSet, themeName: null })}
           </AppText>
-          {isOwned && <Badge icon="check" color="success" label={t('common.owned')} />}
+          {(isOwned || !!themeName) && (
+            <Row style={styles.lastLine}>
+              {isOwned && <Badge icon="check" color="success" label={t('common.owned')} />}
+              <AppText variant="caption" color="textMuted" numberOfLines={1}>
+                {themeName}
+              </AppText>
+            </Row>
+          )}
         </Column>
       </Touchable>
       {!!actions && (
@@ -61,6 +69,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingVertical: 10,
   },
+  lastLine: { alignSelf: 'stretch' },
   withoutActions: { paddingRight: spacing.md },
   actions: { paddingRight: spacing.xs },
 });

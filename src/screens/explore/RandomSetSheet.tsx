@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { RandomSetCard } from './RandomSetCard';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/QueryView';
@@ -10,7 +9,9 @@ import { useSheetControls } from '../../components/sheets/SheetHost';
 import type { ItemSummary } from '../../domain/itemList';
 import { useRandomSet } from '../../hooks/useBuildQueue';
 import { useSetBuildState } from '../../hooks/useItemEdits';
+import { useLocationPath } from '../../hooks/useLocations';
 import { showToast } from '../../store/toastStore';
+import { RandomSetCard } from './RandomSetCard';
 
 /** An undefined `collectionId` selects from every collection. */
 export function RandomSetSheet({ collectionId }: { collectionId?: string }) {
@@ -19,6 +20,7 @@ export function RandomSetSheet({ collectionId }: { collectionId?: string }) {
   const { item, remainingFrameCount, isError, selectAgain } = useRandomSet(collectionId);
   const setBuildState = useSetBuildState();
   const openItem = useOpenItem();
+  const locationPath = useLocationPath(item?.locationId ?? null);
   const title = t('explore.queue.pickTitle');
 
   function markBuilt({ id, name }: ItemSummary) {
@@ -71,6 +73,7 @@ export function RandomSetSheet({ collectionId }: { collectionId?: string }) {
     <Sheet title={title} footer={footer}>
       <Touchable
         accessibilityLabel={item ? `${title}: ${item.name}` : t('explore.queue.picking')}
+        accessibilityHint={item ? locationPath : undefined}
         onPress={item && (() => openDetail(item))}
       >
         <RandomSetCard item={item} frameIndex={remainingFrameCount} />

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useOpenTheme } from './ThemeRow';
 import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/Card';
 import { Chip, ChipRow } from '../../components/Chip';
@@ -8,6 +7,7 @@ import { Column, Row } from '../../components/Stack';
 import { ItemImage } from '../../components/items/ItemImage';
 import type { ThemeProgress } from '../../domain/themeProgress';
 import { useFormatters } from '../../hooks/useSettings';
+import { useOpenTheme } from './ThemeRow';
 
 interface ThemeSummaryProps {
   theme: ThemeProgress;
@@ -22,15 +22,11 @@ export function ThemeSummary({ theme, subThemes }: ThemeSummaryProps) {
   const progressLabel = t('explore.themes.progress', { ownedSetCount, setCount });
   return (
     <>
-      <HeroCard>
+      <HeroCard gradient="blue">
         <Row gap="lg">
           <ItemImage seed={theme.name} imageUrl={theme.imageUrl} size={64} />
           <Column fills gap="sm">
-            {!!theme.parentName && (
-              <AppText variant="caption" color="textMuted">
-                {theme.parentName}
-              </AppText>
-            )}
+            {!!theme.parentName && <AppText variant="label">{theme.parentName}</AppText>}
             <AppText variant="heading">{progressLabel}</AppText>
             <ProgressBar fraction={ownedSetCount / setCount} accessibilityLabel={theme.name} />
           </Column>

@@ -23,7 +23,7 @@ interface EntryProps {
 
 /** It shows no photo of the user's, which could reveal a location. */
 function GiftEntry({ giftList, entry, pictureSize }: EntryProps) {
-  const { details, retirement } = describeGiftEntry(useAppContext(), giftList, entry);
+  const { details, recipient, retirement } = describeGiftEntry(useAppContext(), giftList, entry);
   const image = { seed: entry.setNum, imageUrl: entry.imageUrl };
   const isFullWidth = pictureSize === null;
   return (
@@ -38,10 +38,19 @@ function GiftEntry({ giftList, entry, pictureSize }: EntryProps) {
           <PictureText variant={isFullWidth ? 'body' : 'label'} color="textMuted" numberOfLines={2}>
             {details}
           </PictureText>
-          {!!retirement && (
-            <PictureText variant="captionStrong" color="danger">
-              {retirement}
-            </PictureText>
+          {!!(recipient || retirement) && (
+            <Row wraps style={styles.remarks}>
+              {!!recipient && (
+                <PictureText variant="captionStrong" color="accentText" numberOfLines={1}>
+                  {recipient}
+                </PictureText>
+              )}
+              {!!retirement && (
+                <PictureText variant="captionStrong" color="danger">
+                  {retirement}
+                </PictureText>
+              )}
+            </Row>
           )}
         </Column>
         {entry.isFavorite && <Icon name="star" color="accentText" />}
@@ -70,7 +79,7 @@ export function GiftListPicture({ giftList, pages, pageIndex }: GiftListPictureP
       <Row gap="md">
         <Column fills style={styles.text}>
           <PictureText variant="title">{giftList.title}</PictureText>
-          <PictureText variant="label" color="textMuted">
+          <PictureText variant="label">
             {t('common.setCount', { count: giftList.entries.length })}
           </PictureText>
         </Column>
@@ -93,5 +102,6 @@ export function GiftListPicture({ giftList, pages, pageIndex }: GiftListPictureP
 const styles = StyleSheet.create({
   fullWidthPicture: { height: 220, borderRadius: radius.card },
   text: { gap: 2 },
+  remarks: { rowGap: 2 },
   entries: { gap: 10 },
 });

@@ -27,8 +27,8 @@ export function describeGiftEntry(context: AppContext, giftList: GiftList, entry
     details: joinDetails([
       t('wishlist.gift.setNumber', { number: formatSetNumber(setNum) }),
       giftList.showsPrices && retailPrice && formatAmount(retailPrice),
-      giftList.showsRecipients && t('wishlist.gift.recipient', { name: collectionName }),
     ]),
+    recipient: giftList.showsRecipients && t('wishlist.gift.recipient', { name: collectionName }),
     retirement: retireDate && describeRetirement(retireDate),
   };
 }
@@ -36,8 +36,8 @@ export function describeGiftEntry(context: AppContext, giftList: GiftList, entry
 export function createGiftListText(context: AppContext, giftList: GiftList): string {
   const t = getTranslator(context.settings.getState().language);
   const lines = giftList.entries.map((entry) => {
-    const { details, retirement } = describeGiftEntry(context, giftList, entry);
-    return `${entry.isFavorite ? '★' : '•'} ${joinDetails([entry.name, details, retirement])}`;
+    const { details, recipient, retirement } = describeGiftEntry(context, giftList, entry);
+    return `${entry.isFavorite ? '★' : '•'} ${joinDetails([entry.name, details, recipient, retirement])}`;
   });
   const hasFavorite = giftList.entries.some(({ isFavorite }) => isFavorite);
   const footer = joinDetails([hasFavorite && `★ ${t('wishlist.favorite')}`, t('wishlist.gift.signature')]);

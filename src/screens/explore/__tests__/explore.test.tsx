@@ -14,7 +14,9 @@ it('opens a sub-theme and filters its sets by ownership', async () => {
   await pressControl(/^Super Heroes, 1 of \d+ owned$/);
   await pressControl(/^DC · 1 \//);
   await pressControl('Batman · 1 / 3');
-  expect(await screen.findByLabelText('1989 Batmobile, 76139 · 2019 · 3,306 pieces, Owned')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText('1989 Batmobile, 76139 · 2019 · 3,306 pieces, Owned'),
+  ).toBeOnTheScreen();
 
   await pressControl('Not owned');
   await waitFor(() => expect(screen.queryByText('1989 Batmobile')).toBeNull());
@@ -29,7 +31,7 @@ it('adds a set from a theme', async () => {
   await pressControl('Batman, DC, 0 of 3 owned');
 
   await pressControl('Add 1989 Batmobile');
-  await pressControl(/^(Save|Add to collection)/);
+  await pressControl('Save');
   await pressControl('Back');
 
   expect(await screen.findByText('1 of 3 owned')).toBeOnTheScreen();
@@ -62,12 +64,16 @@ it('asks whose wishlist when there are several collections', async () => {
   await pressControl('Kid A');
 
   await screen.findByText('Added to the wishlist');
-  expect(await listWishlistEntries(context.database, null, 'USD')).toMatchObject([{ collectionName: 'Kid A' }]);
+  expect(await listWishlistEntries(context.database, null, 'USD')).toMatchObject([
+    { collectionName: 'Kid A' },
+  ]);
 });
 
 it('shows where the picked set is, and marks it as built today', async () => {
   const context = await createTestContext();
-  const { id } = await addSet(context, '10281-1', { locationId: await addLocation(context, 'Attic > Bin 3') });
+  const { id } = await addSet(context, '10281-1', {
+    locationId: await addLocation(context, 'Attic > Bin 3'),
+  });
   const { haptics } = await renderApp(context.fakes);
   await pressControl('Explore');
 
@@ -78,5 +84,8 @@ it('shows where the picked set is, and marks it as built today', async () => {
   await pressControl('Mark as built');
 
   expect(await screen.findByLabelText('Build queue, Nothing waiting')).toBeOnTheScreen();
-  expect(await findOwnedSet(context.database, id)).toMatchObject({ buildState: 'built', builtAt: '2027-01-10' });
+  expect(await findOwnedSet(context.database, id)).toMatchObject({
+    buildState: 'built',
+    builtAt: '2027-01-10',
+  });
 });
