@@ -16,9 +16,13 @@ export interface AmountColumn {
   caption?: string | null;
 }
 
+/** Below this amount, rounding to whole units would change it by more than 5%. */
+const MIN_ROUNDED_CENTS = 1_000;
+
 /** An approximate amount shows whole units, since its cents would suggest a precision that it lacks. */
 export function roundApproximateAmount(amount: DisplayAmount): DisplayAmount {
-  return amount.isApproximate ? { ...amount, cents: Math.round(amount.cents / 100) * 100 } : amount;
+  const isRounded = amount.isApproximate && Math.abs(amount.cents) >= MIN_ROUNDED_CENTS;
+  return isRounded ? { ...amount, cents: Math.round(amount.cents / 100) * 100 } : amount;
 }
 
 function AmountView({ label, amount, isSigned, color, caption }: AmountColumn) {

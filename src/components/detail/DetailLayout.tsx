@@ -12,6 +12,7 @@ import { ItemImage } from '../items/ItemImage';
 
 const HEADER_HEIGHT = 60;
 const PICTURE_HEIGHT = 210;
+const PLACEHOLDER_OVERLAP = 48;
 
 interface DetailLayoutProps {
   image: Pick<ComponentProps<typeof ItemImage>, 'kind' | 'seed' | 'imageUrl' | 'photoPath'>;
@@ -29,6 +30,7 @@ export function DetailLayout(props: PropsWithChildren<DetailLayoutProps>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isPastPicture, setIsPastPicture] = useState(false);
+  const hasPicture = !!(image.imageUrl ?? image.photoPath);
   const heroStyle = {
     paddingTop: insets.top + HEADER_HEIGHT,
     backgroundColor: getPlaceholderBackground(selectPlaceholder(image.seed)),
@@ -45,7 +47,12 @@ export function DetailLayout(props: PropsWithChildren<DetailLayoutProps>) {
       >
         <View style={heroStyle}>
           <View style={CONTENT_STYLE}>
-            <ItemImage {...image} isLarge style={styles.picture} />
+            <ItemImage
+              {...image}
+              isLarge
+              isUntinted
+              style={[styles.picture, !hasPicture && styles.placeholder]}
+            />
           </View>
         </View>
         <Column style={styles.content}>
@@ -80,6 +87,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   opaqueHeader: { backgroundColor: colors.background, borderBottomWidth: 1, borderColor: colors.border },
   picture: { height: PICTURE_HEIGHT, marginBottom: spacing.lg, borderRadius: radius.hero },
+  // A placeholder has no panel, so it can extend between the header's buttons.
+  placeholder: { height: PICTURE_HEIGHT + PLACEHOLDER_OVERLAP, marginTop: -PLACEHOLDER_OVERLAP },
   content: { ...CONTENT_STYLE, paddingTop: spacing.lg },
   badges: { gap: 6, marginTop: -spacing.xs },
 }));

@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { AmountCard, roundApproximateAmount, type AmountColumn } from './AmountCard';
 import type { OwnedMinifig, OwnedSet } from '../../domain/item';
 import type { DisplayAmount } from '../../domain/money';
-import { calculateGain, type Valuation } from '../../domain/valuation';
+import { calculateGain, type ItemValuation } from '../../domain/valuation';
 import { useFormatters } from '../../hooks/useSettings';
+import { AmountCard, roundApproximateAmount, type AmountColumn } from './AmountCard';
 
 interface ValueCardProps {
   item: OwnedSet | OwnedMinifig;
-  valuation: Valuation;
+  valuation: ItemValuation;
   retailPrice?: DisplayAmount | null;
-  resaleEstimate?: DisplayAmount | null;
 }
 
 /** Paid, value and gain. An amount that has no exchange rate shows in the currency in which it was entered. */
-export function ValueCard({ item, valuation, retailPrice, resaleEstimate }: ValueCardProps) {
+export function ValueCard({ item, valuation, retailPrice }: ValueCardProps) {
   const { t } = useTranslation();
   const { formatAmount, formatMoney, formatSignedPercent } = useFormatters();
-  const { paid, value, isOwnValue } = valuation;
+  const { paid, value, estimate, isOwnValue } = valuation;
   const { currency } = item;
   const gain = calculateGain(paid, value);
   const toEnteredAmount = (cents: number | null) =>
@@ -44,7 +43,7 @@ export function ValueCard({ item, valuation, retailPrice, resaleEstimate }: Valu
     {
       label: t(value && !isOwnValue ? 'items.value.resaleValue' : 'items.value.ownValue'),
       amount: value ?? enteredValue,
-      caption: isOwnValue ? describePrice('resaleAmount', resaleEstimate) : null,
+      caption: isOwnValue ? describePrice('resaleAmount', estimate) : null,
     },
   ];
   if (gain) {

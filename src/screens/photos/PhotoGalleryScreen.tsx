@@ -1,9 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
-import { ZoomablePhoto } from './ZoomablePhoto';
 import { IconButton } from '../../components/Button';
 import { ScreenHeader } from '../../components/Headers';
 import { Screen, useBottomInset } from '../../components/Screen';
@@ -16,6 +15,7 @@ import { useDeleteItemPhoto, useItemPhotos } from '../../hooks/usePhotos';
 import type { RootParamList, ScreenProps } from '../../navigation/types';
 import { DarkThemeScope } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 function Gallery({
   photos,
@@ -34,6 +34,12 @@ function Gallery({
   const photo = photos[index];
   const isZoomed = zoomedId === photo?.id;
   const showPhoto = (nextIndex: number) => pagerRef.current?.scrollToIndex({ index: nextIndex });
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A new width remounts the pages, unzoomed.
+    if (layout.width !== size.width) setZoomedId(null);
+    setSize(layout);
+  }
 
   function confirmDeletion() {
     if (!photo) return;
@@ -61,7 +67,7 @@ function Gallery({
           />
         }
       />
-      <Column fills onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      <Column fills onLayout={handleLayout}>
         <FlatList
           // A new width, after a rotation, needs a new scroll offset for the same page.
           key={size.width}

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { IDENTITY_TRANSFORM, panTransform, zoomTransform } from './zoomTransform';
 import { PhotoImage } from '../../components/photos/PhotoImage';
+import { IDENTITY_TRANSFORM, panTransform, zoomTransform } from './zoomTransform';
 
 const DOUBLE_TAP_SCALE = 2.5;
 
