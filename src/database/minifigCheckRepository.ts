@@ -1,7 +1,7 @@
-import { insertRows, selectJsonValues } from './sql';
 import type { MinifigCheck } from '../domain/item';
 import type { ChecklistEntry } from '../domain/minifigChecklist';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows, selectJsonValues } from './sql';
 
 const COLUMNS = ['ownedSetId', 'figNum', 'presentCount', 'requiredCount'] as const;
 

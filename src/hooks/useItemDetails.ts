@@ -1,11 +1,11 @@
-import { useCatalogQuery, useUserDataMutation, useUserDataQuery } from './useDatabase';
-import { useSetting } from './useSettings';
 import { listItems } from '../database/itemRepository';
 import { updatePresentCount } from '../database/minifigCheckRepository';
 import { saveOwnedSets } from '../database/ownedSetRepository';
 import type { MinifigCheck, OwnedSet } from '../domain/item';
 import type { ItemFilter } from '../domain/itemList';
 import { loadCatalogSetDetails, loadMinifigDetails, loadSetDetails } from '../services/items/itemDetails';
+import { useCatalogQuery, useUserDataMutation, useUserDataQuery } from './useDatabase';
+import { useSetting } from './useSettings';
 
 export function useSetDetails(id: string) {
   const currency = useSetting('currency');

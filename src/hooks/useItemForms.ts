@@ -1,8 +1,8 @@
 import { useId } from 'react';
-import { useCatalogQuery, useUserDataMutation, useUserDataQuery } from './useDatabase';
 import { searchCatalogMinifigs } from '../database/catalog/catalogMinifigRepository';
 import { loadMinifigDraft, saveMinifigForm, type MinifigFormRequest } from '../services/items/minifigForm';
 import { findWish, loadSetDraft, saveSetForm, type SetFormRequest } from '../services/items/setForm';
+import { useCatalogQuery, useUserDataMutation, useUserDataQuery } from './useDatabase';
 
 const MAX_SEARCH_RESULT_COUNT = 60;
 

@@ -1,9 +1,9 @@
 import { useEffect, useId, useState } from 'react';
-import { useAppContext } from './useAppContext';
-import { useUserDataMutation, useUserDataQuery } from './useDatabase';
 import type { PhotoReference } from '../domain/itemFormSchemas';
 import { addItemPhotos, deleteItemPhoto, listItemPhotos } from '../services/photos/itemPhotos';
 import { removeCachedFiles } from '../services/photos/pickPhotos';
+import { useAppContext } from './useAppContext';
+import { useUserDataMutation, useUserDataQuery } from './useDatabase';
 
 /** The data is null when the item has no photo. The key is unique to the caller, so it is never stale. */
 export function useItemPhotos(ownerId: string) {

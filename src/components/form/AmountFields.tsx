@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldPair } from './FieldPair';
-import { FormTextField } from './FormTextField';
 import type { ItemFormValues } from '../../domain/itemFormSchemas';
 import { useExchangeRates } from '../../hooks/useCatalog';
 import { TextButton } from '../Button';
 import { OptionSheet } from '../sheets/OptionSheet';
 import { useOpenSheet } from '../sheets/SheetHost';
+import { FieldPair } from './FieldPair';
+import { FormTextField } from './FormTextField';
 
 const AMOUNT_FIELDS = [
   { name: 'pricePaidCents', labelKey: 'items.editor.pricePaid' },

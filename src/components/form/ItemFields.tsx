@@ -1,7 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from './FormTextField';
 import { CONDITIONS } from '../../domain/item';
 import type { ItemFormValues, PhotoReference } from '../../domain/itemFormSchemas';
 import { useCollectionName } from '../../hooks/useCollectionName';
@@ -15,6 +14,7 @@ import { PhotoSection } from '../photos/PhotoSection';
 import { CollectionPickerSheet } from '../pickers/CollectionPickerSheet';
 import { LocationPickerSheet } from '../pickers/LocationPickerSheet';
 import { useOpenSheet } from '../sheets/SheetHost';
+import { FormTextField } from './FormTextField';
 
 // The fields that the set form and the minifigure form share. Each needs a FormProvider.
 

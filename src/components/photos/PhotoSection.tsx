@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { PhotoImage } from './PhotoImage';
-import { usePhotoPrompt } from './usePhotoPrompt';
 import type { PhotoReference } from '../../domain/itemFormSchemas';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
@@ -10,6 +8,8 @@ import { SectionHeader } from '../Headers';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { TileGrid } from '../detail/TileGrid';
+import { PhotoImage } from './PhotoImage';
+import { usePhotoPrompt } from './usePhotoPrompt';
 
 interface PhotoSectionProps {
   photos: readonly PhotoReference[];

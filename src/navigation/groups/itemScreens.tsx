@@ -1,4 +1,3 @@
-import type { AddParamList } from './addScreens';
 import { ItemEditorScreen } from '../../screens/itemEditor/ItemEditorScreen';
 import { MinifigDetailScreen } from '../../screens/minifig/MinifigDetailScreen';
 import { MinifigEditorScreen } from '../../screens/minifig/MinifigEditorScreen';
@@ -8,6 +7,7 @@ import { SetDetailScreen } from '../../screens/setDetail/SetDetailScreen';
 import type { MinifigFormRequest } from '../../services/items/minifigForm';
 import type { SetFormRequest } from '../../services/items/setForm';
 import { MODAL_OPTIONS, Stack } from '../navigators';
+import type { AddParamList } from './addScreens';
 
 interface ItemDetailParams {
   id: string;

@@ -1,6 +1,5 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ThemePickerSheet } from './ThemePickerSheet';
 import { IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -9,6 +8,7 @@ import { FormTextField } from '../../components/form/FormTextField';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import type { SetFormValues } from '../../domain/itemFormSchemas';
 import { useThemeName } from '../../hooks/useThemeName';
+import { ThemePickerSheet } from './ThemePickerSheet';
 
 export function CustomSetFields() {
   const { t } = useTranslation();

@@ -1,9 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CustomSetFields } from './CustomSetFields';
-import { OwnershipFields } from './OwnershipFields';
-import { WishOffer, WishSwitch } from './WishFields';
 import { ItemQueryView } from '../../components/detail/ItemQueryView';
 import { EditorLayout, useEditorExit } from '../../components/form/EditorLayout';
 import { NotesField, PhotosField, PlacementFields } from '../../components/form/ItemFields';
@@ -19,6 +16,9 @@ import { describeSet } from '../../i18n/descriptions';
 import type { ScreenProps } from '../../navigation/types';
 import type { SetDraft } from '../../services/items/setForm';
 import { showToast } from '../../store/toastStore';
+import { CustomSetFields } from './CustomSetFields';
+import { OwnershipFields } from './OwnershipFields';
+import { WishOffer, WishSwitch } from './WishFields';
 
 function SetForm({ draft }: { draft: SetDraft }) {
   const { item, isNew } = draft;

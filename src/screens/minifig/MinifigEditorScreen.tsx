@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MinifigIdentityFields } from './MinifigIdentityFields';
 import { SectionHeader } from '../../components/Headers';
 import { ItemQueryView } from '../../components/detail/ItemQueryView';
 import { AmountFields } from '../../components/form/AmountFields';
@@ -13,6 +12,7 @@ import { useMinifigDraft, useSaveMinifigForm } from '../../hooks/useItemForms';
 import type { ScreenProps } from '../../navigation/types';
 import type { MinifigDraft } from '../../services/items/minifigForm';
 import { showToast } from '../../store/toastStore';
+import { MinifigIdentityFields } from './MinifigIdentityFields';
 
 function MinifigForm({ draft }: { draft: MinifigDraft }) {
   const { isNew } = draft;

@@ -1,6 +1,5 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MinifigSearchSheet } from './MinifigSearchSheet';
 import { IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -10,6 +9,7 @@ import { ItemImage } from '../../components/items/ItemImage';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import type { CatalogMinifig } from '../../domain/catalog';
 import type { MinifigFormValues } from '../../domain/itemFormSchemas';
+import { MinifigSearchSheet } from './MinifigSearchSheet';
 
 /** A catalog figure, or else the name of a custom one. */
 export function MinifigIdentityFields() {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { CatalogMinifigs, CatalogPrices, InstructionsButton } from './CatalogSetParts';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
@@ -16,6 +15,7 @@ import { useAddToWishlist } from '../../hooks/useWishlist';
 import { describeSet } from '../../i18n/descriptions';
 import type { ScreenProps } from '../../navigation/types';
 import type { CatalogSetDetails } from '../../services/items/itemDetails';
+import { CatalogMinifigs, CatalogPrices, InstructionsButton } from './CatalogSetParts';
 
 function CatalogSetView({ catalogSet, catalogMinifigs }: CatalogSetDetails) {
   const { setNum, imageUrl, retireDate } = catalogSet;

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MinifigSection, MinifigTileContent, useMinifigTileStyles } from './MinifigTile';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { AmountCard } from '../../components/detail/AmountCard';
@@ -11,6 +10,7 @@ import { useExchangeRates } from '../../hooks/useCatalog';
 import { useSetting } from '../../hooks/useSettings';
 import { openInstructions, type CatalogSetDetails } from '../../services/items/itemDetails';
 import { showToast } from '../../store/toastStore';
+import { MinifigSection, MinifigTileContent, useMinifigTileStyles } from './MinifigTile';
 
 /** Returns the catalog's amounts in the display currency. */
 export function useCatalogPrices(catalogSet: CatalogSet | null) {

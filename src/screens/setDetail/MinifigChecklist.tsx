@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { MinifigCountSheet } from './MinifigCountSheet';
-import { MinifigSection, MinifigTileContent, useMinifigTileStyles } from './MinifigTile';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -10,6 +8,8 @@ import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { countMissingMinifigs, type ChecklistEntry } from '../../domain/minifigChecklist';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useUpdatePresentCount } from '../../hooks/useItemDetails';
+import { MinifigCountSheet } from './MinifigCountSheet';
+import { MinifigSection, MinifigTileContent, useMinifigTileStyles } from './MinifigTile';
 
 /** A press toggles a single figure, and opens the counter of one that the set has several times. */
 function ChecklistTile({ entry }: { entry: ChecklistEntry }) {

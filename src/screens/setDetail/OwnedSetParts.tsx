@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useCatalogPrices } from './CatalogSetParts';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -14,6 +13,7 @@ import { useMarkSetOwned } from '../../hooks/useItemEdits';
 import { useFormatters } from '../../hooks/useSettings';
 import type { SetDetails } from '../../services/items/itemDetails';
 import { showToast } from '../../store/toastStore';
+import { useCatalogPrices } from './CatalogSetParts';
 
 export function SetBadges({ details: { ownedSet, catalogSet } }: { details: SetDetails }) {
   const { t } = useTranslation();

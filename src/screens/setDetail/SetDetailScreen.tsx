@@ -1,9 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { BuildStateSection } from './BuildStateSection';
-import { CatalogMinifigs, CatalogPrices, InstructionsButton } from './CatalogSetParts';
-import { MinifigChecklist } from './MinifigChecklist';
-import { SetBadges, SetDates, SetValue, WishCard } from './OwnedSetParts';
 import { Button, IconButton } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { DetailLayout } from '../../components/detail/DetailLayout';
@@ -23,6 +19,10 @@ import { useThemeName } from '../../hooks/useThemeName';
 import { describeSet } from '../../i18n/descriptions';
 import type { RootParamList, ScreenProps } from '../../navigation/types';
 import type { SetDetails } from '../../services/items/itemDetails';
+import { BuildStateSection } from './BuildStateSection';
+import { CatalogMinifigs, CatalogPrices, InstructionsButton } from './CatalogSetParts';
+import { MinifigChecklist } from './MinifigChecklist';
+import { SetBadges, SetDates, SetValue, WishCard } from './OwnedSetParts';
 
 function HeaderActions({ ownedSet }: { ownedSet: OwnedSet }) {
   const { t } = useTranslation();

@@ -1,10 +1,3 @@
-import {
-  loadItemFormValues,
-  recordItemAdded,
-  resolvePlacement,
-  type ItemDraft,
-  type NewItemDefaults,
-} from './itemForm';
 import { findCatalogMinifig } from '../../database/catalog/catalogMinifigRepository';
 import { findOwnedMinifig, saveOwnedMinifigs } from '../../database/ownedMinifigRepository';
 import type { OwnedMinifig } from '../../domain/item';
@@ -12,6 +5,13 @@ import type { MinifigFormOutput, MinifigFormValues } from '../../domain/itemForm
 import { buildOwnedMinifig } from '../../domain/ownedItemFactory';
 import { getTimestamp, type AppContext } from '../AppContext';
 import { saveWithPhotos } from '../photos/itemPhotos';
+import {
+  loadItemFormValues,
+  recordItemAdded,
+  resolvePlacement,
+  type ItemDraft,
+  type NewItemDefaults,
+} from './itemForm';
 
 type NewMinifigRequest = NewItemDefaults & { mode: 'new'; figNum?: string; name?: string };
 

@@ -1,11 +1,3 @@
-import {
-  loadItemFormValues,
-  recordItemAdded,
-  resolvePlacement,
-  type ItemDraft,
-  type NewItemDefaults,
-} from './itemForm';
-import { convertWishToOwnedSet, prepareOwnedSet, writeOwnedSets } from './ownedSetService';
 import { findCatalogSet } from '../../database/catalog/catalogSetRepository';
 import { findOwnedSet, selectOwnedSets } from '../../database/ownedSetRepository';
 import type { OwnedSet } from '../../domain/item';
@@ -18,6 +10,14 @@ import type { AppContext } from '../AppContext';
 import { removeObsoleteNotices } from '../notices/retireNoticeService';
 import { saveWithPhotos } from '../photos/itemPhotos';
 import { requestNoticePermission } from '../wishlist/requestNoticePermission';
+import {
+  loadItemFormValues,
+  recordItemAdded,
+  resolvePlacement,
+  type ItemDraft,
+  type NewItemDefaults,
+} from './itemForm';
+import { convertWishToOwnedSet, prepareOwnedSet, writeOwnedSets } from './ownedSetService';
 
 type NewSetRequest = NewItemDefaults &
   ({ mode: 'catalog'; setNum: string } | { mode: 'custom'; setNum?: string; name?: string });

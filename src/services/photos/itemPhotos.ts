@@ -1,9 +1,9 @@
-import { getPhotoUri, PHOTO_DIRECTORY, removePhotoFiles } from './photoFiles';
-import { removeCachedFiles } from './pickPhotos';
 import { deletePhotoRows, listPhotosByOwners, savePhotos } from '../../database/photoRepository';
 import type { PhotoReference } from '../../domain/itemFormSchemas';
 import type { SqlExecutor } from '../../platform/sqlite';
 import { getTimestamp, type AppContext } from '../AppContext';
+import { getPhotoUri, PHOTO_DIRECTORY, removePhotoFiles } from './photoFiles';
+import { removeCachedFiles } from './pickPhotos';
 
 interface PhotoChanges {
   /** The photos that the user saw before the edit. Any other stored photo stays as it is. */
