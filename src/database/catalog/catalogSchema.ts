@@ -2,7 +2,7 @@ import { hashText } from '../../domain/text';
 
 /**
  * The catalog file is attached to the collection database under the schema name `catalog`. The columns with a
- * default are derived in JS after the rows are inserted.
+ * default are derived in JS.
  */
 export const CATALOG_SCHEMA = `
 CREATE TABLE catalog_info (
