@@ -11,12 +11,14 @@ import { useCatalogUpdate } from '../../hooks/useCatalogUpdate';
 import { useFormatters } from '../../hooks/useSettings';
 import { spacing } from '../../theme/tokens';
 
+const MIN_VISIBLE_FRACTION = 0.02;
+
 function UpdateProgress({ fraction }: { fraction: number }) {
   const { t } = useTranslation();
   const label = t(fraction === 0 ? 'settings.catalog.checking' : 'settings.catalog.updating');
   return (
     <>
-      <ProgressBar fraction={fraction} accessibilityLabel={label} />
+      <ProgressBar fraction={Math.max(fraction, MIN_VISIBLE_FRACTION)} accessibilityLabel={label} />
       <AppText variant="caption" color="textMuted">
         {label}
       </AppText>

@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { AppearanceSection } from './AppearanceSection';
-import { CatalogRow } from './CatalogRow';
 import { RowGroup } from '../../components/Card';
 import { ScreenHeader, SectionHeader } from '../../components/Headers';
 import { ListRow, SwitchRow } from '../../components/ListRow';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { useAppContext } from '../../hooks/useAppContext';
+import { useLastBackupText } from '../../hooks/useBackup';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/types';
+import { AppearanceSection } from './AppearanceSection';
+import { CatalogRow } from './CatalogRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const { device } = useAppContext();
   const updateSettings = useUpdateSettings();
+  const lastBackupText = useLastBackupText();
   const isAnalyticsEnabled = useSetting('isAnalyticsEnabled');
 
   return (
@@ -23,6 +25,19 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
 
         <SectionHeader title={t('settings.yourData')} />
         <RowGroup>
+          <ListRow
+            icon="shield-alt"
+            iconColor="success"
+            title={t('backup.backUpNow')}
+            subtitle={lastBackupText}
+            onPress={() => navigation.navigate('Backup')}
+          />
+          <ListRow
+            icon="history"
+            iconColor="success"
+            title={t('backup.restore.title')}
+            onPress={() => navigation.navigate('Restore')}
+          />
           <ListRow
             icon="file-import"
             iconColor="success"
@@ -38,7 +53,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <ListRow
             icon="barcode"
             iconColor="success"
-            title={t('settings.barcodePairings')}
+            title={t('add.pairing.listTitle')}
             onPress={() => navigation.navigate('BarcodePairings')}
           />
         </RowGroup>
