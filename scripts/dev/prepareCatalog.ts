@@ -35,11 +35,10 @@ function buildCatalog(): ServerSettings {
 
 /** Keeps a catalog from the complete sources. Otherwise builds one, so that a sample gives way once a download works. */
 export async function prepareCatalog(): Promise<ServerSettings> {
-  const isReusable =
-    !process.env.CATALOG_SOURCE_DIRECTORY &&
-    isSuccessful(() => runBundleScript(BUNDLED_CATALOG_PATH)) &&
-    (await classifyCatalog(BUNDLED_CATALOG_PATH)) !== 'sample';
-  if (isReusable) return {};
+  const catalogKind = await classifyCatalog(BUNDLED_CATALOG_PATH);
+  const isReusable = !process.env.CATALOG_SOURCE_DIRECTORY && !['missing', 'sample'].includes(catalogKind);
+  // Bundling again picks up a new schema or a later build. It fails when the server has lost its bundle.
+  if (isReusable && isSuccessful(() => runBundleScript(BUNDLED_CATALOG_PATH))) return {};
   const settings = buildCatalog();
   runBundleScript(BUNDLED_CATALOG_PATH);
   return settings;
