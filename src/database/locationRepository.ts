@@ -1,9 +1,9 @@
-import { insertRows, selectJsonValues } from './sql';
 import type { Timestamp } from '../domain/dates';
 import type { Location } from '../domain/location';
 import { buildLocationTree, type LocationItemCounts, type LocationTree } from '../domain/locationTree';
 import { createNameKey, createSortKey, normalizeSearchText } from '../domain/text';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows, selectJsonValues } from './sql';
 
 const COLUMNS = ['id', 'name', 'parentId', 'icon', 'sortOrder', 'lastCheckedAt'] as const;
 

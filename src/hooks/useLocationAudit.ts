@@ -1,7 +1,4 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useAppContext } from './useAppContext';
-import { useUserDataMutation, useUserDataQuery } from './useDatabase';
-import { useItems } from './useItems';
 import { listItems } from '../database/itemRepository';
 import type { ItemSummary } from '../domain/itemList';
 import {
@@ -14,6 +11,9 @@ import {
 import { listSubtreeIds, type LocationNode } from '../domain/locationTree';
 import { toggleMember } from '../domain/toggleMember';
 import { completeLocationAudit } from '../services/locations/completeLocationAudit';
+import { useAppContext } from './useAppContext';
+import { useUserDataMutation, useUserDataQuery } from './useDatabase';
+import { useItems } from './useItems';
 
 const NO_ITEMS: ItemSummary[] = [];
 

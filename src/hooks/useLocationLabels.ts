@@ -1,9 +1,9 @@
-import { useAsyncAction } from './useAsyncAction';
-import { useUserDataQuery } from './useDatabase';
-import { useSetting } from './useSettings';
 import { loadLocationTree } from '../database/locationRepository';
 import { loadLocationLabel } from '../services/labels/locationLabel';
 import { printLocationLabels } from '../services/labels/printLocationLabels';
+import { useAsyncAction } from './useAsyncAction';
+import { useUserDataQuery } from './useDatabase';
+import { useSetting } from './useSettings';
 
 export function useLocationLabel(locationId: string) {
   const language = useSetting('language');

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppContext } from './useAppContext';
-import { useAsyncAction } from './useAsyncAction';
 import { hasLocation } from '../database/locationRepository';
 import { parseLocationLink } from '../domain/locationLink';
 import { showToast } from '../store/toastStore';
+import { useAppContext } from './useAppContext';
+import { useAsyncAction } from './useAsyncAction';
 
 /** Returns a function that opens the location of a label, given the ID from `parseLocationLink`. */
 export function useOpenLocationLink(): (locationId: string) => void {

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useUserDataMutation, useUserDataQuery } from './useDatabase';
 import { loadLocationTree } from '../database/locationRepository';
 import { deleteLocation, undoLocationDeletion } from '../services/locations/deleteLocation';
 import {
@@ -10,6 +9,7 @@ import {
 } from '../services/locations/editLocations';
 import { resolveLocationPaths } from '../services/locations/resolveLocationPaths';
 import { showToast } from '../store/toastStore';
+import { useUserDataMutation, useUserDataQuery } from './useDatabase';
 
 export function useLocationTree() {
   return useUserDataQuery(['locationTree'], ({ database }) => loadLocationTree(database));

@@ -58,7 +58,7 @@ export const locations: Translation<typeof english> = {
     nameHasSeparator: 'Ein Name darf kein > oder › enthalten.',
     create_one: 'Ort anlegen',
     create_other: '{{count, number}} Orte anlegen',
-    created_one: '„{{name}}“ angelegt',
+    created_one: 'Ort angelegt',
     created_other: '{{count, number}} Orte angelegt',
   },
   icons: {

@@ -21,7 +21,7 @@ export const locations = {
     addSet: 'Add a set here',
     addChild: 'Add locations inside',
     edit: 'Edit name and icon',
-    emptyMessage: 'Scan boxes in, or bring over what you already have.',
+    emptyMessage: 'Scan boxes in, or move your sets here.',
   },
   totals: {
     sets_one: 'set',
@@ -55,7 +55,7 @@ export const locations = {
     nameHasSeparator: 'A name can’t contain > or ›.',
     create_one: 'Create location',
     create_other: 'Create {{count, number}} locations',
-    created_one: '“{{name}}” created',
+    created_one: 'Location created',
     created_other: '{{count, number}} locations created',
   },
   icons: {

@@ -58,7 +58,7 @@ export const locations: Translation<typeof english> = {
     nameHasSeparator: 'Un nombre no puede contener > ni ›.',
     create_one: 'Crear lugar',
     create_other: 'Crear {{count, number}} lugares',
-    created_one: 'Se creó «{{name}}»',
+    created_one: 'Lugar creado',
     created_other: '{{count, number}} lugares creados',
   },
   icons: {

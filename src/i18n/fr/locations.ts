@@ -58,7 +58,7 @@ export const locations: Translation<typeof english> = {
     nameHasSeparator: 'Un nom ne peut contenir ni > ni ›.',
     create_one: 'Créer le lieu',
     create_other: 'Créer {{count, number}} lieux',
-    created_one: 'Lieu « {{name}} » créé',
+    created_one: 'Lieu créé',
     created_other: '{{count, number}} lieux créés',
   },
   icons: {

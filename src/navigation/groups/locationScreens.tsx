@@ -1,19 +1,18 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { useReducedMotion } from 'react-native-reanimated';
 import { LocationAuditScreen } from '../../screens/locations/audit/LocationAuditScreen';
 import { LocationDetailScreen } from '../../screens/locations/detail/LocationDetailScreen';
 import { LocationItemPickerScreen } from '../../screens/locations/detail/LocationItemPickerScreen';
 import { LabelScanScreen } from '../../screens/locations/labels/LabelScanScreen';
 import { LocationLabelsScreen } from '../../screens/locations/labels/LocationLabelsScreen';
 import { LocationsScreen } from '../../screens/locations/list/LocationsScreen';
-import { MODAL_OPTIONS, Stack, STACK_OPTIONS, Tab } from '../navigators';
+import { MODAL_OPTIONS, Stack, Tab, useStackOptions } from '../navigators';
 
 export type LocationParamList = {
   /** A null ID shows the unassigned items. */
   LocationDetail: { locationId: string | null };
   LocationItemPicker: { locationId: string };
   LocationAudit: { locationId: string };
-  /** Offers the labels of a location and its descendants, or of all locations for a null ID. */
+  /** The location whose label starts selected. A null ID selects every location. */
   LocationLabels: { locationId: string | null };
   LabelScan: undefined;
 };
@@ -29,9 +28,9 @@ function getDetailId({ params }: { params: LocationParamList['LocationDetail'] }
 
 /** A location that opens from this tab keeps the tab bar. From any other screen, it opens in the root stack. */
 function LocationsTab() {
-  const isMotionReduced = useReducedMotion();
+  const screenOptions = useStackOptions();
   return (
-    <TabStack.Navigator screenOptions={{ ...STACK_OPTIONS, ...(isMotionReduced && { animation: 'none' }) }}>
+    <TabStack.Navigator screenOptions={screenOptions}>
       <TabStack.Screen name="LocationList" component={LocationsScreen} />
       <TabStack.Screen name="LocationDetail" component={LocationDetailScreen} getId={getDetailId} />
     </TabStack.Navigator>

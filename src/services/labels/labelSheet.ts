@@ -1,10 +1,14 @@
-import type { LocationLabel } from './locationLabel';
 import { html, type Html } from '../../domain/html';
+import type { LocationLabel } from './locationLabel';
 
 export const LABELS_PER_PAGE = 8;
 
-/** A longer name is set in a smaller font, so that all of it fits. */
-const MAX_SHORT_NAME_LENGTH = 22;
+/** A short name is legible across a room, and a name of the maximum length still fits. */
+function getNameFontSize({ length }: string): number {
+  if (length <= 7) return 28;
+  if (length <= 12) return 19;
+  return length <= 36 ? 13 : 9;
+}
 
 // Four rows fill only 90% of a Letter page, because iOS prints a CSS point about 7% larger than Android does.
 export const LABEL_SHEET_STYLES = html`<style>
@@ -51,13 +55,9 @@ export const LABEL_SHEET_STYLES = html`<style>
   }
   .name {
     margin: 0 0 5pt;
-    font-size: 19pt;
     font-weight: 800;
     line-height: 1.1;
     overflow-wrap: anywhere;
-  }
-  .name.long {
-    font-size: 10pt;
   }
   .summary {
     margin-bottom: 2pt;
@@ -82,7 +82,7 @@ function renderLabel({ name, parentPath, summary, contentLines, qrCode }: Locati
     <div class="columns">
       <div class="text">
         <div class="path">${parentPath}</div>
-        <h1 class="name ${name.length > MAX_SHORT_NAME_LENGTH && 'long'}">${name}</h1>
+        <h1 class="name" style="font-size: ${getNameFontSize(name)}pt">${name}</h1>
         <div class="line summary">${summary}</div>
         ${contentLines.map((line) => html`<div class="line">${line}</div>`)}
       </div>

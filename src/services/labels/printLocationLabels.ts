@@ -1,9 +1,9 @@
-import { LABEL_SHEET_STYLES, renderLabelSheet } from './labelSheet';
-import { loadLocationLabel, type LocationLabel } from './locationLabel';
 import { loadLocationTree } from '../../database/locationRepository';
 import { getTranslator } from '../../i18n';
 import type { AppContext } from '../AppContext';
 import { printDocument, type PdfDestination } from '../reports/printDocument';
+import { LABEL_SHEET_STYLES, renderLabelSheet } from './labelSheet';
+import { loadLocationLabel, type LocationLabel } from './locationLabel';
 
 const MARGIN_POINTS = 24;
 

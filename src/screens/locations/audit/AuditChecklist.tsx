@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { AuditScanner } from './AuditScanner';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { GroupedRow } from '../../../components/Card';
 import { SectionHeader } from '../../../components/Headers';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { BottomBar, CONTENT_STYLE } from '../../../components/Screen';
+import { BottomBar } from '../../../components/Screen';
+import { ScreenList } from '../../../components/ScreenList';
 import { Column } from '../../../components/Stack';
 import { ItemRow } from '../../../components/items/ItemRow';
 import type { ItemSummary } from '../../../domain/itemList';
@@ -15,6 +14,7 @@ import type { LocationAudit } from '../../../hooks/useLocationAudit';
 import { joinDetails } from '../../../i18n/descriptions';
 import { spacing } from '../../../theme/tokens';
 import { getItemCaption } from '../getItemCaption';
+import { AuditScanner } from './AuditScanner';
 
 interface AuditChecklistProps {
   node: LocationNode;
@@ -36,7 +36,7 @@ export function AuditChecklist({ node, audit, expectedItems, onFinish }: AuditCh
 
   return (
     <>
-      <FlashList
+      <ScreenList
         data={expectedItems}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -63,11 +63,6 @@ export function AuditChecklist({ node, audit, expectedItems, onFinish }: AuditCh
           </Column>
         }
         ListEmptyComponent={<AppText color="textMuted">{t('locations.audit.nothingExpected')}</AppText>}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        style={CONTENT_STYLE}
-        contentContainerStyle={{ paddingBottom: spacing.lg }}
       />
       <BottomBar>
         <AppText variant="labelStrong">{progress}</AppText>

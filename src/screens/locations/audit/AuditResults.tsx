@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAuditFindings, type Finding, type FindingGroup } from './useAuditFindings';
 import { Banner } from '../../../components/Banner';
 import { Button, TextButton } from '../../../components/Button';
 import { GroupedRow } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { SectionHeader } from '../../../components/Headers';
 import { ListRow } from '../../../components/ListRow';
-import { BottomBar, CONTENT_STYLE, ScrollBody } from '../../../components/Screen';
+import { BottomBar, ScrollBody } from '../../../components/Screen';
+import { ScreenList } from '../../../components/ScreenList';
 import { Row } from '../../../components/Stack';
 import { ItemImage } from '../../../components/items/ItemImage';
 import type { LocationNode } from '../../../domain/locationTree';
 import type { LocationAudit } from '../../../hooks/useLocationAudit';
 import { spacing } from '../../../theme/tokens';
+import { useAuditFindings, type Finding, type FindingGroup } from './useAuditFindings';
 
 function FindingRow({ group, finding }: { group: FindingGroup; finding: Finding }) {
   const { findings, title, fixAll } = group;
@@ -70,7 +70,7 @@ export function AuditResults({ node, audit, onResume }: AuditResultsProps) {
           />
         </ScrollBody>
       ) : (
-        <FlashList
+        <ScreenList
           data={rows}
           keyExtractor={({ finding }) => finding.key}
           renderItem={({ item }) => <FindingRow {...item} />}
@@ -81,9 +81,6 @@ export function AuditResults({ node, audit, onResume }: AuditResultsProps) {
               message={progress}
             />
           }
-          maintainVisibleContentPosition={{ disabled: true }}
-          style={CONTENT_STYLE}
-          contentContainerStyle={styles.content}
         />
       )}
       <BottomBar>
@@ -98,5 +95,4 @@ export function AuditResults({ node, audit, onResume }: AuditResultsProps) {
 
 const styles = StyleSheet.create({
   groupHeader: { paddingVertical: spacing.md },
-  content: { paddingBottom: spacing.lg },
 });

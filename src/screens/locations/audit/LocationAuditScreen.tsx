@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AuditChecklist } from './AuditChecklist';
-import { AuditResults } from './AuditResults';
 import { ScreenHeader } from '../../../components/Headers';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
@@ -10,6 +8,8 @@ import type { LocationNode } from '../../../domain/locationTree';
 import { useLocationAudit } from '../../../hooks/useLocationAudit';
 import type { ScreenProps } from '../../../navigation/types';
 import { LocationView } from '../LocationView';
+import { AuditChecklist } from './AuditChecklist';
+import { AuditResults } from './AuditResults';
 
 function AuditSteps({ node }: { node: LocationNode }) {
   const { t } = useTranslation();

@@ -1,11 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActionTiles } from './ActionTiles';
-import { ChildLocations } from './ChildLocations';
-import { LocationItems } from './LocationItems';
-import { LocationTitle } from './LocationTitle';
-import { LocationTotals } from './LocationTotals';
-import { useLocationMenus } from './useLocationMenus';
 import { Button, IconButton, TextButton } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { FloatingButton } from '../../../components/FloatingButton';
@@ -17,6 +11,12 @@ import {
   type LocationTree,
 } from '../../../domain/locationTree';
 import { useItemSelection } from '../../../hooks/useItemSelection';
+import { ActionTiles } from './ActionTiles';
+import { ChildLocations } from './ChildLocations';
+import { LocationItems } from './LocationItems';
+import { LocationTitle } from './LocationTitle';
+import { LocationTotals } from './LocationTotals';
+import { useLocationMenus } from './useLocationMenus';
 
 export function LocationContents({ node, tree }: { node: LocationNode; tree: LocationTree }) {
   const { t } = useTranslation();

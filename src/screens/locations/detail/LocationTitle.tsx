@@ -9,6 +9,8 @@ import { useFormatters } from '../../../hooks/useSettings';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
 import { useOpenLocation } from '../useOpenLocation';
 
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 export function LocationTitle({
   location,
   ancestors,
@@ -39,7 +41,11 @@ export function LocationTitle({
           ))}
         </Row>
       )}
-      <AppText role="heading" variant="title" style={styles.name}>
+      <AppText
+        role="heading"
+        variant={location.name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        style={styles.name}
+      >
         {location.name}
       </AppText>
       {location.lastCheckedAt !== null && (

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { LocationItems } from './LocationItems';
-import { LocationTotals } from './LocationTotals';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -10,6 +8,8 @@ import { ScreenHeader } from '../../../components/Headers';
 import { countItems } from '../../../domain/locationTree';
 import { useItemSelection } from '../../../hooks/useItemSelection';
 import { useLocationTree } from '../../../hooks/useLocations';
+import { LocationItems } from './LocationItems';
+import { LocationTotals } from './LocationTotals';
 
 export function UnassignedContents() {
   const { t } = useTranslation();

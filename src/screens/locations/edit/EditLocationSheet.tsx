@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconPicker } from './IconPicker';
-import { LocationNameField } from './LocationNameField';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useSheetControls } from '../../../components/sheets/SheetHost';
 import type { Location } from '../../../domain/location';
 import type { LocationNameError } from '../../../domain/locationNames';
 import { useUpdateLocation } from '../../../hooks/useLocations';
+import { IconPicker } from './IconPicker';
+import { LocationNameField } from './LocationNameField';
 
 export function EditLocationSheet({ location }: { location: Location }) {
   const { t } = useTranslation();

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconPicker } from './IconPicker';
-import { LocationNameField } from './LocationNameField';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/Stack';
@@ -18,6 +16,8 @@ import {
 import type { LocationNode } from '../../../domain/locationTree';
 import { useCreateLocations, useLocationTree } from '../../../hooks/useLocations';
 import { showToast } from '../../../store/toastStore';
+import { IconPicker } from './IconPicker';
+import { LocationNameField } from './LocationNameField';
 
 const COUNT_FIELD_WIDTH = 96;
 
@@ -43,7 +43,7 @@ export function NewLocationSheet({ parent }: { parent: LocationNode | null }) {
     createLocations.run({ parentId: parent?.id ?? null, names, icon }, (error) => {
       if (error) return setNameError(error);
       closeSheet();
-      showToast({ message: t('locations.form.created', { count, name: name.trim() }) });
+      showToast({ message: t('locations.form.created', { count }) });
     });
   }
 

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EditLocationSheet } from './EditLocationSheet';
-import { NewLocationSheet } from './NewLocationSheet';
-import { ReorderSheet } from './ReorderSheet';
 import { LocationPickerSheet, type LocationChoice } from '../../../components/pickers/LocationPickerSheet';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetHost';
 import { listSubtreeIds, type LocationNode } from '../../../domain/locationTree';
 import { useDeleteLocation, useMoveLocation } from '../../../hooks/useLocations';
 import { showToast } from '../../../store/toastStore';
+import { EditLocationSheet } from './EditLocationSheet';
+import { NewLocationSheet } from './NewLocationSheet';
+import { ReorderSheet } from './ReorderSheet';
 
 /** Returns functions that each ask for one change to `node` and apply it. Deleting leaves the screen. */
 export function useLocationActions(node: LocationNode) {

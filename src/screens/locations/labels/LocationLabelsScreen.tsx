@@ -1,24 +1,29 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LabelOutputBar } from './LabelOutputBar';
-import { LabelPreview } from './LabelPreview';
 import { AppText } from '../../../components/AppText';
 import { GroupedRow } from '../../../components/Card';
 import { ScreenHeader, SectionHeader } from '../../../components/Headers';
 import { IconTile } from '../../../components/Icon';
 import { CheckIndicator } from '../../../components/Indicators';
 import { QueryView } from '../../../components/QueryView';
-import { CONTENT_STYLE, Screen } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
+import { ScreenList } from '../../../components/ScreenList';
 import { Column } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
-import { flattenNodes, type LocationNode } from '../../../domain/locationTree';
+import {
+  flattenNodes,
+  listChildren,
+  type LocationNode,
+  type LocationTree,
+} from '../../../domain/locationTree';
 import { toggleMember } from '../../../domain/toggleMember';
 import { useLocationTree } from '../../../hooks/useLocations';
 import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme/tokens';
 import { LocationView } from '../LocationView';
+import { LabelOutputBar } from './LabelOutputBar';
+import { LabelPreview } from './LabelPreview';
 
 const MAX_INDENTED_DEPTH = 4;
 
@@ -72,17 +77,20 @@ function LabelChooser({ nodes, initialNodes }: Record<'nodes' | 'initialNodes', 
   return (
     <>
       <ScreenHeader isModal title={t('locations.labels.title')} />
-      <FlashList
+      <ScreenList
         data={hasChoice ? nodes : []}
         keyExtractor={({ id }) => id}
         renderItem={renderRow}
         ListHeaderComponent={header}
-        style={CONTENT_STYLE}
-        contentContainerStyle={styles.content}
       />
       <LabelOutputBar locationIds={selectedIds} />
     </>
   );
+}
+
+/** A room's label is usually printed with those of its bins, and a bin's with those of its siblings. */
+function listRelatedNodes(node: LocationNode, tree: LocationTree): LocationNode[] {
+  return flattenNodes(node.children.length > 0 ? [node] : listChildren(tree, node.parentId));
 }
 
 export function LocationLabelsScreen({ route }: ScreenProps<'LocationLabels'>) {
@@ -96,7 +104,7 @@ export function LocationLabelsScreen({ route }: ScreenProps<'LocationLabels'>) {
         </QueryView>
       ) : (
         <LocationView locationId={locationId}>
-          {(node) => <LabelChooser nodes={flattenNodes([node])} initialNodes={[node]} />}
+          {(node, tree) => <LabelChooser nodes={listRelatedNodes(node, tree)} initialNodes={[node]} />}
         </LocationView>
       )}
     </Screen>
@@ -104,7 +112,6 @@ export function LocationLabelsScreen({ route }: ScreenProps<'LocationLabels'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
   header: { paddingBottom: spacing.md },
   row: {
     flexDirection: 'row',

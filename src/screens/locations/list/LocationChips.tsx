@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
 import { countItems, type LocationNode } from '../../../domain/locationTree';
 import { useFormatters } from '../../../hooks/useSettings';
@@ -51,7 +50,7 @@ export function LocationChips({
   const visibleNodes = nodes.length > MAX_CHIP_COUNT ? nodes.slice(0, MAX_CHIP_COUNT - 1) : nodes;
   const hiddenCount = nodes.length - visibleNodes.length;
   return (
-    <Row wraps gap="none" style={styles.row}>
+    <View style={styles.row}>
       {visibleNodes.map((node, index) => (
         <CountChip
           key={index}
@@ -64,12 +63,12 @@ export function LocationChips({
       {hiddenCount > 0 && (
         <CountChip label={t('locations.moreCount', { count: hiddenCount })} onPress={onShowAll} />
       )}
-    </Row>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { columnGap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     minHeight: 32,

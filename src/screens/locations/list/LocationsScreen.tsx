@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ShelfList } from './ShelfList';
 import { Button, IconButton } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
@@ -18,6 +17,7 @@ import { useLocationTree } from '../../../hooks/useLocations';
 import { describeItemCounts, joinDetails } from '../../../i18n/descriptions';
 import { NewLocationSheet } from '../edit/NewLocationSheet';
 import { useOpenLocation } from '../useOpenLocation';
+import { ShelfList } from './ShelfList';
 
 function NoLocations({ unassignedCounts, onAdd }: { unassignedCounts: ItemCounts; onAdd: () => void }) {
   const { t } = useTranslation();
@@ -97,7 +97,7 @@ function LocationsContent({ tree }: { tree: LocationTree }) {
         title={t('common.tabs.locations')}
         subtitle={joinDetails([
           t('locations.locationCount', { count: tree.nodes.length }),
-          t('common.itemCount', { count: itemCount }),
+          itemCount > 0 && t('common.itemCount', { count: itemCount }),
         ])}
         actions={
           <>

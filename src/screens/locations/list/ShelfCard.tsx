@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LocationChips } from './LocationChips';
 import { AppText } from '../../../components/AppText';
 import { useCardStyles } from '../../../components/Card';
 import { Icon, IconTile, type IconName } from '../../../components/Icon';
@@ -15,6 +14,7 @@ import { describeItemCounts } from '../../../i18n/descriptions';
 import { createThemedStyles } from '../../../theme/ThemeContext';
 import { radius, spacing } from '../../../theme/tokens';
 import { useOpenLocation } from '../useOpenLocation';
+import { LocationChips } from './LocationChips';
 
 const PICTURE_SIZE = 58;
 const CARD_PADDING = 14;

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ShelfCard, type ShelfLocation } from './ShelfCard';
 import { TextButton } from '../../../components/Button';
 import { useOpenSheet } from '../../../components/sheets/SheetHost';
 import { countItems, type LocationTree } from '../../../domain/locationTree';
 import { spacing } from '../../../theme/tokens';
 import { ReorderSheet } from '../edit/ReorderSheet';
+import { ShelfCard, type ShelfLocation } from './ShelfCard';
 
 const MIN_CARD_WIDTH = 360;
 const CARD_MARGIN = spacing.md / 2;
