@@ -27,7 +27,7 @@ export function ColorPicker({
 }) {
   const { t } = useTranslation();
   return (
-    <Row role="radiogroup" gap="none" justify="space-between" wraps>
+    <Row role="radiogroup" gap="none">
       {ACCENT_HEXES.map((accentHex) => (
         <Touchable
           key={accentHex}
@@ -49,7 +49,7 @@ export function ColorPicker({
 }
 
 const styles = StyleSheet.create({
-  target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  target: { flex: 1, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   swatch: {
     width: 34,
     height: 34,

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { joinDetails } from '../../i18n/descriptions';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -13,7 +12,7 @@ import { Touchable } from '../Touchable';
 import { BuildStateBadge } from './BuildStateBadge';
 import { ItemImage } from './ItemImage';
 import {
-  describeItemNumber,
+  describeItem,
   getItemImageProps,
   getItemTouchableProps,
   type ItemViewProps,
@@ -32,10 +31,7 @@ export const ItemCard = memo(function ItemCard(props: ItemViewProps) {
       <ItemImage {...getItemImageProps(item)} style={styles.image} />
       <View style={styles.text}>
         <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {joinDetails([
-            describeItemNumber(t, item),
-            item.numParts && t('common.shortPieceCount', { count: item.numParts }),
-          ])}
+          {describeItem(t, item)}
         </AppText>
         <AppText variant="bodyStrong" numberOfLines={1}>
           {item.name}

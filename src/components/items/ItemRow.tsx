@@ -5,12 +5,12 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { CheckIndicator } from '../Indicators';
-import { Column } from '../Stack';
+import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
 import { BuildStateBadge } from './BuildStateBadge';
 import { ItemImage } from './ItemImage';
 import {
-  describeItemNumber,
+  describeItem,
   getItemImageProps,
   getItemTouchableProps,
   type ItemViewProps,
@@ -34,15 +34,19 @@ export const ItemRow = memo(function ItemRow(props: ItemViewProps) {
     <Touchable {...getItemTouchableProps(t, props)} style={styles.row}>
       {isSelected !== undefined && <CheckIndicator isChecked={isSelected} />}
       <ItemImage {...getItemImageProps(item)} size={56} />
-      <Column fills gap="xs">
+      <Column fills style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {item.name}
         </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={3}>
-          {describeItemNumber(t, item)} · <Icon name={captionIcon} size={11} color="accentText" />
-          {'\u00a0'}
-          {caption}
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          {describeItem(t, item)}
         </AppText>
+        <Row gap="xs">
+          <Icon name={captionIcon} size={11} color="accentText" />
+          <AppText variant="caption" color="textMuted" numberOfLines={2}>
+            {caption}
+          </AppText>
+        </Row>
       </Column>
       {item.buildState && <BuildStateBadge buildState={item.buildState} isCompact={isBadgeCompact} />}
     </Touchable>
@@ -50,6 +54,7 @@ export const ItemRow = memo(function ItemRow(props: ItemViewProps) {
 });
 
 const styles = StyleSheet.create({
+  text: { gap: 2 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

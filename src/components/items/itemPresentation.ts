@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ItemSummary } from '../../domain/itemList';
 import { formatSetNumber } from '../../domain/setNumber';
+import { joinDetails } from '../../i18n/descriptions';
 import type { IconName } from '../Icon';
 
 /** The props that ItemCard and ItemRow share. */
@@ -18,6 +19,14 @@ export interface ItemViewProps {
 export function describeItemNumber(t: TFunction, { kind, number }: ItemSummary): string {
   if (number === null) return t('common.customMinifig');
   return kind === 'set' ? formatSetNumber(number) : t('common.minifig');
+}
+
+/** Returns, for example, "10281 · 878 pcs". */
+export function describeItem(t: TFunction, item: ItemSummary): string {
+  return joinDetails([
+    describeItemNumber(t, item),
+    item.numParts && t('common.shortPieceCount', { count: item.numParts }),
+  ]);
 }
 
 export function getItemImageProps({ kind, number, name, imageUrl, photoPath }: ItemSummary) {
