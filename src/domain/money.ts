@@ -20,3 +20,8 @@ export function convertMoney(money: Money, currency: string, rates: ExchangeRate
   if (sourceRate === undefined || targetRate === undefined) return null;
   return { cents: Math.round(money.cents * (targetRate / sourceRate)), currency, isApproximate: true };
 }
+
+/** Rounds to whole units. */
+export function roundMoney<Amount extends Money>(amount: Amount): Amount {
+  return { ...amount, cents: Math.round(amount.cents / 100) * 100 };
+}

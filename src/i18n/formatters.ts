@@ -5,7 +5,7 @@ import 'dayjs/locale/es';
 import 'dayjs/locale/fr';
 import { getTranslator } from '.';
 import type { CalendarDate } from '../domain/dates';
-import type { DisplayAmount, Money } from '../domain/money';
+import { roundMoney, type DisplayAmount, type Money } from '../domain/money';
 import type { Language } from '../domain/settings';
 
 dayjs.extend(localizedFormat);
@@ -13,11 +13,19 @@ dayjs.extend(localizedFormat);
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
 /** Constructing an Intl.NumberFormat costs far more than using one, so each is cached. */
-function formatWithOptions(language: Language, value: number, options: Intl.NumberFormatOptions): string {
-  const key = language + JSON.stringify(options);
-  const numberFormat = numberFormats.get(key) ?? new Intl.NumberFormat(language, options);
+function getNumberFormat(
+  language: Language,
+  style: 'decimal' | 'percent' | 'currency',
+  currency?: string,
+  isWhole = false,
+) {
+  const key = `${language} ${style} ${currency} ${isWhole}`;
+  const cachedFormat = numberFormats.get(key);
+  if (cachedFormat) return cachedFormat;
+  const digits = isWhole && { minimumFractionDigits: 0, maximumFractionDigits: 0 };
+  const numberFormat = new Intl.NumberFormat(language, { style, ...(currency && { currency }), ...digits });
   numberFormats.set(key, numberFormat);
-  return numberFormat.format(value);
+  return numberFormat;
 }
 
 /** Hermes on iOS has no `signDisplay`. */
@@ -31,27 +39,28 @@ export function createFormatters(language: Language) {
 
   /** Omits the decimals of a whole amount. */
   function formatMoney({ cents, currency }: Money): string {
-    const digits = cents % 100 === 0 ? { minimumFractionDigits: 0, maximumFractionDigits: 0 } : {};
-    return formatWithOptions(language, cents / 100, { style: 'currency', currency, ...digits });
+    return getNumberFormat(language, 'currency', currency, cents % 100 === 0).format(cents / 100);
   }
 
   /** The returned function also accepts a Timestamp, and shows its local date. */
-  const formatDateAs = (pattern: string) => (date: CalendarDate  ) =>
+  const formatDateAs = (pattern: string) => (date: CalendarDate) =>
     dayjs(date).locale(language).format(pattern);
 
   return {
     formatMoney,
+    /** Always shows the currency's decimals, for a column of amounts. */
+    formatExactMoney: ({ cents, currency }: Money) =>
+      getNumberFormat(language, 'currency', currency).format(cents / 100),
     /** Rounds to whole units, for totals. */
-    formatRoundedMoney: (money: Money) =>
-      formatMoney({ ...money, cents: Math.round(money.cents / 100) * 100 }),
+    formatRoundedMoney: (money: Money) => formatMoney(roundMoney(money)),
     formatSignedMoney: (money: Money) =>
       getSign(money.cents) + formatMoney({ ...money, cents: Math.abs(money.cents) }),
     /** Labels an estimate or a conversion as approximate. */
     formatAmount: (amount: DisplayAmount) =>
       amount.isApproximate ? t('common.approximate', { amount: formatMoney(amount) }) : formatMoney(amount),
-    formatNumber: (value: number) => formatWithOptions(language, value, {}),
+    formatNumber: (value: number) => getNumberFormat(language, 'decimal').format(value),
     formatSignedPercent: (ratio: number) =>
-      getSign(Math.round(ratio * 100)) + formatWithOptions(language, Math.abs(ratio), { style: 'percent' }),
+      getSign(Math.round(ratio * 100)) + getNumberFormat(language, 'percent').format(Math.abs(ratio)),
     formatDate: formatDateAs('ll'),
     formatLongDate: formatDateAs('LL'),
     formatMonthYear: formatDateAs('MMM YYYY'),

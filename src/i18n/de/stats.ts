@@ -1,4 +1,57 @@
 import type { stats as english } from '../en/stats';
 import type { Translation } from '../types';
 
-export const stats: Translation<typeof english> = {};
+export const stats: Translation<typeof english> = {
+  switch: 'Sammlung wählen: {{name}}',
+  emptyTitle: 'Noch nichts zu zählen',
+  emptyMessage: 'Füge ein Set hinzu, dann erscheinen hier Summen, Wert und Meilensteine.',
+  sets: 'Sets',
+  pieces: 'Teile',
+  minifigs: 'Minifiguren',
+  value: 'Wert',
+  paid: 'Bezahlt',
+  collectionValue: 'Sammlungswert',
+  approximateCollectionValue: 'Sammlungswert, ca.',
+  paidAmount: 'Bezahlt {{amount}}',
+  gainLabel: 'Gewinn oder Verlust: {{gain}}',
+  unvalued_one: '{{count, number}} Objekt hat keinen Wert.',
+  unvalued_other: '{{count, number}} Objekte haben keinen Wert.',
+  noAmounts: 'Trage bei einem Set Preis oder eigenen Wert ein, um den Verlauf zu sehen.',
+  valueChartLabel:
+    'Diagramm: Von {{start}} bis {{end}} stieg der Wert auf {{value}} und der bezahlte Betrag auf {{paid}}.',
+  setUnit_one: 'Set',
+  setUnit_other: 'Sets',
+  topThemes: 'Top-Themen',
+  highlights: {
+    title: 'Highlights',
+    largest: 'Größtes Set',
+    oldest: 'Ältestes Set',
+    mostValuable: 'Am wertvollsten',
+    bestGain: 'Größter Gewinn',
+    fullestLocation: 'Vollster Ort',
+  },
+  milestones: {
+    title: 'Meilensteine',
+    next: 'Als Nächstes: {{target}}',
+    remaining: 'noch {{remaining, number}}',
+    allReached: 'Alle Meilensteine erreicht',
+    reached: '{{target}}, erreicht',
+    notReached: '{{target}}, noch nicht erreicht',
+  },
+  year: {
+    title: 'Dein Jahr in Steinen',
+    hint: 'Was du gesammelt und gebaut hast, zum Teilen',
+    choose: 'Jahr wählen',
+    piecesAdded_one: 'Teil dazugekommen',
+    piecesAdded_other: 'Teile dazugekommen',
+    setsAdded_one: 'Set dazugekommen',
+    setsAdded_other: 'Sets dazugekommen',
+    setsBuilt_one: 'Set gebaut',
+    setsBuilt_other: 'Sets gebaut',
+    biggestBuild: 'Größter Bau',
+    byMonth: 'Neue Sets pro Monat',
+    share: 'Mein Jahr teilen',
+    emptyTitle: '{{year}} noch nichts',
+    emptyMessage: 'Hier erscheinen die Sets, die du dieses Jahr hinzufügst oder baust.',
+  },
+};

@@ -1,4 +1,57 @@
 import type { stats as english } from '../en/stats';
 import type { Translation } from '../types';
 
-export const stats: Translation<typeof english> = {};
+export const stats: Translation<typeof english> = {
+  switch: 'Choisir une collection : {{name}}',
+  emptyTitle: 'Rien à compter pour l’instant',
+  emptyMessage: 'Ajoutez un set pour voir ici vos totaux, leur valeur et vos paliers.',
+  sets: 'Sets',
+  pieces: 'Pièces',
+  minifigs: 'Figurines',
+  value: 'Valeur',
+  paid: 'Payé',
+  collectionValue: 'Valeur de la collection',
+  approximateCollectionValue: 'Valeur approx. de la collection',
+  paidAmount: 'Payé {{amount}}',
+  gainLabel: 'Gain ou perte : {{gain}}',
+  unvalued_one: '{{count, number}} article n’a pas de valeur.',
+  unvalued_other: '{{count, number}} articles n’ont pas de valeur.',
+  noAmounts: 'Saisissez le prix ou votre valeur d’un set pour voir le graphique.',
+  valueChartLabel:
+    'Graphique : de {{start}} à {{end}}, la valeur a atteint {{value}} et le montant payé {{paid}}.',
+  setUnit_one: 'set',
+  setUnit_other: 'sets',
+  topThemes: 'Thèmes favoris',
+  highlights: {
+    title: 'Records',
+    largest: 'Plus grand set',
+    oldest: 'Set le plus ancien',
+    mostValuable: 'Plus grande valeur',
+    bestGain: 'Meilleur gain',
+    fullestLocation: 'Lieu le plus rempli',
+  },
+  milestones: {
+    title: 'Paliers',
+    next: 'Prochain : {{target}}',
+    remaining: 'encore {{remaining, number}}',
+    allReached: 'Tous les paliers atteints',
+    reached: '{{target}}, atteint',
+    notReached: '{{target}}, pas encore atteint',
+  },
+  year: {
+    title: 'Votre année en briques',
+    hint: 'Vos ajouts et montages, à partager',
+    choose: 'Choisir une année',
+    piecesAdded_one: 'pièce ajoutée',
+    piecesAdded_other: 'pièces ajoutées',
+    setsAdded_one: 'set ajouté',
+    setsAdded_other: 'sets ajoutés',
+    setsBuilt_one: 'set monté',
+    setsBuilt_other: 'sets montés',
+    biggestBuild: 'Plus grand montage',
+    byMonth: 'Sets ajoutés par mois',
+    share: 'Partager mon année',
+    emptyTitle: 'Rien encore en {{year}}',
+    emptyMessage: 'Les sets ajoutés ou montés cette année apparaîtront ici.',
+  },
+};

@@ -1,0 +1,100 @@
+import type { OwnedBuildState } from '../domain/item';
+import type { ItemFilter } from '../domain/itemList';
+import type { HighlightKind, MonthlyValue, Stats } from '../domain/stats';
+import type { SqlExecutor } from '../platform/sqlite';
+import { buildItemCondition } from './itemFilterSql';
+import { getRequiredRow } from './sql';
+import {
+  buildValuedItemsQuery,
+  toValueTotals,
+  VALUE_TOTALS_COLUMNS,
+  type ValueTotalsRow,
+} from './valuationRepository';
+
+/** Each highlight is the item with the greatest value of its expression. Null excludes an item. */
+const HIGHLIGHT_SCORES: Record<HighlightKind, string> = {
+  largest: 'nullif(numParts, 0)',
+  oldest: '-year',
+  mostValuable: 'nullif(valueCents, 0)',
+  bestGain: 'iif(valueCents > paidCents, valueCents - paidCents, NULL)',
+};
+
+interface HighlightReference {
+  kind: HighlightKind;
+  id: string;
+  year: number | null;
+}
+
+/** Values each item once, and derives the totals, the monthly sums and the highlights from that one pass. */
+export async function getValueStats(
+  executor: SqlExecutor,
+  filter: ItemFilter,
+  currency: string,
+  utcOffsetMinutes: number,
+) {
+  const valuedItems = buildValuedItemsQuery(filter, currency);
+  const highlightQueries = Object.entries(HIGHLIGHT_SCORES).map(
+    ([kind, score]) => `SELECT '${kind}' AS kind, id, year, max(${score}) AS score FROM valued`,
+  );
+  const row = await getRequiredRow<ValueTotalsRow & Record<'monthsJson' | 'highlightsJson', string>>(
+    executor,
+    `WITH valued AS MATERIALIZED (
+       SELECT id, kind, year, numParts, paidCents, valueCents, isConverted, isOwnValue,
+         substr(coalesce(purchaseDate, date(createdAt, ?)), 1, 7) AS month
+       FROM ${valuedItems.sql}
+     )
+     SELECT ${VALUE_TOTALS_COLUMNS},
+       (
+         SELECT json_group_array(json_object('month', month, 'paidCents', paid, 'valueCents', value) ORDER BY month)
+         FROM (SELECT month, total(paidCents) AS paid, total(valueCents) AS value FROM valued GROUP BY month)
+       ) AS monthsJson,
+       (
+         SELECT json_group_array(json_object('kind', kind, 'id', id, 'year', year))
+         FROM (${highlightQueries.join(' UNION ALL ')}) WHERE score IS NOT NULL
+       ) AS highlightsJson
+     FROM valued`,
+    [`${utcOffsetMinutes} minutes`, ...valuedItems.parameters],
+  );
+  return {
+    totals: toValueTotals(row, currency),
+    monthlyValues: JSON.parse(row.monthsJson) as MonthlyValue[],
+    highlightReferences: JSON.parse(row.highlightsJson) as HighlightReference[],
+  };
+}
+
+export async function countSetsByBuildState(
+  executor: SqlExecutor,
+  filter: ItemFilter,
+): Promise<Stats['setCountByBuildState']> {
+  const { sql, parameters } = buildItemCondition({ ...filter, kind: 'set' });
+  const rows = await executor.getAll<{ buildState: OwnedBuildState; setCount: number }>(
+    `SELECT buildState, count(*) AS setCount FROM items i WHERE ${sql} GROUP BY buildState`,
+    parameters,
+  );
+  const counts = { sealed: 0, built: 0, disassembled: 0, storage: 0 };
+  for (const { buildState, setCount } of rows) counts[buildState] = setCount;
+  return counts;
+}
+
+export async function countContainedMinifigs(executor: SqlExecutor, filter: ItemFilter): Promise<number> {
+  const { sql, parameters } = buildItemCondition({ ...filter, kind: 'set' });
+  const { minifigCount } = await getRequiredRow<{ minifigCount: number }>(
+    executor,
+    `SELECT total(presentCount) AS minifigCount FROM items i JOIN minifig_checks ON ownedSetId = i.id WHERE ${sql}`,
+    parameters,
+  );
+  return minifigCount;
+}
+
+/** Counts only the items that are directly in a location, since a room would otherwise always win. */
+export function findFullestLocation(
+  executor: SqlExecutor,
+  filter: ItemFilter,
+): Promise<Stats['fullestLocation']> {
+  const { sql, parameters } = buildItemCondition(filter);
+  return executor.getFirst(
+    `SELECT locationId, count(*) AS itemCount FROM items i WHERE ${sql} AND locationId IS NOT NULL
+     GROUP BY locationId ORDER BY itemCount DESC LIMIT 1`,
+    parameters,
+  );
+}
