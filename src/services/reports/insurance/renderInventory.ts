@@ -1,0 +1,125 @@
+import type { InventoryRow } from '../../../database/inventoryRepository';
+import { toValuation } from '../../../database/valuationRepository';
+import { html, type Html } from '../../../domain/html';
+import { CONDITIONS } from '../../../domain/item';
+import type { DisplayAmount } from '../../../domain/money';
+import { formatSetNumber } from '../../../domain/setNumber';
+import type { ValueTotals } from '../../../domain/valuation';
+import { getTranslator } from '../../../i18n';
+import { describeItemCounts, joinDetails } from '../../../i18n/descriptions';
+import { createFormatters } from '../../../i18n/formatters';
+import { getToday, type AppContext } from '../../AppContext';
+import type { Inventory } from './loadInventory';
+import type { InventoryLine } from './paginateInventory';
+
+export interface InventoryContent {
+  inventory: Inventory;
+  pages: readonly InventoryLine[][];
+  /** The name of the collection, or "All collections". */
+  scopeName: string;
+  thumbnailsByPath: ReadonlyMap<string, string>;
+}
+
+export function renderInventory(
+  context: AppContext,
+  { inventory, pages, scopeName, thumbnailsByPath }: InventoryContent,
+): Html {
+  const { language, currency } = context.settings.getState();
+  const t = getTranslator(language);
+  const { formatExactMoney, formatLongDate, formatNumber } = createFormatters(language);
+  const date = formatLongDate(getToday(context));
+
+  // A translation costs more than a row, so the rows' labels are looked up once.
+  const conditionLabels = Object.fromEntries(
+    CONDITIONS.map((condition) => [condition, t(`common.condition.${condition}`)]),
+  );
+  const labels = {
+    minifig: t('common.minifig'),
+    own: t('reports.insurance.own'),
+    estimate: t('reports.insurance.estimate'),
+    subtotal: t('reports.insurance.subtotal'),
+  };
+
+  function formatCell(amount: DisplayAmount | null): string {
+    return amount ? `${amount.isApproximate ? '≈\u00a0' : ''}${formatExactMoney(amount)}` : '–';
+  }
+
+  function renderItem(row: InventoryRow): Html {
+    const { paid, value, isOwnValue } = toValuation(row, currency);
+    const number = row.kind === 'set' ? formatSetNumber(row.number ?? '') : (row.number ?? labels.minifig);
+    const thumbnail = row.photoPath && thumbnailsByPath.get(row.photoPath);
+    return html`<tr>
+      <td class="muted">${number}</td>
+      <td class="text">${thumbnail && html`<img src="${thumbnail}" alt="" />`}${row.name}</td>
+      <td>${conditionLabels[row.condition]}</td>
+      <td class="amount">${formatCell(paid)}</td>
+      <td class="amount">${formatCell(value)}</td>
+      <td class="muted">${value && (isOwnValue ? labels.own : labels.estimate)}</td>
+    </tr>`;
+  }
+
+  function renderTotals(className: string, label: string, { paid, value }: ValueTotals): Html {
+    return html`<tr class="${className}">
+      <td colspan="3">${label}</td>
+      <td class="amount">${formatCell(paid)}</td>
+      <td class="amount">${formatCell(value)}</td>
+      <td></td>
+    </tr>`;
+  }
+
+  function renderLine(line: InventoryLine): Html {
+    if (line.type === 'item') return renderItem(line.row);
+    const { path, totals } = line.group;
+    if (line.type === 'subtotal') return renderTotals('subtotal', labels.subtotal, totals);
+    const detail = line.isContinued ? t('reports.insurance.continued') : describeItemCounts(t, totals);
+    return html`<tr class="heading">
+      <th colspan="6">${path ?? t('common.unassigned')} <small>· ${detail}</small></th>
+    </tr>`;
+  }
+
+  const { totals } = inventory;
+  const summary = html`<header>
+      <div>
+        <h1>${t('reports.insurance.documentTitle')}</h1>
+        <p class="muted">${joinDetails([scopeName, date])}</p>
+      </div>
+      <div class="brand">Stud<span>shelf</span></div>
+    </header>
+    <div class="summary">
+      <p><strong>${formatNumber(totals.setCount)}</strong>${t('stats.sets')}</p>
+      <p><strong>${formatNumber(totals.minifigCount)}</strong>${t('reports.insurance.looseMinifigs')}</p>
+      <p><strong>${formatCell(totals.paid)}</strong>${t('reports.insurance.pricePaid')}</p>
+      <p><strong>${formatCell(totals.value)}</strong>${t('stats.value')}</p>
+    </div>
+    <p class="legend muted">
+      ${t('reports.insurance.legend', { currency, catalogDate: formatLongDate(inventory.catalogUpdatedAt) })}
+      ${totals.unvaluedItemCount > 0 && t('stats.unvalued', { count: totals.unvaluedItemCount })}
+    </p>`;
+
+  const tableHeader = html`<thead>
+    <tr>
+      <th>${t('collection.sorts.number')}</th>
+      <th>${t('common.name')}</th>
+      <th>${t('collection.selection.condition')}</th>
+      <th class="amount">${t('reports.insurance.pricePaid')}</th>
+      <th class="amount">${t('stats.value')}</th>
+      <th>${t('reports.insurance.source')}</th>
+    </tr>
+  </thead>`;
+
+  return html`${pages.map(
+    (lines, index) =>
+      html`<section>
+        ${index === 0 && summary}
+        <table>
+          ${tableHeader}
+          <tbody>
+            ${lines.map(renderLine)}${index === pages.length - 1 && renderTotals('total', t('reports.insurance.total'), totals)}
+          </tbody>
+        </table>
+        <footer>
+          <span>${joinDetails(['Studshelf', date])}</span><span>${index + 1} / ${pages.length}</span>
+        </footer>
+      </section>`,
+  )}`;
+}
