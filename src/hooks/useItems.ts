@@ -12,9 +12,9 @@ export function usePagedItems(filter: ItemFilter, sort: ItemSort) {
 }
 
 /** For a short list, such as the copies of one set or the pictures on a card. */
-export function useItems(filter: ItemFilter, sort: ItemSort, limit = -1) {
-  return useUserDataQuery(['items', filter, sort, limit], ({ database }) =>
-    listItems(database, filter, sort, { offset: 0, limit }),
+export function useItems(filter: ItemFilter, sort: ItemSort, limit = -1, offset = 0) {
+  return useUserDataQuery(['items', filter, sort, limit, offset], ({ database }) =>
+    listItems(database, filter, sort, { offset, limit }),
   );
 }
 

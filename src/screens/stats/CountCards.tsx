@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { DonutChart } from '../../components/charts/DonutChart';
+import { IconTile } from '../../components/Icon';
+import { Column, Row } from '../../components/Stack';
+import type { Stats } from '../../domain/stats';
+import { useFormatters } from '../../hooks/useSettings';
+import { CHART_COLORS, radius, spacing } from '../../theme/tokens';
+
+const CHART_ORDER = ['built', 'sealed', 'disassembled', 'storage'] as const;
+
+export function CountTiles({
+  totals,
+  containedMinifigCount,
+}: Pick<Stats, 'totals' | 'containedMinifigCount'>) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const tiles = [
+    { icon: 'cubes', color: 'accentText', label: t('stats.sets'), count: totals.setCount },
+    { icon: 'puzzle-piece', color: 'info', label: t('stats.pieces'), count: totals.pieceCount },
+    {
+      icon: 'user',
+      color: 'success',
+      label: t('stats.minifigs'),
+      count: totals.minifigCount + containedMinifigCount,
+    },
+  ] as const;
+  return (
+    <Row align="stretch" wraps>
+      {tiles.map(({ icon, color, label, count }) => (
+        <Card
+          key={icon}
+          accessible
+          accessibilityLabel={`${label}: ${formatNumber(count)}`}
+          style={styles.tile}
+        >
+          <IconTile name={icon} color={color} />
+          <Column gap="none">
+            <AppText variant="heading">{formatNumber(count)}</AppText>
+            <AppText variant="caption" color="textMuted">
+              {label}
+            </AppText>
+          </Column>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+export function BuildStateCard({
+  totals,
+  setCountByBuildState,
+}: Pick<Stats, 'totals' | 'setCountByBuildState'>) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const segments = CHART_ORDER.map((buildState) => ({
+    label: t(`common.buildState.${buildState}`),
+    color: CHART_COLORS[buildState],
+    count: setCountByBuildState[buildState],
+  }));
+  return (
+    <Card style={styles.chartCard}>
+      <DonutChart segments={segments}>
+        <AppText variant={totals.setCount < 10_000 ? 'heading' : 'section'} allowFontScaling={false}>
+          {formatNumber(totals.setCount)}
+        </AppText>
+        <AppText variant="caption" color="textMuted" allowFontScaling={false}>
+          {t('stats.setUnit', { count: totals.setCount })}
+        </AppText>
+      </DonutChart>
+      <Column gap="sm" style={styles.legend}>
+        {segments.map(({ label, color, count }) => (
+          <Row key={label} accessible>
+            <View style={[styles.dot, { backgroundColor: color }]} />
+            <AppText variant="label" style={styles.legendLabel}>
+              {label}
+            </AppText>
+            <AppText variant="bodyStrong">{formatNumber(count)}</AppText>
+          </Row>
+        ))}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, minWidth: '28%', gap: spacing.sm, padding: spacing.md },
+  chartCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
+  legend: { flexGrow: 1 },
+  legendLabel: { flexGrow: 1 },
+  dot: { width: 9, height: 9, borderRadius: radius.pill },
+});

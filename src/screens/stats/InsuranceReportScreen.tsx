@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ScreenHeader } from '../../components/Headers';
+import { ListRow, SwitchRow } from '../../components/ListRow';
+import { QueryView } from '../../components/QueryView';
+import { BottomBar, Screen, ScrollBody } from '../../components/Screen';
+import { useValueTotals } from '../../hooks/useItems';
+import { usePrintInventory, useScopeName } from '../../hooks/useReports';
+import { useFormatters } from '../../hooks/useSettings';
+import { describeItemCounts } from '../../i18n/descriptions';
+import type { ScreenProps } from '../../navigation/types';
+
+export function InsuranceReportScreen({ route: { params: filter } }: ScreenProps<'InsuranceReport'>) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const totalsQuery = useValueTotals(filter);
+  const scopeName = useScopeName(filter.collectionId);
+  const [includesPhotos, setIncludesPhotos] = useState(false);
+  const sharePdf = usePrintInventory({ filter, scopeName, includesPhotos }, 'share');
+  const printPdf = usePrintInventory({ filter, scopeName, includesPhotos }, 'print');
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('reports.insurance.title')} />
+      <ScrollBody>
+        <EmptyState
+          icon="file-pdf"
+          title={t('reports.insurance.documentTitle')}
+          message={t('reports.insurance.hint')}
+        />
+        <QueryView query={totalsQuery}>
+          {(totals) => (
+            <RowGroup>
+              <ListRow icon="layer-group" title={scopeName} subtitle={describeItemCounts(t, totals)} />
+              <ListRow
+                icon="coins"
+                title={t('stats.value')}
+                subtitle={
+                  totals.unvaluedItemCount > 0
+                    ? t('stats.unvalued', { count: totals.unvaluedItemCount })
+                    : undefined
+                }
+                value={formatAmount(totals.value)}
+              />
+              <SwitchRow
+                icon="camera"
+                title={t('reports.insurance.includePhotos')}
+                subtitle={t('reports.insurance.includePhotosHint')}
+                isOn={includesPhotos}
+                onChange={setIncludesPhotos}
+              />
+            </RowGroup>
+          )}
+        </QueryView>
+        <Banner
+          icon="lock"
+          color="info"
+          title={t('reports.insurance.privacyTitle')}
+          message={t('reports.insurance.privacyMessage')}
+        />
+      </ScrollBody>
+      <BottomBar>
+        <Button
+          icon="share-alt"
+          label={t('reports.insurance.share')}
+          isBusy={sharePdf.isPending}
+          isDisabled={printPdf.isPending}
+          onPress={sharePdf.run}
+        />
+        <Button
+          variant="secondary"
+          icon="print"
+          label={t('reports.insurance.print')}
+          isBusy={printPdf.isPending}
+          isDisabled={sharePdf.isPending}
+          onPress={printPdf.run}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}
