@@ -49,7 +49,12 @@ export function defineTour(
 
       async function capture(name: string) {
         await page.waitForTimeout(SETTLE_TIME_MS);
-        await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+        // A lazy image outside the viewport never loads, so it is made eager first.
+        await page.waitForFunction(() =>
+          [...document.images]
+            .map((image) => Object.assign(image, { loading: 'eager' }))
+            .every(({ complete }) => complete),
+        );
         await page.screenshot({ path: `build/screenshots/${variantName}/${name}.png` });
         expect
           .soft(await page.locator('body').innerText(), `Unresolved text in ${name}`)
