@@ -19,7 +19,7 @@ interface SetNumberFieldProps {
   onSubmit: (input: string) => Promise<NumberRejection | null>;
 }
 
-/** The typed alternative below a compact scanner. It clears itself for the next number. */
+/** The typed alternative to a scanner. It clears itself for the next number. */
 export function SetNumberField({ onSubmit }: SetNumberFieldProps) {
   const { t } = useTranslation();
   const [input, setInput] = useState('');

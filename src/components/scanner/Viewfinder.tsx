@@ -15,7 +15,7 @@ export interface ViewfinderProps {
   /** Runs once per code. No other code is reported while a returned promise is pending. */
   onCode: (code: string) => void | Promise<void>;
   hint: string;
-  /** Uses a fixed, small height. Otherwise the viewfinder takes the free space of its parent. */
+  /** Keeps the minimum height. Otherwise the viewfinder takes the free space of its parent. */
   isCompact?: boolean;
   hasPermission: boolean;
   onCameraError: () => void;
@@ -45,7 +45,7 @@ export function Viewfinder({ onCode, hint, isCompact, hasPermission, onCameraErr
   }
 
   return (
-    <View style={[styles.panel, isCompact ? styles.compactPanel : styles.fullPanel]}>
+    <View style={[styles.panel, !isCompact && styles.growingPanel]}>
       {hasPermission && isFocused && (
         <View style={StyleSheet.absoluteFill}>
           <scanner.CameraScanner
@@ -55,9 +55,9 @@ export function Viewfinder({ onCode, hint, isCompact, hasPermission, onCameraErr
           />
         </View>
       )}
-      <View style={[styles.overlay, isCompact && styles.compactOverlay]}>
+      <View style={styles.overlay}>
         <View style={styles.frameArea}>
-          <View style={[styles.frame, isCompact && styles.compactFrame]} />
+          <View style={styles.frame} />
         </View>
         <View style={styles.hint}>
           <AppText variant="label" isCentered>
@@ -80,21 +80,24 @@ export function Viewfinder({ onCode, hint, isCompact, hasPermission, onCameraErr
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: { borderRadius: radius.hero, overflow: 'hidden', backgroundColor: colors.surface },
-  fullPanel: { flexGrow: 1, minHeight: 260 },
-  compactPanel: { minHeight: 168 },
-  overlay: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, padding: spacing.lg, pointerEvents: 'none' },
-  compactOverlay: { paddingBottom: spacing.sm },
-  frameArea: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  growingPanel: { flexGrow: 1 },
+  overlay: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, padding: spacing.md, pointerEvents: 'none' },
+  // The padding keeps the frame clear of the torch button.
+  frameArea: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 440,
+    justifyContent: 'center',
+    paddingHorizontal: MIN_TOUCH_SIZE + spacing.sm,
+  },
   frame: {
-    width: '78%',
-    maxWidth: 320,
-    height: 140,
-    marginTop: MIN_TOUCH_SIZE,
+    flexGrow: 1,
+    minHeight: 104,
+    maxHeight: 144,
     borderRadius: radius.card,
     borderWidth: 3,
     borderColor: colors.accent,
   },
-  compactFrame: { width: '62%', height: 96, marginTop: 0 },
   hint: {
     paddingHorizontal: spacing.md,
     paddingVertical: 6,

@@ -19,7 +19,7 @@ interface CodeLookupHandlers {
   onSet: (match: SetMatch) => void | Promise<void>;
   /** `isPicked` is false when the code itself identified the figure. */
   onMinifig: (minifig: CatalogMinifig, isPicked: boolean) => void | Promise<void>;
-  onLocationLabel: (locationId: string) => void;
+  onLocationLabel: (locationId: string) => void | Promise<void>;
   /** Offers "Add by hand" for a number that the catalog lacks. */
   onAddByHand?: (setNum: string) => void;
   /** Runs when a code or number gives no single result at once, so that the previous result can be cleared. */

@@ -32,7 +32,7 @@ export const add: Translation<typeof english> = {
   number: {
     label: 'Setnummer',
     placeholder: '75192 oder 75192-1',
-    compactPlaceholder: 'Oder Setnummer eingeben',
+    compactPlaceholder: 'Nummer eingeben',
     submit: 'Set finden',
     required: 'Gib die Nummer auf der Packung ein.',
     invalid: 'Nur Buchstaben und Ziffern, etwa 75192 oder 75192-1.',
@@ -73,7 +73,6 @@ export const add: Translation<typeof english> = {
       'Der Barcode {{barcode}} steht nicht im Katalog. Gib die Nummer auf der Packung ein, und Studshelf merkt sie sich.',
     confirm: 'Barcode merken',
     saved: 'Barcode gemerkt',
-    listTitle: 'Gemerkte Barcodes',
     listMessage: 'Entferne einen falschen, dann fragt der nächste Scan wieder nach der Nummer.',
     emptyTitle: 'Noch keine Barcodes',
     emptyMessage:
@@ -81,10 +80,11 @@ export const add: Translation<typeof english> = {
     remove: 'Barcode {{barcode}} entfernen',
     removed: 'Barcode entfernt',
     numberLabel: 'Nummer auf der Packung',
+    listTitle: 'Gemerkte Barcodes',
   },
   batch: {
     title: 'Einscannen',
-    hint: 'Scanne eine Packung nach der anderen',
+    hint: 'Eine nach der anderen scannen',
     destination: 'Alles kommt hierher',
     chooseLocation: 'Ort wählen',
     chooseLocationHint: 'Oder scanne sein Etikett',

@@ -28,7 +28,7 @@ export const add = {
   number: {
     label: 'Set number',
     placeholder: '75192 or 75192-1',
-    compactPlaceholder: 'Or type a set number',
+    compactPlaceholder: 'Type a set number',
     submit: 'Find set',
     required: 'Enter the number printed on the box.',
     invalid: 'Use letters and digits only, like 75192 or 75192-1.',
@@ -69,13 +69,13 @@ export const add = {
       'Barcode {{barcode}} isn’t in the catalog. Enter the number on the box, and Studshelf will remember it.',
     confirm: 'Remember this barcode',
     saved: 'Barcode remembered',
-    listTitle: 'Remembered barcodes',
     listMessage: 'Remove a wrong one, and the next scan asks for the number again.',
     emptyTitle: 'No barcodes yet',
     emptyMessage: 'When you scan a box that the catalog doesn’t know and enter its number, it appears here.',
     remove: 'Remove barcode {{barcode}}',
     removed: 'Barcode removed',
     numberLabel: 'Number on the box',
+    listTitle: 'Remembered barcodes',
   },
   batch: {
     title: 'Scan in',

@@ -31,7 +31,7 @@ export const add: Translation<typeof english> = {
   number: {
     label: 'Número del set',
     placeholder: '75192 o 75192-1',
-    compactPlaceholder: 'O escribe el número',
+    compactPlaceholder: 'Escribe el número',
     submit: 'Buscar set',
     required: 'Escribe el número impreso en la caja.',
     invalid: 'Usa solo letras y cifras, como 75192 o 75192-1.',
@@ -72,13 +72,13 @@ export const add: Translation<typeof english> = {
       'El código {{barcode}} no está en el catálogo. Escribe el número de la caja y Studshelf lo recordará.',
     confirm: 'Recordar este código',
     saved: 'Código recordado',
-    listTitle: 'Códigos recordados',
     listMessage: 'Quita uno erróneo y el próximo escaneo volverá a pedir el número.',
     emptyTitle: 'Aún no hay códigos',
     emptyMessage: 'Cuando escanees una caja que el catálogo no conoce y escribas su número, aparecerá aquí.',
     remove: 'Quitar el código {{barcode}}',
     removed: 'Código quitado',
     numberLabel: 'Número de la caja',
+    listTitle: 'Códigos recordados',
   },
   batch: {
     title: 'Escanear y guardar',

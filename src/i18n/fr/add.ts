@@ -31,7 +31,7 @@ export const add: Translation<typeof english> = {
   number: {
     label: 'Numéro du set',
     placeholder: '75192 ou 75192-1',
-    compactPlaceholder: 'Ou saisissez le numéro',
+    compactPlaceholder: 'Saisir un numéro',
     submit: 'Trouver le set',
     required: 'Saisissez le numéro imprimé sur la boîte.',
     invalid: 'Lettres et chiffres uniquement, comme 75192 ou 75192-1.',
@@ -72,7 +72,6 @@ export const add: Translation<typeof english> = {
       'Le code {{barcode}} n’est pas au catalogue. Saisissez le numéro de la boîte et Studshelf s’en souviendra.',
     confirm: 'Mémoriser ce code',
     saved: 'Code-barres mémorisé',
-    listTitle: 'Codes-barres mémorisés',
     listMessage: 'Retirez un code erroné : le prochain scan redemandera le numéro.',
     emptyTitle: 'Aucun code-barres',
     emptyMessage:
@@ -80,6 +79,7 @@ export const add: Translation<typeof english> = {
     remove: 'Retirer le code {{barcode}}',
     removed: 'Code-barres retiré',
     numberLabel: 'Numéro sur la boîte',
+    listTitle: 'Codes-barres mémorisés',
   },
   batch: {
     title: 'Scanner et ranger',

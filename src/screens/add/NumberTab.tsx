@@ -1,8 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ManualEntryRows } from './ManualEntryRows';
-import { useAddLookup } from './useAddLookup';
-import type { NewItemOptions } from './useEditorNavigation';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ScrollBody } from '../../components/Screen';
@@ -12,6 +9,9 @@ import { SET_NUMBER_INPUT_PROPS } from '../../components/scanner/SetNumberField'
 import type { NumberRejection } from '../../domain/scanResult';
 import { cleanSetNumberInput } from '../../domain/setNumber';
 import { useCatalogSearch } from '../../hooks/useCatalogSearch';
+import { ManualEntryRows } from './ManualEntryRows';
+import { useAddLookup } from './useAddLookup';
+import type { NewItemOptions } from './useEditorNavigation';
 
 const MIN_SUGGESTION_INPUT_LENGTH = 3;
 const MAX_SUGGESTION_COUNT = 4;
@@ -45,7 +45,7 @@ function NumberSuggestions({ input, onSelect }: { input: string; onSelect: (setN
 
 export function NumberTab({ options, input, onChangeInput }: NumberTabProps) {
   const { t } = useTranslation();
-  const { handleNumber, result, clearResult } = useAddLookup(options);
+  const { handleNumber, notice, result, clearResult } = useAddLookup(options);
   const [rejection, setRejection] = useState<NumberRejection | null>(null);
   const submitNumber = (number: string) => void handleNumber(number).then(setRejection);
 
@@ -69,7 +69,7 @@ export function NumberTab({ options, input, onChangeInput }: NumberTabProps) {
       />
       {result ?? (
         <>
-          <Button label={t('add.number.submit')} onPress={() => submitNumber(input)} />
+          {notice ?? <Button label={t('add.number.submit')} onPress={() => submitNumber(input)} />}
           <NumberSuggestions input={input} onSelect={submitNumber} />
           <ManualEntryRows options={options} typedText={input} />
         </>

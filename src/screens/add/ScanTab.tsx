@@ -1,19 +1,20 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAddLookup } from './useAddLookup';
-import type { NewItemOptions } from './useEditorNavigation';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/Screen';
 import { ScannerPanel } from '../../components/scanner/ScannerPanel';
+import { useAddLookup } from './useAddLookup';
+import type { NewItemOptions } from './useEditorNavigation';
 
 export function ScanTab({ options }: { options: NewItemOptions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { handleCode, result } = useAddLookup(options);
+  const { handleCode, notice, result } = useAddLookup(options);
   return (
     <ScrollBody>
       <ScannerPanel hint={t('add.scanner.hint')} onCode={handleCode} />
+      {notice}
       {result}
       {!options.isWish && (
         <RowGroup>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { GroupedRow } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
-import { CONTENT_STYLE, useBottomInset } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
 import { Column } from '../../components/Stack';
 import { MAX_CATALOG_RESULT_COUNT } from '../../hooks/useCatalogSearch';
 import { spacing } from '../../theme/tokens';
@@ -27,46 +26,39 @@ export function SearchResultList<Result>({
   footer,
 }: SearchResultListProps<Result>) {
   const { t } = useTranslation();
-  const paddingBottom = useBottomInset() + spacing.xl;
   const results = search.data ?? [];
   // While the first results load, the previous data is the blank query's empty list.
   const stateName = query.trim() === '' || search.isPlaceholderData ? 'intro' : 'noResult';
   return (
-    <Column fills style={CONTENT_STYLE}>
-      <FlashList
-        data={results}
-        keyExtractor={getKey}
-        renderItem={({ item, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === results.length - 1}>
-            {renderRow(item)}
-          </GroupedRow>
-        )}
-        ListEmptyComponent={
-          <QueryView query={search}>
-            {() => (
-              <EmptyState
-                icon="search"
-                title={t(`add.search.${stateName}Title`)}
-                message={t(`add.search.${stateName}Message`)}
-              />
-            )}
-          </QueryView>
-        }
-        ListFooterComponent={
-          <Column style={{ paddingTop: spacing.md, paddingBottom }}>
-            {results.length === MAX_CATALOG_RESULT_COUNT && (
-              <AppText variant="caption" color="textMuted" isCentered>
-                {t('add.search.truncated', { count: results.length })}
-              </AppText>
-            )}
-            {footer}
-          </Column>
-        }
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
-    </Column>
+    <ScreenList
+      data={results}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <GroupedRow isFirst={index === 0} isLast={index === results.length - 1}>
+          {renderRow(item)}
+        </GroupedRow>
+      )}
+      ListEmptyComponent={
+        <QueryView query={search}>
+          {() => (
+            <EmptyState
+              icon="search"
+              title={t(`add.search.${stateName}Title`)}
+              message={t(`add.search.${stateName}Message`)}
+            />
+          )}
+        </QueryView>
+      }
+      ListFooterComponent={
+        <Column style={{ paddingTop: spacing.md }}>
+          {results.length === MAX_CATALOG_RESULT_COUNT && (
+            <AppText variant="caption" color="textMuted" isCentered>
+              {t('add.search.truncated', { count: results.length })}
+            </AppText>
+          )}
+          {footer}
+        </Column>
+      }
+    />
   );
 }

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { DuplicateResult } from './DuplicateResult';
-import { useEditorNavigation, type NewItemOptions } from './useEditorNavigation';
 import { Button } from '../../components/Button';
 import { MinifigMatchCard } from '../../components/scanner/MinifigMatchCard';
 import { useCodeLookup } from '../../components/scanner/useCodeLookup';
@@ -11,8 +9,10 @@ import type { ScannedProduct } from '../../domain/batchScan';
 import type { SetMatch } from '../../domain/scanResult';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useOpenLocationLink } from '../../hooks/useLocationLinks';
+import { DuplicateResult } from './DuplicateResult';
+import { useEditorNavigation, type NewItemOptions } from './useEditorNavigation';
 
-/** Opens the editor for a match. A duplicate, a sealed box's figure or a failed lookup gives a `result` to render. */
+/** Opens the editor for a match. A duplicate or a sealed box's figure gives a `result` to render. */
 export function useAddLookup(options: NewItemOptions) {
   const { t } = useTranslation();
   const { database } = useAppContext();
@@ -59,5 +59,5 @@ export function useAddLookup(options: NewItemOptions) {
     clearNotice();
   }
 
-  return { handleCode, handleNumber, result: notice ?? renderProduct(), clearResult };
+  return { handleCode, handleNumber, notice, result: renderProduct(), clearResult };
 }

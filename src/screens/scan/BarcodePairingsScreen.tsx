@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button, IconButton } from '../../components/Button';
@@ -7,8 +6,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/Headers';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
-import { CONTENT_STYLE, Screen, ScrollBody, useBottomInset } from '../../components/Screen';
-import { Column } from '../../components/Stack';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
 import { ItemImage } from '../../components/items/ItemImage';
 import type { NamedBarcodePairing } from '../../database/barcodePairingRepository';
 import { formatSetNumber } from '../../domain/setNumber';
@@ -24,7 +23,6 @@ import { spacing } from '../../theme/tokens';
 
 export function BarcodePairingsScreen({ navigation }: ScreenProps<'BarcodePairings'>) {
   const { t } = useTranslation();
-  const bottomInset = useBottomInset();
   const pairingsQuery = useBarcodePairings();
   const deletePairing = useDeleteBarcodePairing();
   const savePairing = useSaveBarcodePairing();
@@ -64,23 +62,20 @@ export function BarcodePairingsScreen({ navigation }: ScreenProps<'BarcodePairin
   );
 
   const renderList = (pairings: NamedBarcodePairing[]) => (
-    <Column fills style={CONTENT_STYLE}>
-      <FlashList
-        data={pairings}
-        keyExtractor={({ barcode }) => barcode}
-        renderItem={({ item, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === pairings.length - 1}>
-            {renderRow(item)}
-          </GroupedRow>
-        )}
-        ListHeaderComponent={
-          <AppText color="textMuted" style={{ paddingBottom: spacing.md }}>
-            {t('add.pairing.listMessage')}
-          </AppText>
-        }
-        contentContainerStyle={{ paddingBottom: bottomInset + spacing.xl }}
-      />
-    </Column>
+    <ScreenList
+      data={pairings}
+      keyExtractor={({ barcode }) => barcode}
+      renderItem={({ item, index }) => (
+        <GroupedRow isFirst={index === 0} isLast={index === pairings.length - 1}>
+          {renderRow(item)}
+        </GroupedRow>
+      )}
+      ListHeaderComponent={
+        <AppText color="textMuted" style={{ paddingBottom: spacing.md }}>
+          {t('add.pairing.listMessage')}
+        </AppText>
+      }
+    />
   );
 
   return (

@@ -64,8 +64,9 @@ export function BatchScanHeader({ destination, onChangeDestination, lookup }: Ba
           />
         )}
       </RowGroup>
-      <ScannerPanel isCompact hint={t('add.batch.hint')} onCode={lookup.handleCode} />
+      {/* Above the scanner, the field stays clear of the keyboard and the Save bar. */}
       <SetNumberField onSubmit={lookup.handleNumber} />
+      <ScannerPanel isCompact hint={t('add.batch.hint')} onCode={lookup.handleCode} />
       {lookup.notice}
     </Column>
   );

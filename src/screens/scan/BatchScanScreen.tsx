@@ -1,16 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BatchEntryRow } from './BatchEntryRow';
-import { BatchScanHeader } from './BatchScanHeader';
-import { useBatchLookup } from './useBatchLookup';
 import { Button } from '../../components/Button';
 import { GroupedRow } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/Headers';
 import { LoadingIndicator } from '../../components/QueryView';
-import { BottomBar, CONTENT_STYLE, Screen } from '../../components/Screen';
-import { Column } from '../../components/Stack';
+import { BottomBar, Screen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
 import { useDiscardGuard } from '../../components/sheets/useDiscardGuard';
 import type { BatchDestination } from '../../domain/batchScan';
 import { useSaveBatch } from '../../hooks/useBatchScan';
@@ -18,7 +14,9 @@ import { useDefaultCollection } from '../../hooks/useCollections';
 import { useLocationPath } from '../../hooks/useLocations';
 import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../store/toastStore';
-import { spacing } from '../../theme/tokens';
+import { BatchEntryRow } from './BatchEntryRow';
+import { BatchScanHeader } from './BatchScanHeader';
+import { useBatchLookup } from './useBatchLookup';
 
 function BatchScanContent({
   initialDestination,
@@ -46,37 +44,25 @@ function BatchScanContent({
 
   return (
     <>
-      <Column fills style={CONTENT_STYLE}>
-        <FlashList
-          data={entries}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => (
-            <GroupedRow isFirst={index === 0} isLast={index === entries.length - 1}>
-              <BatchEntryRow entry={item} destination={destination} onRemove={() => removeEntry(item.id)} />
-            </GroupedRow>
-          )}
-          ListHeaderComponent={
-            <BatchScanHeader
-              destination={destination}
-              onChangeDestination={changeDestination}
-              lookup={lookup}
-            />
-          }
-          ListEmptyComponent={
-            <EmptyState
-              icon="boxes"
-              title={t('add.batch.emptyTitle')}
-              message={t('add.batch.emptyMessage')}
-            />
-          }
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          showsVerticalScrollIndicator={false}
-          // A new first row must appear below the scanner, and not scroll it away.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: spacing.xl }}
-        />
-      </Column>
+      <ScreenList
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === entries.length - 1}>
+            <BatchEntryRow entry={item} destination={destination} onRemove={() => removeEntry(item.id)} />
+          </GroupedRow>
+        )}
+        ListHeaderComponent={
+          <BatchScanHeader
+            destination={destination}
+            onChangeDestination={changeDestination}
+            lookup={lookup}
+          />
+        }
+        ListEmptyComponent={
+          <EmptyState icon="boxes" title={t('add.batch.emptyTitle')} message={t('add.batch.emptyMessage')} />
+        }
+      />
       {entries.length > 0 && (
         <BottomBar>
           <Button

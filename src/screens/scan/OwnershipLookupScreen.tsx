@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { QuickAddActions } from './QuickAddActions';
-import { SetOwnershipResult } from './SetOwnershipResult';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/Headers';
 import { Screen, ScrollBody } from '../../components/Screen';
@@ -14,6 +12,8 @@ import type { ScannedProduct } from '../../domain/batchScan';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useOpenLocationLink } from '../../hooks/useLocationLinks';
 import { useEditorNavigation } from '../add/useEditorNavigation';
+import { QuickAddActions } from './QuickAddActions';
+import { SetOwnershipResult } from './SetOwnershipResult';
 
 interface Lookup {
   product: ScannedProduct;
@@ -56,7 +56,7 @@ export function OwnershipLookupScreen() {
     <Screen>
       <ScreenHeader isModal title={t('add.shop.title')} />
       <ScrollBody>
-        <ScannerPanel isCompact hint={t('add.scanner.hint')} onCode={handleCode} />
+        <ScannerPanel isCompact={lookup !== null} hint={t('add.scanner.hint')} onCode={handleCode} />
         <SetNumberField onSubmit={handleNumber} />
         {notice}
         {lookup ? (

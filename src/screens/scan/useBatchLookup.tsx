@@ -3,14 +3,15 @@ import { useCodeLookup } from '../../components/scanner/useCodeLookup';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { OptionSheet, type SheetOption } from '../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
+import { loadLocationTree } from '../../database/locationRepository';
 import {
   getProductSummary,
   type BatchDestination,
   type OwnedCopy,
   type ScannedProduct,
 } from '../../domain/batchScan';
+import { useAppContext } from '../../hooks/useAppContext';
 import { useBatchEntries } from '../../hooks/useBatchScan';
-import { useLocationTree } from '../../hooks/useLocations';
 import { showToast } from '../../store/toastStore';
 import { useEditorNavigation } from '../add/useEditorNavigation';
 
@@ -22,7 +23,7 @@ export function useBatchLookup(
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const editors = useEditorNavigation(destination);
-  const { data: tree } = useLocationTree();
+  const { database } = useAppContext();
   const { entries, scanProduct, addEntry, removeEntry } = useBatchEntries(destination);
 
   async function handleProduct(product: ScannedProduct) {
@@ -41,9 +42,10 @@ export function useBatchLookup(
         />,
       );
     }
+    const { nodesById } = await loadLocationTree(database);
     const createMoveOption = (copy: OwnedCopy): SheetOption => ({
       icon: 'arrows-alt',
-      title: t('add.batch.moveFrom', { path: tree?.nodesById.get(copy.locationId ?? '')?.path }),
+      title: t('add.batch.moveFrom', { path: nodesById.get(copy.locationId ?? '')?.path }),
       subtitle: copy.collectionName,
       onPress: () => addEntry(product, copy),
     });
@@ -59,8 +61,8 @@ export function useBatchLookup(
     );
   }
 
-  function handleLocationLabel(locationId: string) {
-    const location = tree?.nodesById.get(locationId);
+  async function handleLocationLabel(locationId: string) {
+    const location = (await loadLocationTree(database)).nodesById.get(locationId);
     if (!location) return showToast({ message: t('locations.unknownLabel'), tone: 'error' });
     if (locationId === destination.locationId) return;
     const changeLocation = () => onChangeDestination({ locationId });
