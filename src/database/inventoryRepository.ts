@@ -18,6 +18,10 @@ export interface InventoryRow extends ValuationColumns {
   condition: Condition;
   locationId: string | null;
   photoPath: string | null;
+  /** The amounts as the user entered them. */
+  pricePaidCents: number | null;
+  ownValueCents: number | null;
+  currency: string;
 }
 
 export function listInventoryRows(
@@ -28,7 +32,7 @@ export function listInventoryRows(
   const { sql, parameters } = buildValuedItemsQuery(filter, currency);
   return executor.getAll(
     `SELECT kind, number, name, condition, locationId, paidCents, valueCents, isConverted, isOwnValue,
-       ${selectFirstPhotoPath('valued.id')} AS photoPath
+       pricePaidCents, ownValueCents, currency, ${selectFirstPhotoPath('valued.id')} AS photoPath
      FROM ${sql} valued ORDER BY kind DESC, numberSortKey, nameSortKey`,
     parameters,
   );

@@ -77,7 +77,7 @@ export function ValueCard(props: ValueCardProps) {
         <AppText variant="caption" color="textMuted">
           {hasAmounts
             ? joinDetails([
-                t('stats.paidAmount', { amount: formatAmount(roundMoney(paid)) }),
+                paid.cents > 0 && t('stats.paidAmount', { amount: formatAmount(roundMoney(paid)) }),
                 unvaluedItemCount > 0 && t('stats.unvalued', { count: unvaluedItemCount }),
               ])
             : t('stats.noAmounts')}

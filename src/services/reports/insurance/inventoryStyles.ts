@@ -3,7 +3,7 @@ import { html, type Html } from '../../../domain/html';
 export const MARGIN_POINTS = 36;
 
 /** The heights of the parts of a page, for pagination. */
-export const HEIGHT_POINTS = { summary: 150, tableHeaderAndFooter: 48, line: 21, lineWithPhoto: 38 };
+export const HEIGHT_POINTS = { summary: 130, tableHeaderAndFooter: 48, line: 21, lineWithPhoto: 38 };
 
 export function createInventoryStyles(lineHeightPoints: number): Html {
   return html`<style>

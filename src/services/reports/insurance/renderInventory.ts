@@ -44,6 +44,16 @@ export function renderInventory(
     return amount ? `${amount.isApproximate ? '≈\u00a0' : ''}${formatExactMoney(amount)}` : '–';
   }
 
+  /** An amount that has no exchange rate appears as entered, in parentheses, and is in no total. */
+  function formatItemCell(
+    amount: DisplayAmount | null,
+    enteredCents: number | null,
+    row: InventoryRow,
+  ): string {
+    if (amount || enteredCents === null) return formatCell(amount);
+    return `(${formatExactMoney({ cents: enteredCents, currency: row.currency })})`;
+  }
+
   function renderItem(row: InventoryRow): Html {
     const { paid, value, isOwnValue } = toValuation(row, currency);
     const number = row.kind === 'set' ? formatSetNumber(row.number ?? '') : (row.number ?? labels.minifig);
@@ -52,9 +62,9 @@ export function renderInventory(
       <td class="muted">${number}</td>
       <td class="text">${thumbnail && html`<img src="${thumbnail}" alt="" />`}${row.name}</td>
       <td>${conditionLabels[row.condition]}</td>
-      <td class="amount">${formatCell(paid)}</td>
-      <td class="amount">${formatCell(value)}</td>
-      <td class="muted">${value && (isOwnValue ? labels.own : labels.estimate)}</td>
+      <td class="amount">${formatItemCell(paid, row.pricePaidCents, row)}</td>
+      <td class="amount">${formatItemCell(value, row.ownValueCents, row)}</td>
+      <td class="muted">${isOwnValue ? labels.own : value && labels.estimate}</td>
     </tr>`;
   }
 
