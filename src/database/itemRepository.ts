@@ -74,7 +74,7 @@ export function countSetsByRootTheme(executor: SqlExecutor, filter: ItemFilter):
   const { sql, parameters } = buildItemCondition(filter);
   return executor.getAll(
     `SELECT root.id AS themeId, root.name, sum(counts.setCount) AS setCount
-     FROM (SELECT themeId, count(*) AS setCount FROM items i WHERE ${sql} GROUP BY themeId) counts
+     FROM (SELECT themeId, count(*) AS setCount FROM set_items i WHERE ${sql} GROUP BY themeId) counts
      JOIN catalog.themes theme ON theme.id = counts.themeId
      JOIN catalog.themes root ON root.id = theme.rootId
      GROUP BY root.id ORDER BY setCount DESC, root.name`,

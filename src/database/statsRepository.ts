@@ -66,9 +66,9 @@ export async function countSetsByBuildState(
   executor: SqlExecutor,
   filter: ItemFilter,
 ): Promise<Stats['setCountByBuildState']> {
-  const { sql, parameters } = buildItemCondition({ ...filter, kind: 'set' });
+  const { sql, parameters } = buildItemCondition(filter);
   const rows = await executor.getAll<{ buildState: OwnedBuildState; setCount: number }>(
-    `SELECT buildState, count(*) AS setCount FROM items i WHERE ${sql} GROUP BY buildState`,
+    `SELECT buildState, count(*) AS setCount FROM set_items i WHERE ${sql} GROUP BY buildState`,
     parameters,
   );
   const counts = { sealed: 0, built: 0, disassembled: 0, storage: 0 };
@@ -77,10 +77,10 @@ export async function countSetsByBuildState(
 }
 
 export async function countContainedMinifigs(executor: SqlExecutor, filter: ItemFilter): Promise<number> {
-  const { sql, parameters } = buildItemCondition({ ...filter, kind: 'set' });
+  const { sql, parameters } = buildItemCondition(filter);
   const { minifigCount } = await getRequiredRow<{ minifigCount: number }>(
     executor,
-    `SELECT total(presentCount) AS minifigCount FROM items i JOIN minifig_checks ON ownedSetId = i.id WHERE ${sql}`,
+    `SELECT total(presentCount) AS minifigCount FROM set_items i JOIN minifig_checks ON ownedSetId = i.id WHERE ${sql}`,
     parameters,
   );
   return minifigCount;

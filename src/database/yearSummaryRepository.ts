@@ -16,7 +16,7 @@ export async function getYearSummary(
   filter: ItemFilter,
   year: number,
 ): Promise<YearSummary> {
-  const { sql, parameters } = buildItemCondition({ ...filter, kind: 'set' });
+  const { sql, parameters } = buildItemCondition(filter);
   const addedRange = [getMonthStart(year, 0), getMonthStart(year, 12)];
   const builtPattern = `${year}-*`;
 
@@ -25,17 +25,17 @@ export async function getYearSummary(
   const months = await executor.getAll<{ monthIndex: number; setCount: number; pieceCount: number }>(
     `SELECT ${laterMonthStarts.map(() => '(createdAt >= ?)').join(' + ')} AS monthIndex,
        count(*) AS setCount, total(numParts) AS pieceCount
-     FROM items i WHERE ${sql} AND createdAt >= ? AND createdAt < ? GROUP BY monthIndex`,
+     FROM set_items i WHERE ${sql} AND createdAt >= ? AND createdAt < ? GROUP BY monthIndex`,
     [...laterMonthStarts, ...parameters, ...addedRange],
   );
   const { builtSetCount } = await getRequiredRow<{ builtSetCount: number }>(
     executor,
-    `SELECT count(*) AS builtSetCount FROM items i WHERE ${sql} AND builtAt GLOB ?`,
+    `SELECT count(*) AS builtSetCount FROM set_items i WHERE ${sql} AND builtAt GLOB ?`,
     [...parameters, builtPattern],
   );
   // A built set without a built date belongs to the year in which it was added.
   const biggestBuild = await executor.getFirst<NonNullable<YearSummary['biggestBuild']>>(
-    `SELECT number AS setNum, name, imageUrl, numParts, builtAt FROM items i
+    `SELECT number AS setNum, name, imageUrl, numParts, builtAt FROM set_items i
      WHERE ${sql} AND numParts > 0
        AND (builtAt GLOB ? OR (builtAt IS NULL AND buildState = 'built' AND createdAt >= ? AND createdAt < ?))
      ORDER BY numParts DESC LIMIT 1`,
@@ -59,12 +59,12 @@ export async function listActiveYears(
   filter: ItemFilter,
   currentYear: number,
 ): Promise<number[]> {
-  const { sql, parameters } = buildItemCondition({ ...filter, kind: 'set' });
+  const { sql, parameters } = buildItemCondition(filter);
   // A UTC month spans at most two local years, so its first and last instants name both.
   const rows = await executor.getAll<{ first: string; last: string; builtYears: string }>(
     `SELECT min(createdAt) AS first, max(createdAt) AS last,
        json_group_array(DISTINCT CAST(substr(builtAt, 1, 4) AS INTEGER)) FILTER (WHERE builtAt IS NOT NULL) AS builtYears
-     FROM items i WHERE ${sql} GROUP BY substr(createdAt, 1, 7)`,
+     FROM set_items i WHERE ${sql} GROUP BY substr(createdAt, 1, 7)`,
     parameters,
   );
   const years = rows.flatMap(({ first, last, builtYears }) => [

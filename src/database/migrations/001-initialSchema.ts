@@ -136,17 +136,4 @@ CREATE TRIGGER photo_inserted AFTER INSERT ON photos BEGIN
 END;
 CREATE TRIGGER photo_deleted AFTER DELETE ON photos BEGIN
   INSERT INTO changed_items VALUES (OLD.ownerId) ON CONFLICT DO NOTHING;
-END;
-
--- Everything that the user owns: sets that are not on the wishlist, and loose minifigures.
-CREATE VIEW items AS
-  SELECT id, 'set' AS kind, setNum AS number, name, year, themeId, numParts, imageUrl, collectionId,
-    locationId, buildState, builtAt, condition, purchaseDate, pricePaidCents, ownValueCents, currency,
-    createdAt, nameSortKey, numberSortKey, searchText
-  FROM owned_sets WHERE buildState <> 'wanted'
-  UNION ALL
-  SELECT id, 'minifig', figNum, name, CAST(NULL AS INTEGER), CAST(NULL AS INTEGER), CAST(NULL AS INTEGER),
-    imageUrl, collectionId, locationId, CAST(NULL AS TEXT), CAST(NULL AS TEXT), condition,
-    CAST(NULL AS TEXT), pricePaidCents, ownValueCents, currency, createdAt, nameSortKey, numberSortKey,
-    searchText
-  FROM owned_minifigs`;
+END`;
