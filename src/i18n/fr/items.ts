@@ -50,7 +50,7 @@ export const items: Translation<typeof english> = {
     pieceCountInvalid: 'Saisissez un nombre entier jusqu’à 999 999.',
   },
   detail: {
-    addNext: 'Ajouter un autre',
+    addNext: 'Suivant',
     addCopy: 'Ajouter un exemplaire',
     deleteTitle: 'Supprimer « {{name}} » ?',
     noBox: 'Sans boîte',
