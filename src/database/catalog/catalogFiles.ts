@@ -29,32 +29,31 @@ export function setActiveCatalogFileName(transaction: SqlExecutor, fileName: str
   return setAppState(transaction, ACTIVE_FILE_KEY, fileName);
 }
 
-/** Runs `read` on a separate connection. Returns null when the file is unreadable. */
-async function readCatalogFile<Result>(
+async function readCurrentSchemaInfo(connection: SqlExecutor): Promise<CatalogInfo | null> {
+  const header = await connection.getFirst<{ user_version: number }>('PRAGMA user_version');
+  return header?.user_version === CATALOG_SCHEMA_VERSION ? getCatalogInfo(connection) : null;
+}
+
+/**
+ * Reads a constant number of pages of a file that is not attached. Returns null for a missing or truncated file,
+ * or one of another schema.
+ */
+export async function inspectCatalogFile(
   sqlite: SqliteDriver,
   fileName: string,
-  read: (connection: SqlExecutor) => Promise<Result>,
-): Promise<Result | null> {
+): Promise<CatalogInfo | null> {
   const connection = await sqlite.openConnection(fileName).catch(() => null);
   if (!connection) return null;
-  const result = await read(connection).catch(() => null);
+  const info = await readCurrentSchemaInfo(connection).catch(() => null);
   await connection.close();
-  return result;
+  return info;
 }
 
-/** Reads a constant number of pages. Returns null for a missing or truncated file, or one of another schema. */
-export function inspectCatalogFile(sqlite: SqliteDriver, fileName: string): Promise<CatalogInfo | null> {
-  return readCatalogFile(sqlite, fileName, async (connection) => {
-    const header = await connection.getFirst<{ user_version: number }>('PRAGMA user_version');
-    return header?.user_version === CATALOG_SCHEMA_VERSION ? getCatalogInfo(connection) : null;
-  });
-}
-
-/** Reads every page. */
-export async function isCatalogFileIntact(sqlite: SqliteDriver, fileName: string): Promise<boolean> {
-  const row = await readCatalogFile(sqlite, fileName, (connection) =>
-    connection.getFirst<{ quick_check: string }>('PRAGMA quick_check(1)'),
-  );
+/** Reads every page. On a second connection, its read lock would fail the user's commits with SQLITE_BUSY. */
+export async function isAttachedCatalogIntact(executor: SqlExecutor): Promise<boolean> {
+  const row = await executor
+    .getFirst<{ quick_check: string }>('PRAGMA catalog.quick_check(1)')
+    .catch(() => null);
   return row?.quick_check === 'ok';
 }
 
@@ -63,5 +62,7 @@ export async function attachCatalogFile(executor: SqlExecutor, path: string): Pr
   const attachment = await executor.getFirst("SELECT 1 FROM pragma_database_list WHERE name = 'catalog'");
   if (attachment) await executor.execute('DETACH DATABASE catalog');
   await executor.run('ATTACH DATABASE ? AS catalog', [path]);
-  await executor.execute(`PRAGMA catalog.cache_size = -${PAGE_CACHE_KIB}`);
+  // BEGIN IMMEDIATE locks every attached file. Unless this one is exempt from syncing, each commit of user data
+  // counts as a commit of two files and writes a super-journal. Nothing ever writes to the catalog.
+  await executor.execute(`PRAGMA catalog.cache_size = -${PAGE_CACHE_KIB}; PRAGMA catalog.synchronous = OFF`);
 }

@@ -1,4 +1,4 @@
-import { getCatalogFileNames, isCatalogFileIntact } from '../../database/catalog/catalogFiles';
+import { getCatalogFileNames, isAttachedCatalogIntact } from '../../database/catalog/catalogFiles';
 import { getCatalogInfo } from '../../database/catalog/catalogReferenceRepository';
 import {
   CatalogUpdateError,
@@ -21,7 +21,7 @@ async function installLatestCatalog(
   const { version } = await getCatalogInfo(database);
   const fileNames = await getCatalogFileNames(database);
   // Startup reads only a few pages, so this is where damage inside the file is found and repaired.
-  if (manifest.version === version && (await isCatalogFileIntact(sqlite, fileNames.activeFileName))) {
+  if (manifest.version === version && (await isAttachedCatalogIntact(database))) {
     return 'unchanged';
   }
 
