@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CatalogSet } from '../../domain/catalog';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { describeSet } from '../../i18n/descriptions';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -23,6 +24,7 @@ interface CatalogSetRowProps {
 /** A row for a RowGroup or a GroupedRow. */
 export function CatalogSetRow({ catalogSet, isOwned, hidesTheme, actions, onPress }: CatalogSetRowProps) {
   const { t } = useTranslation();
+  const ActionStack = useIsNarrowScreen() ? Column : Row;
   const { setNum, name, imageUrl } = catalogSet;
   const themeName = hidesTheme ? null : catalogSet.themeName;
   const details = describeSet(t, { ...catalogSet, themeName });
@@ -42,19 +44,21 @@ export function CatalogSetRow({ catalogSet, isOwned, hidesTheme, actions, onPres
             {describeSet(t, { ...catalogSet, themeName: null })}
           </AppText>
           {(isOwned || !!themeName) && (
-            <Row style={styles.lastLine}>
+            <Row wraps style={styles.lastLine}>
               {isOwned && <Badge icon="check" color="success" label={t('common.owned')} />}
-              <AppText variant="caption" color="textMuted" numberOfLines={1}>
-                {themeName}
-              </AppText>
+              {!!themeName && (
+                <AppText variant="caption" color="textMuted">
+                  {themeName}
+                </AppText>
+              )}
             </Row>
           )}
         </Column>
       </Touchable>
       {!!actions && (
-        <Row gap="none" style={styles.actions}>
+        <ActionStack gap="none" style={styles.actions}>
           {actions}
-        </Row>
+        </ActionStack>
       )}
     </Row>
   );
@@ -69,7 +73,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingVertical: 10,
   },
-  lastLine: { alignSelf: 'stretch' },
+  lastLine: { alignSelf: 'stretch', rowGap: spacing.xs },
   withoutActions: { paddingRight: spacing.md },
   actions: { paddingRight: spacing.xs },
 });

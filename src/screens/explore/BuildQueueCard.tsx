@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RandomSetSheet } from './RandomSetSheet';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/Card';
@@ -10,16 +9,15 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
-
-/** Below this width, in units of the font size, the text needs the illustration's space. */
-const MIN_WIDTH_FOR_ILLUSTRATION = 350;
+import { RandomSetSheet } from './RandomSetSheet';
 
 export function BuildQueueCard({ setCount }: { setCount: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const status =
     setCount > 0 ? t('explore.queue.waiting', { count: setCount }) : t('explore.queue.emptyTitle');
   const openQueue = () => navigation.navigate('BuildQueue');
@@ -53,7 +51,7 @@ export function BuildQueueCard({ setCount }: { setCount: number }) {
             </View>
           )}
         </Column>
-        {width / fontScale >= MIN_WIDTH_FOR_ILLUSTRATION && (
+        {!isNarrow && (
           <View style={[styles.inert, styles.illustration]}>
             <Illustration name="stack" size={124} />
           </View>

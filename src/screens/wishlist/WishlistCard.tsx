@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useEntryDetails } from './useEntryDetails';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { IconButton, TextButton } from '../../components/Button';
@@ -11,10 +10,9 @@ import { Touchable } from '../../components/Touchable';
 import { ItemImage } from '../../components/items/ItemImage';
 import { RetirementBadge, useRetirementHint } from '../../components/items/RetirementBadge';
 import type { WishlistEntry } from '../../domain/wishlist';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme/tokens';
-
-/** Below this width, in units of the font size, the picture is smaller. */
-const MIN_WIDTH_FOR_LARGE_PICTURE = 360;
+import { useEntryDetails } from './useEntryDetails';
 
 interface WishlistCardProps {
   entry: WishlistEntry;
@@ -27,7 +25,7 @@ export function WishlistCard({ entry, showsCollection, onMarkOwned, onOpenAction
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cardStyles = useCardStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const details = useEntryDetails(entry, showsCollection);
   const retirementHint = useRetirementHint(entry.retireDate);
   const { id, name, setNum, imageUrl, photoPath } = entry;
@@ -46,12 +44,7 @@ export function WishlistCard({ entry, showsCollection, onMarkOwned, onOpenAction
         onPress={() => navigation.navigate('SetDetail', { id })}
         style={styles.target}
       >
-        <ItemImage
-          seed={setNum}
-          imageUrl={imageUrl}
-          photoPath={photoPath}
-          size={width / fontScale < MIN_WIDTH_FOR_LARGE_PICTURE ? 52 : 76}
-        />
+        <ItemImage seed={setNum} imageUrl={imageUrl} photoPath={photoPath} size={isNarrow ? 52 : 76} />
         <Column fills gap="xs">
           <AppText variant="bodyStrong" numberOfLines={3}>
             {name}
