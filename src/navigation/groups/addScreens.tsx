@@ -1,12 +1,12 @@
 import { AddScreen } from '../../screens/add/AddScreen';
-import type { NewItemOptions } from '../../screens/add/useEditorNavigation';
 import { BarcodePairingsScreen } from '../../screens/scan/BarcodePairingsScreen';
 import { BatchScanScreen } from '../../screens/scan/BatchScanScreen';
 import { OwnershipLookupScreen } from '../../screens/scan/OwnershipLookupScreen';
+import type { NewItemDefaults } from '../../services/items/itemForm';
 import { MODAL_OPTIONS, Stack } from '../navigators';
 
 export type AddParamList = {
-  Add: ({ tab?: 'scan' | 'number' | 'search'; query?: string } & NewItemOptions) | undefined;
+  Add: ({ tab?: 'scan' | 'number' | 'search'; query?: string } & NewItemDefaults) | undefined;
   BatchScan: { locationId?: string | null } | undefined;
   OwnershipLookup: undefined;
   BarcodePairings: undefined;

@@ -1,19 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NumberTab } from './NumberTab';
-import { ScanTab } from './ScanTab';
-import { SearchTab } from './SearchTab';
 import { ScreenHeader } from '../../components/Headers';
 import { CONTENT_STYLE, Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
+import { NumberTab } from './NumberTab';
+import { ScanTab } from './ScanTab';
+import { SearchTab } from './SearchTab';
 
-export function AddScreen({ route }: ScreenProps<'Add'>) {
+export function AddScreen({ route, navigation }: ScreenProps<'Add'>) {
   const { t } = useTranslation();
-  const { tab: initialTab = 'scan', query: initialQuery = '', ...options } = route.params ?? {};
-  const [tab, setTab] = useState(initialTab);
+  const { tab = 'scan', query: initialQuery = '', ...options } = route.params ?? {};
   // The typed texts outlive their tabs.
   const [numberInput, setNumberInput] = useState('');
   const [query, setQuery] = useState(initialQuery);
@@ -25,7 +24,7 @@ export function AddScreen({ route }: ScreenProps<'Add'>) {
         <SegmentedControl
           role="tab"
           value={tab}
-          onChange={setTab}
+          onChange={(newTab) => navigation.setParams({ tab: newTab })}
           options={[
             { value: 'scan', icon: 'barcode', label: t('common.scan') },
             { value: 'number', icon: 'hashtag', label: t('add.tabs.number') },

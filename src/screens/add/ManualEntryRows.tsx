@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useEditorNavigation, type NewItemOptions } from './useEditorNavigation';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { normalizeSetNumber } from '../../domain/setNumber';
+import type { NewItemDefaults } from '../../services/items/itemForm';
+import { useEditorNavigation } from './useEditorNavigation';
 
-/** `typedText` prefills the number or the name of a custom set. */
-export function ManualEntryRows({ options, typedText }: { options: NewItemOptions; typedText: string }) {
+/** `typedText` prefills the number or the name of a custom item. */
+export function ManualEntryRows({ options, typedText }: { options: NewItemDefaults; typedText: string }) {
   const { t } = useTranslation();
   const editors = useEditorNavigation(options);
   const setNum = /\d/.test(typedText) ? normalizeSetNumber(typedText) : null;
@@ -22,7 +23,7 @@ export function ManualEntryRows({ options, typedText }: { options: NewItemOption
           icon="user-astronaut"
           title={t('add.addMinifig')}
           subtitle={t('add.addMinifigHint')}
-          onPress={() => editors.openMinifig()}
+          onPress={() => editors.openMinifig(setNum ? {} : { name: typedText.trim() })}
         />
       )}
     </RowGroup>

@@ -9,15 +9,15 @@ import { SET_NUMBER_INPUT_PROPS } from '../../components/scanner/SetNumberField'
 import type { NumberRejection } from '../../domain/scanResult';
 import { cleanSetNumberInput } from '../../domain/setNumber';
 import { useCatalogSearch } from '../../hooks/useCatalogSearch';
+import type { NewItemDefaults } from '../../services/items/itemForm';
 import { ManualEntryRows } from './ManualEntryRows';
 import { useAddLookup } from './useAddLookup';
-import type { NewItemOptions } from './useEditorNavigation';
 
 const MIN_SUGGESTION_INPUT_LENGTH = 3;
 const MAX_SUGGESTION_COUNT = 4;
 
 interface NumberTabProps {
-  options: NewItemOptions;
+  options: NewItemDefaults;
   input: string;
   onChangeInput: (input: string) => void;
 }

@@ -4,10 +4,10 @@ import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ScrollBody } from '../../components/Screen';
 import { ScannerPanel } from '../../components/scanner/ScannerPanel';
+import type { NewItemDefaults } from '../../services/items/itemForm';
 import { useAddLookup } from './useAddLookup';
-import type { NewItemOptions } from './useEditorNavigation';
 
-export function ScanTab({ options }: { options: NewItemOptions }) {
+export function ScanTab({ options }: { options: NewItemDefaults }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { handleCode, notice, result } = useAddLookup(options);

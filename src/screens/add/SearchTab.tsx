@@ -1,8 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ManualEntryRows } from './ManualEntryRows';
-import { SearchResultList } from './SearchResultList';
-import { useEditorNavigation, type NewItemOptions } from './useEditorNavigation';
 import { Badge } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
@@ -15,10 +12,14 @@ import type { ItemKind } from '../../domain/item';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useCatalogSearch } from '../../hooks/useCatalogSearch';
 import { useMinifigListingSearch } from '../../hooks/useMinifigListingSearch';
+import type { NewItemDefaults } from '../../services/items/itemForm';
 import { spacing } from '../../theme/tokens';
+import { ManualEntryRows } from './ManualEntryRows';
+import { SearchResultList } from './SearchResultList';
+import { useEditorNavigation } from './useEditorNavigation';
 
 interface ResultsProps {
-  options: NewItemOptions;
+  options: NewItemDefaults;
   query: string;
 }
 
@@ -56,7 +57,7 @@ function MinifigResults({ options, query }: ResultsProps) {
           subtitle={figNum}
           leading={<ItemImage kind="minifig" seed={figNum} imageUrl={imageUrl} size={56} />}
           trailing={isOwned && <Badge icon="check" color="success" label={t('common.owned')} />}
-          onPress={() => editors.openMinifig(figNum)}
+          onPress={() => editors.openMinifig({ figNum })}
         />
       )}
       footer={<ManualEntryRows options={options} typedText={query} />}

@@ -9,11 +9,12 @@ import type { ScannedProduct } from '../../domain/batchScan';
 import type { SetMatch } from '../../domain/scanResult';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useOpenLocationLink } from '../../hooks/useLocationLinks';
+import type { NewItemDefaults } from '../../services/items/itemForm';
 import { DuplicateResult } from './DuplicateResult';
-import { useEditorNavigation, type NewItemOptions } from './useEditorNavigation';
+import { useEditorNavigation } from './useEditorNavigation';
 
 /** Opens the editor for a match. A duplicate or a sealed box's figure gives a `result` to render. */
-export function useAddLookup(options: NewItemOptions) {
+export function useAddLookup(options: NewItemDefaults) {
   const { t } = useTranslation();
   const { database } = useAppContext();
   const editors = useEditorNavigation(options);
@@ -30,7 +31,7 @@ export function useAddLookup(options: NewItemOptions) {
   const { handleCode, handleNumber, notice, clearNotice } = useCodeLookup({
     onSet: handleSet,
     onMinifig: (minifig, isPicked) =>
-      isPicked ? editors.openMinifig(minifig.figNum) : setProduct({ kind: 'minifig', minifig }),
+      isPicked ? editors.openMinifig({ figNum: minifig.figNum }) : setProduct({ kind: 'minifig', minifig }),
     onLocationLabel: openLocationLink,
     onAddByHand: (setNum) => editors.openCustomSet({ setNum }),
     onUnresolved: () => setProduct(null),
@@ -49,7 +50,10 @@ export function useAddLookup(options: NewItemOptions) {
     }
     return (
       <MinifigMatchCard minifig={product.minifig}>
-        <Button label={t('add.minifig.add')} onPress={() => editors.openMinifig(product.minifig.figNum)} />
+        <Button
+          label={t('add.minifig.add')}
+          onPress={() => editors.openMinifig({ figNum: product.minifig.figNum })}
+        />
       </MinifigMatchCard>
     );
   }

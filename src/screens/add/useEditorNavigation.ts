@@ -2,15 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import type { SetMatch } from '../../domain/scanResult';
 import type { RootParamList } from '../../navigation/types';
-
-export interface NewItemOptions {
-  collectionId?: string;
-  locationId?: string | null;
-  isWish?: boolean;
-}
+import type { NewItemDefaults } from '../../services/items/itemForm';
 
 /** Returns the functions that open an editor for a new item, with `options` passed on. */
-export function useEditorNavigation(options: NewItemOptions = {}) {
+export function useEditorNavigation(options: NewItemDefaults = {}) {
   const navigation = useNavigation();
 
   function openItemEditor(params: RootParamList['ItemEditor']) {
@@ -31,9 +26,9 @@ export function useEditorNavigation(options: NewItemOptions = {}) {
     openCustomSet,
     openSetMatch: ({ setNum, name, catalogSet }: SetMatch) =>
       catalogSet ? openCatalogSet(setNum) : openCustomSet({ setNum, name }),
-    openMinifig(figNum?: string) {
+    openMinifig(fields: { figNum?: string; name?: string }) {
       Keyboard.dismiss();
-      navigation.navigate('MinifigEditor', { mode: 'new', figNum, ...options });
+      navigation.navigate('MinifigEditor', { mode: 'new', ...fields, ...options });
     },
   };
 }
