@@ -25,7 +25,7 @@ export async function loadCatalogExcerpt(
     [JSON.stringify([...variantsByBaseNumber.keys()])],
   );
   for (const set of sets) {
-    variantsByBaseNumber.get(getBaseNumberKey(set.setNum))?.push({ ...set, isCustom: false });
+    variantsByBaseNumber.get(getBaseNumberKey(set.setNum))?.push(Object.assign(set, { isCustom: false }));
   }
   const minifigs = await executor.getAll<CatalogMinifig>(
     `SELECT figNum, name, imageUrl FROM catalog.minifigs WHERE figNum IN ${selectJsonValues()}`,

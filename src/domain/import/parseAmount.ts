@@ -43,15 +43,14 @@ export function splitCurrency(input: string): { text: string; currencies: readon
 }
 
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
-  '.': /^\+?(\d*|[1-9]\d{0,2}(?:[,\s'’]\d{3})+)(?:\.(\d*|[-–]+))?$/,
-  ',': /^\+?(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d*|[-–]+))?$/,
+  '.': /^\+?(\d*|[1-9]\d{0,2}(?:[,\s'’]\d{3})+)(?:\.(?:(\d*)|[-–]+))?$/,
+  ',': /^\+?(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(?:(\d*)|[-–]+))?$/,
 };
 
 function readNumber(text: string, separator: DecimalSeparator): number | null {
   const match = NUMBER_PATTERNS[separator].exec(text);
   if (!match || !/\d/.test(text)) return null;
-  const [, integerPart = '', fraction = ''] = match;
-  return Number(`0${integerPart.replace(/\D/g, '')}.${fraction.replace(/\D/g, '')}0`);
+  return Number(`0${match[1]?.replace(/\D/g, '')}.${match[2] ?? ''}0`);
 }
 
 /** Returns the only decimal separator with which `text` is a number, or null when both or neither fit. */

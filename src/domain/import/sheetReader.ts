@@ -22,11 +22,11 @@ export interface SheetReader {
 
 /** Dates and states repeat across thousands of rows, and parsing them dominates a large import. */
 function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
-  const entries = new Map<Key, { result: Result }>();
+  const results = new Map<Key, Result>();
   return (key) => {
-    const entry = entries.get(key) ?? { result: compute(key) };
-    entries.set(key, entry);
-    return entry.result;
+    const result = results.get(key) ?? compute(key);
+ results.set(key, result);
+ return result;
   };
 }
 

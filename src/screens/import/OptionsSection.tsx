@@ -12,6 +12,8 @@ import type { ImportOptions } from '../../domain/import/importPlan';
 import { BUILD_STATES } from '../../domain/item';
 import { useExchangeRates } from '../../hooks/useCatalog';
 import { useCollections } from '../../hooks/useCollections';
+import { useSetting } from '../../hooks/useSettings';
+import { getCurrencyName } from '../../i18n/currencyNames';
 import { getSheet, suggestSheetOptions } from '../../services/import/previewImport';
 
 interface OptionsSectionProps {
@@ -25,7 +27,8 @@ export function OptionsSection({ file, options, onChange }: OptionsSectionProps)
   const openSheet = useOpenSheet();
   const { data: collections = [] } = useCollections();
   const { data: rates = {} } = useExchangeRates();
-  const { sheetIndex, collectionId, defaultBuildState, currency, mapping } = options;
+  const language = useSetting('language');
+ const { sheetIndex, collectionId, defaultBuildState, currency, mapping } = options;
 
   const getDefaultHint = (...fields: ImportField[]) =>
     fields.some((field) => mapping.includes(field))
@@ -49,7 +52,7 @@ export function OptionsSection({ file, options, onChange }: OptionsSectionProps)
     onPress: () => onChange({ defaultBuildState: buildState }),
   }));
   const currencyChoices = [...new Set([currency, ...Object.keys(rates)])].map((code) => ({
-    title: code,
+    title: `${code} · ${getCurrencyName(code, language)}`,
     isSelected: code === currency,
     onPress: () => onChange({ currency: code }),
   }));

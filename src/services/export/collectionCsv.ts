@@ -46,7 +46,7 @@ export interface CollectionCsvInput {
   language: Language;
 }
 
-function listPathNames(locationsById: ReadonlyMap<string | null, Location>, id: string | null): string[] {
+function listPathNames(locationsById: ReadonlyMap<string | null, Location>, id: string): string[] {
   const names: string[] = [];
   for (let location = locationsById.get(id); location; location = locationsById.get(location.parentId)) {
     names.push(location.name);
@@ -61,6 +61,7 @@ export function buildCollectionCsv({ sets, minifigs, collections, locations, lan
   const [delimiter, decimalSeparator] = language === 'en' ? [',', '.'] : [';', ','];
   const collectionNames = new Map(collections.map(({ id, name }) => [id, name]));
   const locationsById = new Map(locations.map((location) => [location.id, location]));
+ const paths = new Map<string | null, string>(locations.map(({ id }) => [id, encodeLocationPath(listPathNames(locationsById, id))]));
   const formatCents = (cents: number | null) =>
     cents === null ? null : (cents / 100).toFixed(2).replace('.', decimalSeparator);
 
@@ -68,7 +69,7 @@ export function buildCollectionCsv({ sets, minifigs, collections, locations, lan
     name: item.name,
     quantity: 1,
     collection: collectionNames.get(item.collectionId),
-    location: encodeLocationPath(listPathNames(locationsById, item.locationId)),
+    location: paths.get(item.locationId),
     condition: item.condition,
     price_paid: formatCents(item.pricePaidCents),
     own_value: formatCents(item.ownValueCents),
@@ -76,8 +77,7 @@ export function buildCollectionCsv({ sets, minifigs, collections, locations, lan
     date_added: toCalendarDate(item.createdAt),
     notes: item.notes,
   });
-  const toSetRow = (set: OwnedSet): CsvRow => ({
-    ...toItemRow(set),
+  const toSetRow = (set: OwnedSet): CsvRow => Object.assign(toItemRow(set), {
     type: 'set',
     set_number: DATE_LIKE_PATTERN.test(set.setNum) ? `'${set.setNum}` : set.setNum,
     build_state: set.buildState,

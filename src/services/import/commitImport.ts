@@ -2,7 +2,7 @@ import { listCollections, saveCollections } from '../../database/collectionRepos
 import { deleteImportedRows } from '../../database/importRepository';
 import { saveOwnedMinifigs } from '../../database/ownedMinifigRepository';
 import { selectCollectionColor } from '../../domain/collection';
-import { toLocalDate, type CalendarDate, type Timestamp } from '../../domain/dates';
+import { toLocalDate, type Timestamp } from '../../domain/dates';
 import { listNewCollectionNames } from '../../domain/import/buildImportPlan';
 import {
   countCopies,
@@ -45,66 +45,74 @@ async function createCollections(context: AppContext, transaction: SqlExecutor, 
   };
 }
 
-/** Returns a function that gives the `createdAt` of a date added. No item is added in the future. */
-function createTimestampResolver(context: AppContext): (dateAdded: CalendarDate | null) => Timestamp {
+interface EntryPlacement {
+  collectionId: string;
+  locationId: string | null;
+  createdAt: Timestamp;
+}
+
+/** The fields are listed, not spread: on an interpreter, spreading dominates the time of a large import. */
+function buildCopyFields(id: string, { buildState, details }: ImportEntry, placement: EntryPlacement) {
+  return {
+    id,
+    buildState,
+    collectionId: placement.collectionId,
+    locationId: placement.locationId,
+    createdAt: placement.createdAt,
+    condition: details.condition,
+    pricePaidCents: details.pricePaidCents,
+    ownValueCents: details.ownValueCents,
+    currency: details.currency,
+    notes: details.notes,
+    purchaseDate: details.purchaseDate,
+    builtAt: details.builtAt,
+    hasInstructions: details.hasInstructions,
+    hasBox: details.hasBox,
+  };
+}
+
+async function writePlan(context: AppContext, transaction: SqlExecutor, request: ImportRequest): Promise<ImportedIds> {
+  const { entries } = request.plan;
+  const { createdCollections, idsByName } = await createCollections(context, transaction, entries);
+  const paths = entries.map(({ details }) => details.locationPath);
+  const { locationIds, createdLocations } = await resolveLocationPaths(context, transaction, paths);
   const now = getTimestamp(context);
   const today = getToday(context);
-  return (dateAdded) => (dateAdded && dateAdded < today ? toLocalDate(dateAdded).toISOString() : now);
+  const itemIds: string[] = [];
+
+  for (let start = 0; start < entries.length; start += ENTRIES_PER_BATCH) {
+    const sets: OwnedSet[] = [];
+    const minifigs: OwnedMinifig[] = [];
+    entries.slice(start, start + ENTRIES_PER_BATCH).forEach((entry, index) => {
+      const { identity, details: { collectionName, dateAdded } } = entry;
+      const placement = {
+        collectionId: idsByName.get(createNameKey(collectionName)) ?? request.collectionId,
+        locationId: locationIds[start + index] ?? null,
+        createdAt: dateAdded && dateAdded < today ? toLocalDate(dateAdded).toISOString() : now,
+      };
+      for (let copyIndex = 0; copyIndex < entry.copyCount; copyIndex += 1) {
+        const fields = buildCopyFields(context.createId(), entry, placement);
+        itemIds.push(fields.id);
+        if (identity.kind === 'set') sets.push(buildOwnedSet(identity.set, fields));
+        else minifigs.push(buildOwnedMinifig({ ...fields, ...identity.minifig }));
+      }
+    });
+    await writeOwnedSets(transaction, sets);
+    await saveOwnedMinifigs(transaction, minifigs);
+    request.onProgress?.(itemIds.length / countCopies(request.plan));
+  }
+  return {
+    itemIds,
+    locationIds: createdLocations.map(({ id }) => id),
+    collectionIds: createdCollections.map(({ id }) => id),
+  };
 }
 
 /** Writes the plan in one transaction, and returns what `undoImport` needs. */
 export async function commitImport(context: AppContext, request: ImportRequest): Promise<ImportedIds> {
-  const { plan, onProgress } = request;
-  if (plan.blocker) throw new Error(`The import plan has the blocker "${plan.blocker}".`);
-  const importedIds = await context.database.runTransaction(async (transaction) => {
-    const { entries } = plan;
-    const { createdCollections, idsByName } = await createCollections(context, transaction, entries);
-    const paths = entries.map(({ details }) => details.locationPath);
-    const { locationIds, createdLocations } = await resolveLocationPaths(context, transaction, paths);
-    const resolveTimestamp = createTimestampResolver(context);
-    const itemIds: string[] = [];
-
-    for (let start = 0; start < entries.length; start += ENTRIES_PER_BATCH) {
-      const sets: OwnedSet[] = [];
-      const minifigs: OwnedMinifig[] = [];
-      entries.slice(start, start + ENTRIES_PER_BATCH).forEach((entry, index) => {
-        const { identity, buildState, copyCount, details } = entry;
-        const { purchaseDate, builtAt, hasInstructions, hasBox } = details;
-        const { condition, pricePaidCents, ownValueCents, currency, notes } = details;
-        const collectionId = idsByName.get(createNameKey(details.collectionName)) ?? request.collectionId;
-        const locationId = locationIds[start + index] ?? null;
-        const createdAt = resolveTimestamp(details.dateAdded);
-        const fields = {
-          collectionId,
-          locationId,
-          createdAt,
-          condition,
-          pricePaidCents,
-          ownValueCents,
-          currency,
-          notes,
-        };
-        for (let copyIndex = 0; copyIndex < copyCount; copyIndex += 1) {
-          const id = context.createId();
-          itemIds.push(id);
-          if (identity.kind === 'minifig') {
-            minifigs.push(buildOwnedMinifig({ ...fields, ...identity.minifig, id }));
-          } else {
-            const setFields = { ...fields, id, buildState, purchaseDate, builtAt, hasInstructions, hasBox };
-            sets.push(buildOwnedSet(identity.set, setFields));
-          }
-        }
-      });
-      await writeOwnedSets(transaction, sets);
-      await saveOwnedMinifigs(transaction, minifigs);
-      onProgress?.(itemIds.length / countCopies(plan));
-    }
-    return {
-      itemIds,
-      locationIds: createdLocations.map(({ id }) => id),
-      collectionIds: createdCollections.map(({ id }) => id),
-    };
-  });
+  const { blocker } = request.plan;
+  if (blocker) throw new Error(`The import plan has the blocker "${blocker}".`);
+  const importedIds = await context.database.runTransaction((transaction) => writePlan(context, transaction, request));
   context.telemetry.track('import_completed');
   return importedIds;
 }

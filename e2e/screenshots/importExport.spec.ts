@@ -1,0 +1,90 @@
+import type { TFunction } from 'i18next';
+import { buildWorkbook } from '../../test/importFixtures';
+import { matchPrefix, type AppDriver } from '../support/AppDriver';
+import { defineTour } from '../support/defineTour';
+
+const WORKBOOK = buildWorkbook({
+  Sets: [
+    ['Set', 'Name', 'Theme', 'Qty', 'Shelf', 'Status', 'Paid', 'Bought'],
+    [10281, 'Bonsai Tree', 'Botanicals', 1, 'Living room', 'built', 44.99, '03/07/2025'],
+    [21325, 'Medieval Blacksmith', 'Ideas', 2, 'Attic › Bin 3', 'sealed', 149, '01/02/2022'],
+    [75192, 'Millennium Falcon', 'Star Wars', 1, null, 'wishlist'],
+    [71045, 'Goatherd', 'Minifigures', 3, 'Living room', 'built', 3.99],
+    [6848, null, 'Space', 1, 'Attic › Bin 3', 'disassembled'],
+    ['fig-900001', 'Red Astronaut', 'Space', 1, 'Living room'],
+    [9999991, null, 'City', 1],
+    [10242, 'MINI Cooper', 'Icons', 'a few'],
+  ],
+  Wishlist: [['Set'], [10242]],
+});
+
+const WANT_LIST = `<INVENTORY>
+  <ITEM><ITEMTYPE>S</ITEMTYPE><ITEMID>10281-1</ITEMID></ITEM>
+  <ITEM><ITEMTYPE>S</ITEMTYPE><ITEMID>71045-2</ITEMID></ITEM>
+  <ITEM><ITEMTYPE>P</ITEMTYPE><ITEMID>3001</ITEMID></ITEM>
+</INVENTORY>`;
+
+async function openImport(app: AppDriver, t: TFunction): Promise<void> {
+  await app.press(t('onboarding.importOrRestore'));
+  await app.press(matchPrefix(t('onboarding.import')));
+}
+
+async function pickFile(app: AppDriver, label: string, name: string, content: string | Uint8Array) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.press(label);
+  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+defineTour('import', {}, async ({ app, page, t, capture }) => {
+  await openImport(app, t);
+  await capture('import-start');
+  await pickFile(app, t('importExport.import.chooseFile'), 'My bricks.xlsx', WORKBOOK);
+  await app.getControl(t('importExport.import.answerFirst')).waitFor();
+  await capture('import-question');
+  await page.getByRole('radio').first().click();
+
+  await app.press(t('importExport.import.entries'));
+  await capture('import-entries');
+  await page.mouse.click(10, 10);
+  await app.getControl(t('importExport.import.options.skipExisting')).scrollIntoViewIfNeeded();
+  await capture('import-options');
+  await app.getControl(t('importExport.import.chooseAnotherFile')).scrollIntoViewIfNeeded();
+  await capture('import-columns');
+  await app.press(matchPrefix('Paid'));
+  await capture('import-column-field');
+  await page.mouse.click(10, 10);
+
+  await app.press(t('importExport.import.confirm', { count: 9 }));
+  await app.getText(t('importExport.import.report.title')).waitFor();
+  await capture('import-report');
+  await app.press(t('importExport.import.report.view'));
+  await app.getText('Bonsai Tree').waitFor();
+});
+
+defineTour('import of other files', {}, async ({ app, t, capture }) => {
+  const chooseAnotherLabel = t('importExport.import.chooseAnotherFile');
+  await openImport(app, t);
+  await pickFile(app, t('importExport.import.chooseFile'), 'sets.csv', Buffer.from('Set;Ort\n10281;Küche', 'latin1'));
+  await capture('import-refused');
+  await pickFile(app, chooseAnotherLabel, 'lijst.csv', 'Naam,Doosnummer\nBonsai,10281\nSmid,21325');
+  await capture('import-no-number-column');
+  await pickFile(app, chooseAnotherLabel, 'Wanted.xml', WANT_LIST);
+  await capture('import-want-list');
+});
+
+defineTour('export', { demo: true }, async ({ app, t, capture }) => {
+  await app.press(t('common.settings'));
+  await app.press(t('settings.export'));
+  await capture('export');
+  await app.press(matchPrefix(t('importExport.export.setList.title')));
+  await capture('export-set-list');
+  await app.press(matchPrefix(t('importExport.export.wantList.title')));
+  await capture('export-want-list');
+});
+
+defineTour('export without items', {}, async ({ app, t, capture }) => {
+  await app.press(t('onboarding.skip'));
+  await app.press(t('common.settings'));
+  await app.press(t('settings.export'));
+  await capture('export-empty');
+});
