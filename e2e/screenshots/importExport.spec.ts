@@ -32,7 +32,9 @@ async function openImport(app: AppDriver, t: TFunction): Promise<void> {
 async function pickFile(app: AppDriver, label: string, name: string, content: string | Uint8Array) {
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.press(label);
-  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await (
+    await fileChooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
 defineTour('import', {}, async ({ app, page, t, capture }) => {
@@ -64,7 +66,12 @@ defineTour('import', {}, async ({ app, page, t, capture }) => {
 defineTour('import of other files', {}, async ({ app, t, capture }) => {
   const chooseAnotherLabel = t('importExport.import.chooseAnotherFile');
   await openImport(app, t);
-  await pickFile(app, t('importExport.import.chooseFile'), 'sets.csv', Buffer.from('Set;Ort\n10281;Küche', 'latin1'));
+  await pickFile(
+    app,
+    t('importExport.import.chooseFile'),
+    'sets.csv',
+    Buffer.from('Set;Ort\n10281;Küche', 'latin1'),
+  );
   await capture('import-refused');
   await pickFile(app, chooseAnotherLabel, 'lijst.csv', 'Naam,Doosnummer\nBonsai,10281\nSmid,21325');
   await capture('import-no-number-column');

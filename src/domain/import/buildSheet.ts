@@ -7,7 +7,7 @@ import {
   PART_NUMBER_KEYS,
 } from './headerAliases';
 import type { ColumnMapping } from './importFields';
-import { getCellText, isBlankCell, type Cell, type ImportSheet, type SourceRow } from './importFile';
+import { getCellText, type Cell, type ImportSheet, type SourceRow } from './importFile';
 import { resemblesItemNumber } from './itemNumber';
 import { isMajority, sampleColumn, suggestMapping } from './suggestMapping';
 import { findStatusMeaning, isWishlistName } from './valueAliases';
@@ -47,6 +47,8 @@ export function findHeaderIndex(rows: readonly (readonly Cell[])[]): number {
 }
 
 function isPartsList(headers: readonly string[], mapping: ColumnMapping): boolean {
+  // With a type column, the parts are skipped row by row.
+  if (mapping.includes('kind') && mapping.includes('setNum')) return false;
   const keys = headers.map(getHeaderKey);
   const hasPartColumn = keys.some((key) => PART_NUMBER_KEYS.has(key));
   const hasColorColumn = keys.some((key) => COLOR_KEYS.has(key));
@@ -56,7 +58,16 @@ function isPartsList(headers: readonly string[], mapping: ColumnMapping): boolea
   return hasPartColumn || (hasColorColumn && mapping.includes('quantity'));
 }
 
-/** Without a header only a leading column of numbers is certain. The user assigns the others. */
+/** True when the first row has the width of the second and no digit, as a header in another language has. */
+function hasUnknownHeader([firstRow, secondRow]: readonly SourceRow[]): boolean {
+  return (
+    secondRow !== undefined &&
+    firstRow?.cells.length === secondRow.cells.length &&
+    !/\d/.test(firstRow.cells.join())
+  );
+}
+
+/** Without a known header only a leading column of numbers is certain. The user assigns the others. */
 function suggestHeaderlessMapping(columnCount: number, rows: readonly SourceRow[]): ColumnMapping {
   const samples = sampleColumn(rows, 0);
   const isNumberColumn = samples.length > 0 && isMajority(samples, resemblesItemNumber);
@@ -69,14 +80,12 @@ function suggestBuildState(name: string, mapping: ColumnMapping): BuildState {
   return findStatusMeaning(name)?.buildState ?? 'built';
 }
 
-/** Separates the header from the data. `table` holds every row from the first, blank ones included. */
-export function buildSheet(name: string, table: readonly (readonly Cell[])[]): ImportSheet {
-  const allRows = table
-    .map((cells, index) => ({ rowNumber: index + 1, cells }))
-    .filter(({ cells }) => !cells.every(isBlankCell));
-  const headerIndex = findHeaderIndex(
+/** Separates the header from the data. `allRows` holds no blank row. */
+export function buildSheet(name: string, allRows: readonly SourceRow[]): ImportSheet {
+  const knownHeaderIndex = findHeaderIndex(
     allRows.slice(0, MAX_HEADER_SEARCH_ROW_COUNT).map(({ cells }) => cells),
   );
+  const headerIndex = knownHeaderIndex < 0 && hasUnknownHeader(allRows) ? 0 : knownHeaderIndex;
   const headerCells = allRows[headerIndex]?.cells.map(getCellText);
   const isRepeatedHeader = ({ cells }: SourceRow) =>
     headerCells?.every((header, index) => header === getCellText(cells[index])) ?? false;
@@ -86,9 +95,8 @@ export function buildSheet(name: string, table: readonly (readonly Cell[])[]): I
   const headers = (headerCells ?? Array<string>(columnCount).fill(''))
     .slice(0, MAX_COLUMN_COUNT)
     .map((header) => header.slice(0, MAX_HEADER_LENGTH));
-  const suggestedMapping = headerCells
-    ? suggestMapping(headers, rows)
-    : suggestHeaderlessMapping(headers.length, rows);
+  const suggestedMapping =
+    knownHeaderIndex >= 0 ? suggestMapping(headers, rows) : suggestHeaderlessMapping(headers.length, rows);
   return {
     name,
     headers,

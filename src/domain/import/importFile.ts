@@ -52,6 +52,10 @@ export function getCellText(cell: Cell | undefined): string {
   return cell === undefined ? '' : String(cell).trim();
 }
 
+export function isBlankRow({ cells }: SourceRow): boolean {
+  return cells.every(isBlankCell);
+}
+
 export function isBlankCell(cell: Cell | undefined): boolean {
   return getCellText(cell) === '';
 }

@@ -76,7 +76,9 @@ export function readRowContent(
   if ('reason' in amounts) return amounts;
 
   const collectionName = readName(reader, row, 'collection');
-  const locationPath = decodeLocationPath(readName(reader, row, 'location'));
+  const locationText = readName(reader, row, 'location');
+  if (locationText.length > MAX_NOTES_LENGTH) return { reason: 'nameTooLong', value: locationText };
+  const locationPath = decodeLocationPath(locationText);
   const longName = [collectionName, ...locationPath].find((name) => name.length > MAX_NAME_LENGTH);
   if (longName) return { reason: 'nameTooLong', value: longName };
   const noteCells = reader.getCells(row, 'notes').filter((cell) => !isBlankCell(cell));

@@ -96,5 +96,10 @@ export function readRowStatus(
     return { reason: 'notOwned', value: '' };
 
   const isNew = buildState === 'sealed' || counts.ownedCount === 0;
-  return { ownedCount: counts.ownedCount, wishlistCount: counts.wishlistCount, buildState, condition: meaning.condition ?? (isNew ? 'new' : 'good') };
+  return {
+    ownedCount: counts.ownedCount,
+    wishlistCount: counts.wishlistCount,
+    buildState,
+    condition: meaning.condition ?? (isNew ? 'new' : 'good'),
+  };
 }

@@ -1,6 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import type { ImportSheet, ReadResult, SourceRow } from './importFile';
+import { MAX_IMPORT_ROW_COUNT } from './importLimits';
 
 const textSchema = z.string().catch('');
 const itemSchema = z.object({
@@ -35,6 +36,8 @@ function parseItems(xml: string): z.infer<typeof itemSchema>[] | null {
 
 /** Reads a BrickLink want list as a sheet of its sets, and counts its other items. */
 export function readWantList(xml: string): ReadResult {
+  const itemCount = xml.match(/<ITEM[\s>]/gi)?.length ?? 0;
+  if (itemCount > MAX_IMPORT_ROW_COUNT) return { status: 'refused', reason: 'tooManyRows' };
   const items = parseItems(xml);
   if (!items) return { status: 'refused', reason: 'invalidXml' };
 

@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { buildSheet } from './buildSheet';
-import type { Cell, ReadResult } from './importFile';
+import { isBlankRow, type Cell, type ReadResult } from './importFile';
 import { BYTES_PER_MEGABYTE, MAX_WORKBOOK_MEGABYTES } from './importLimits';
 import { formatUtcDate } from './parseDate';
 import { isWishlistName } from './valueAliases';
@@ -46,7 +46,9 @@ export async function readWorkbook(fileName: string, bytes: Uint8Array): Promise
     const sheets = worksheets.map(({ sheet, data }) =>
       buildSheet(
         worksheets.length === 1 && isWishlistName(fileName) ? fileName : sheet,
-        data.map((row) => row.map(toCell)),
+        data
+          .map((values, index) => ({ rowNumber: index + 1, cells: values.map(toCell) }))
+          .filter((row) => !isBlankRow(row)),
       ),
     );
     return { status: 'read', file: { format: 'xlsx', sheets } };

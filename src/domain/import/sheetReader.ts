@@ -5,6 +5,9 @@ import { getCellText, type Cell, type ImportSheet, type SourceRow } from './impo
 import { readDate, type DateReadings } from './parseDate';
 import { isPlaceholder, listStatusMeanings, type StatusMeaning } from './valueAliases';
 
+/** No number, amount, date or state is longer. The limit bounds the time that their patterns take. */
+const MAX_VALUE_LENGTH = 200;
+
 /** Reads a sheet's rows by field. A field without a column reads as an empty cell. */
 export interface SheetReader {
   hasField: (field: ImportField) => boolean;
@@ -25,13 +28,14 @@ function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Resu
   const results = new Map<Key, Result>();
   return (key) => {
     const result = results.get(key) ?? compute(key);
- results.set(key, result);
- return result;
+    results.set(key, result);
+    return result;
   };
 }
 
 export function getCellValue(cell: Cell): string {
   const text = getCellText(cell);
+  if (text.length > MAX_VALUE_LENGTH) return `${text.slice(0, MAX_VALUE_LENGTH)}…`;
   return text !== '' && isPlaceholder(text) ? '' : text;
 }
 

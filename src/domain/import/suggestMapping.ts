@@ -1,10 +1,11 @@
 import { BOX_KEYS, findHeaderMatches, GENERIC_NUMBER_KEYS, getHeaderKey } from './headerAliases';
 import { IMPORT_FIELDS, REPEATABLE_FIELDS, type ColumnMapping, type ImportField } from './importFields';
-import { getCellText, isBlankCell, type SourceRow } from './importFile';
+import { isBlankCell, type SourceRow } from './importFile';
 import { isCatalogFigNum, isMinifigNumber, resemblesItemNumber } from './itemNumber';
 import { parseDecimal } from './parseAmount';
 import { readDate } from './parseDate';
-import { isPlaceholder, listStatusMeanings, parseFlag, parseKind } from './valueAliases';
+import { getCellValue } from './sheetReader';
+import { listStatusMeanings, parseFlag, parseKind } from './valueAliases';
 
 const MAX_SAMPLE_COUNT = 40;
 const LAST_RANK = Number.MAX_SAFE_INTEGER;
@@ -13,8 +14,8 @@ const LAST_RANK = Number.MAX_SAFE_INTEGER;
 export function sampleColumn(rows: readonly SourceRow[], columnIndex: number): string[] {
   const samples: string[] = [];
   for (const { cells } of rows) {
-    const text = getCellText(cells[columnIndex]);
-    if (text !== '' && !isPlaceholder(text) && samples.push(text) === MAX_SAMPLE_COUNT) break;
+    const text = getCellValue(cells[columnIndex] ?? '');
+    if (text !== '' && samples.push(text) === MAX_SAMPLE_COUNT) break;
   }
   return samples;
 }
@@ -51,8 +52,10 @@ function fitsField(field: ImportField, headerKey: string, samples: readonly stri
     case 'name':
       return !hasSeveralMeanings(headerKey) || !samples.every(isNumeric);
     case 'quantity':
-      if (headerKey === 'amount') return samples.every((text) => /^\d$/.test(text));
-      return headerKey !== 'nombre' || isMajority(samples, isNumeric);
+      // These headers can also mean a price, a piece count or a name.
+      return (
+        !['amount', 'count', 'nombre'].includes(headerKey) || isMajority(samples, (text) => /^\d$/.test(text))
+      );
     case 'buildState':
       // "Status" can also be the shop's: "Retired", "Available".
       return (
@@ -77,6 +80,14 @@ function fitsField(field: ImportField, headerKey: string, samples: readonly stri
   }
 }
 
+/** Prefers the figure numbers that the catalog knows, and any set number column to a row counter. */
+function adjustRank(field: ImportField, rank: number, samples: readonly string[]): number {
+  if (field === 'figNum' && samples.some(isCatalogFigNum)) return -1;
+  const isCounter =
+    samples.length > 2 && samples.every((text, index) => Number(text) === Number(samples[0]) + index);
+  return field === 'setNum' && isCounter ? LAST_RANK - 1 : rank;
+}
+
 /** Assigns each field to the column with its best alias. */
 export function suggestMapping(headers: readonly string[], rows: readonly SourceRow[]): ColumnMapping {
   const candidates = headers.flatMap((header, columnIndex) => {
@@ -89,13 +100,13 @@ export function suggestMapping(headers: readonly string[], rows: readonly Source
         .map(({ field }) => ({ field, columnIndex, rank: LAST_RANK }));
     }
     const samples = sampleColumn(rows, columnIndex);
-    const hasCatalogFigNums = samples.some(isCatalogFigNum);
+
     return matches
       .filter(({ field }) => fitsField(field, getHeaderKey(header), samples))
       .map(({ field, rank }) => ({
         field,
         columnIndex,
-        rank: field === 'figNum' && hasCatalogFigNums ? -1 : rank,
+        rank: adjustRank(field, rank, samples),
       }));
   });
   candidates.sort(

@@ -5,7 +5,7 @@ export const importExport: Translation<typeof english> = {
   import: {
     title: 'Importieren',
     start: {
-      title: 'Hol deine Sammlung rüber',
+      title: 'Sammlung übernehmen',
       message: 'Du siehst eine Vorschau, bevor etwas hinzugefügt wird.',
       spreadsheet: 'Deine eigene Tabelle',
       spreadsheetHint: 'Excel oder CSV, mit einer Spalte für Setnummern',

@@ -161,7 +161,7 @@ export const importExport = {
     },
     setList: {
       title: 'Rebrickable set list',
-      hint: 'CSV with the number and quantity of your sets',
+      hint: 'CSV with set numbers and quantities',
       usage: 'On Rebrickable, open a set list and import this file.',
       empty: 'Add a set from the catalog first.',
     },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -10,6 +11,7 @@ import { RowListSection } from '../import/RowList';
 
 export function ExportContent({ format, preview }: { format: ExportFormat; preview: ExportPreview }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { fileName, copyCount: count, omittedSets } = preview;
   return (
     <>
@@ -19,6 +21,8 @@ export function ExportContent({ format, preview }: { format: ExportFormat; previ
           color="info"
           title={t('importExport.export.nothing')}
           message={t(`importExport.export.${format}.empty`)}
+          actionLabel={t('common.add')}
+          onPress={() => navigation.navigate('Add')}
         />
       ) : (
         <>

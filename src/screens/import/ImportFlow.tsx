@@ -5,6 +5,7 @@ import { ImportPreview } from './ImportPreview';
 import { ImportReport, type CompletedImport } from './ImportReport';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/ProgressBar';
+import { LoadingIndicator } from '../../components/QueryView';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useCommitImport, type OpenedFile } from '../../hooks/useImport';
@@ -45,7 +46,11 @@ export function ImportFlow({ openedFile, isPicking, onPickFile }: ImportFlowProp
     const title = t(isPicking ? 'importExport.import.reading' : 'importExport.import.importing');
     return (
       <EmptyState icon="file-import" title={title} message={isPicking ? undefined : openedFile.fileName}>
-        {!isPicking && <ProgressBar fraction={progressFraction} accessibilityLabel={title} />}
+        {isPicking ? (
+          <LoadingIndicator />
+        ) : (
+          <ProgressBar fraction={progressFraction} accessibilityLabel={title} />
+        )}
       </EmptyState>
     );
   }

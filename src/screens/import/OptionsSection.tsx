@@ -28,7 +28,7 @@ export function OptionsSection({ file, options, onChange }: OptionsSectionProps)
   const { data: collections = [] } = useCollections();
   const { data: rates = {} } = useExchangeRates();
   const language = useSetting('language');
- const { sheetIndex, collectionId, defaultBuildState, currency, mapping } = options;
+  const { sheetIndex, collectionId, defaultBuildState, currency, mapping } = options;
 
   const getDefaultHint = (...fields: ImportField[]) =>
     fields.some((field) => mapping.includes(field))

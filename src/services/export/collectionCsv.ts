@@ -61,7 +61,9 @@ export function buildCollectionCsv({ sets, minifigs, collections, locations, lan
   const [delimiter, decimalSeparator] = language === 'en' ? [',', '.'] : [';', ','];
   const collectionNames = new Map(collections.map(({ id, name }) => [id, name]));
   const locationsById = new Map(locations.map((location) => [location.id, location]));
- const paths = new Map<string | null, string>(locations.map(({ id }) => [id, encodeLocationPath(listPathNames(locationsById, id))]));
+  const paths = new Map<string | null, string>(
+    locations.map(({ id }) => [id, encodeLocationPath(listPathNames(locationsById, id))]),
+  );
   const formatCents = (cents: number | null) =>
     cents === null ? null : (cents / 100).toFixed(2).replace('.', decimalSeparator);
 
@@ -77,18 +79,19 @@ export function buildCollectionCsv({ sets, minifigs, collections, locations, lan
     date_added: toCalendarDate(item.createdAt),
     notes: item.notes,
   });
-  const toSetRow = (set: OwnedSet): CsvRow => Object.assign(toItemRow(set), {
-    type: 'set',
-    set_number: DATE_LIKE_PATTERN.test(set.setNum) ? `'${set.setNum}` : set.setNum,
-    build_state: set.buildState,
-    purchase_date: set.purchaseDate,
-    built_date: set.builtAt,
-    instructions: formatFlag(set.hasInstructions),
-    box: formatFlag(set.hasBox),
-    custom: formatFlag(set.isCustom),
-    year: set.year,
-    pieces: set.numParts,
-  });
+  const toSetRow = (set: OwnedSet): CsvRow =>
+    Object.assign(toItemRow(set), {
+      type: 'set',
+      set_number: DATE_LIKE_PATTERN.test(set.setNum) ? `'${set.setNum}` : set.setNum,
+      build_state: set.buildState,
+      purchase_date: set.purchaseDate,
+      built_date: set.builtAt,
+      instructions: formatFlag(set.hasInstructions),
+      box: formatFlag(set.hasBox),
+      custom: formatFlag(set.isCustom),
+      year: set.year,
+      pieces: set.numParts,
+    });
   const toMinifigRow = (minifig: OwnedMinifig): CsvRow => ({
     ...toItemRow(minifig),
     type: 'minifig',

@@ -71,7 +71,11 @@ function buildCopyFields(id: string, { buildState, details }: ImportEntry, place
   };
 }
 
-async function writePlan(context: AppContext, transaction: SqlExecutor, request: ImportRequest): Promise<ImportedIds> {
+async function writePlan(
+  context: AppContext,
+  transaction: SqlExecutor,
+  request: ImportRequest,
+): Promise<ImportedIds> {
   const { entries } = request.plan;
   const { createdCollections, idsByName } = await createCollections(context, transaction, entries);
   const paths = entries.map(({ details }) => details.locationPath);
@@ -84,7 +88,10 @@ async function writePlan(context: AppContext, transaction: SqlExecutor, request:
     const sets: OwnedSet[] = [];
     const minifigs: OwnedMinifig[] = [];
     entries.slice(start, start + ENTRIES_PER_BATCH).forEach((entry, index) => {
-      const { identity, details: { collectionName, dateAdded } } = entry;
+      const {
+        identity,
+        details: { collectionName, dateAdded },
+      } = entry;
       const placement = {
         collectionId: idsByName.get(createNameKey(collectionName)) ?? request.collectionId,
         locationId: locationIds[start + index] ?? null,
@@ -112,7 +119,9 @@ async function writePlan(context: AppContext, transaction: SqlExecutor, request:
 export async function commitImport(context: AppContext, request: ImportRequest): Promise<ImportedIds> {
   const { blocker } = request.plan;
   if (blocker) throw new Error(`The import plan has the blocker "${blocker}".`);
-  const importedIds = await context.database.runTransaction((transaction) => writePlan(context, transaction, request));
+  const importedIds = await context.database.runTransaction((transaction) =>
+    writePlan(context, transaction, request),
+  );
   context.telemetry.track('import_completed');
   return importedIds;
 }

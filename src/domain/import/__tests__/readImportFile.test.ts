@@ -37,6 +37,13 @@ describe('text', () => {
     expect((await readSheet('Number\n10281', 'MySets-wanted.csv')).suggestedBuildState).toBe('wanted');
   });
 
+  it('takes a first row without digits as a header in another language', async () => {
+    expect(await readSheet('Naam,Doosnummer\nBonsai,10281')).toMatchObject({
+      headers: ['Naam', 'Doosnummer'],
+      rows: [{ rowNumber: 2 }],
+    });
+  });
+
   it('drops a repeated header', async () => {
     expect((await readSheet('Set,Qty\n10281,1\nSet,Qty\n21325,1')).rows).toHaveLength(2);
   });
@@ -63,6 +70,8 @@ describe('column mapping', () => {
     ['Nº de set,Nombre,Ubicación\n10281,Bonsái,Salón', ['setNum', 'name', 'location']],
     ['Référence,Nom,Nombre,État\n10281,Bonsaï,2,Neuf', ['setNum', 'name', 'quantity', 'condition']],
     ['Set,Item,Pieces\nBonsai Tree,10281,878', ['name', 'setNum', 'numParts']],
+    ['Number,Set,Count\n101,10281,878\n102,21325,2164\n103,75192,7541', [null, 'setNum', null]],
+    ['Item Type,Item No,Color,Qty\nSet,10281-1,-,1\nPart,3001,Red,4', ['kind', 'setNum', null, 'quantity']],
     ['No.,Set\n1,10281\n2,21325', [null, 'setNum']],
     ['SetID,Number,Variant,OwnedBy\n31025,10281,1,900', [null, 'setNum', 'variant', null]],
     ['Number,RRP (USD),Value new (USD)\n10281-1,49.99,40', ['setNum', null, null]],
