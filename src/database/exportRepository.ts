@@ -1,5 +1,5 @@
-import type { SqlRow } from './sql';
 import type { SqlExecutor } from '../platform/sqlite';
+import type { SqlRow } from './sql';
 
 export interface SetCopyCount {
   setNum: string;

@@ -1,4 +1,3 @@
-import { selectJsonValues } from './sql';
 import type { CatalogMinifig } from '../domain/catalog';
 import type { ExistingCopies } from '../domain/import/existingCopies';
 import { getBaseNumberKey, type CatalogExcerpt } from '../domain/import/identifyItem';
@@ -6,6 +5,7 @@ import type { ImportedIds } from '../domain/import/importPlan';
 import { isCatalogFigNum } from '../domain/import/itemNumber';
 import type { SetIdentity } from '../domain/ownedItemFactory';
 import type { SqlExecutor } from '../platform/sqlite';
+import { selectJsonValues } from './sql';
 
 /** Returns every variant of each set number, and each figure, in two statements. */
 export async function loadCatalogExcerpt(

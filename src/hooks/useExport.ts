@@ -1,6 +1,6 @@
+import { deliverExport, previewExport, type ExportRequest } from '../services/export/exportService';
 import { useAsyncAction } from './useAsyncAction';
 import { useUserDataQuery } from './useDatabase';
-import { deliverExport, previewExport, type ExportRequest } from '../services/export/exportService';
 
 export function useExportPreview(request: ExportRequest) {
   return useUserDataQuery(['exportPreview', request], (context) => previewExport(context, request), {

@@ -1,12 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useAppContext } from './useAppContext';
-import { useAsyncAction } from './useAsyncAction';
-import { useUserDataMutation } from './useDatabase';
 import type { ImportFile, ImportRefusal } from '../domain/import/importFile';
 import type { ImportOptions } from '../domain/import/importPlan';
 import type { AppContext } from '../services/AppContext';
 import { commitImport, undoImport } from '../services/import/commitImport';
 import { previewImport, readImportDocument, suggestImportOptions } from '../services/import/previewImport';
+import { useAppContext } from './useAppContext';
+import { useAsyncAction } from './useAsyncAction';
+import { useUserDataMutation } from './useDatabase';
 
 export interface OpenedFile {
   status: 'read';

@@ -74,7 +74,7 @@ const HEADER_ALIASES: Record<ImportField, string> = {
   numParts: 'pieces, piece count, parts, num parts, teile, teileanzahl, piezas, pièces',
 };
 
-export interface HeaderMatch {
+interface HeaderMatch {
   field: ImportField;
   /** The index of the alias in the field's list. */
   rank: number;

@@ -13,7 +13,7 @@ export interface CatalogExcerpt {
   minifigsByNumber: ReadonlyMap<string, CatalogMinifig>;
 }
 
-export interface Identification {
+interface Identification {
   identity: ItemIdentity;
   warning?: Issue<WarningReason>;
 }

@@ -14,7 +14,7 @@ const MINIFIG_ID_PATTERN = new RegExp(
   'i',
 );
 
-export interface ItemNumber {
+interface ItemNumber {
   number: string;
   /** The name that follows the number in a cell such as "10281 Bonsai Tree". */
   name: string;

@@ -33,10 +33,17 @@ function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Resu
   };
 }
 
+/** Expands 4.99E+01. It leaves 1.03E+04, which a spreadsheet has rounded, to be reported as invalid. */
+function expandExponent(text: string): string {
+  const [, fraction = '', exponent] = /^\d(?:[.,](\d+))?E\+0(\d)$/i.exec(text) ?? [];
+  const isExact = Number(exponent) <= Math.max(fraction.length, 2);
+  return isExact ? String(Number(text.replace(',', '.'))) : text;
+}
+
 export function getCellValue(cell: Cell): string {
   const text = getCellText(cell);
   if (text.length > MAX_VALUE_LENGTH) return `${text.slice(0, MAX_VALUE_LENGTH)}…`;
-  return text !== '' && isPlaceholder(text) ? '' : text;
+  return text === '' || isPlaceholder(text) ? '' : expandExponent(text);
 }
 
 export function createSheetReader({ headers }: ImportSheet, mapping: ColumnMapping): SheetReader {

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExportActions } from './ExportActions';
-import { ExportContent } from './ExportContent';
 import { RowGroup } from '../../components/Card';
 import { ScreenHeader, SectionHeader } from '../../components/Headers';
 import { CheckIndicator } from '../../components/Indicators';
@@ -13,6 +11,8 @@ import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { useCollections } from '../../hooks/useCollections';
 import { useExportPreview } from '../../hooks/useExport';
 import { EXPORT_FORMATS, type ExportFormat } from '../../services/export/exportService';
+import { ExportActions } from './ExportActions';
+import { ExportContent } from './ExportContent';
 
 const FORMAT_ICONS = {
   collectionCsv: { icon: 'table', iconColor: 'success' },

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { RowListSheet } from './RowList';
 import type { ListRowProps } from '../../components/ListRow';
 import { ItemImage } from '../../components/items/ItemImage';
 import type { ImportEntry } from '../../domain/import/importPlan';
@@ -7,6 +6,7 @@ import { formatLocationPath } from '../../domain/location';
 import { formatSetNumber } from '../../domain/setNumber';
 import { useFormatters } from '../../hooks/useSettings';
 import { joinDetails } from '../../i18n/descriptions';
+import { RowListSheet } from './RowList';
 
 export function EntryListSheet({ entries }: { entries: readonly ImportEntry[] }) {
   const { t } = useTranslation();

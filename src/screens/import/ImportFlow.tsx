@@ -1,14 +1,14 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ImportPreview } from './ImportPreview';
-import { ImportReport, type CompletedImport } from './ImportReport';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/ProgressBar';
 import { LoadingIndicator } from '../../components/QueryView';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useCommitImport, type OpenedFile } from '../../hooks/useImport';
+import { ImportPreview } from './ImportPreview';
+import { ImportReport, type CompletedImport } from './ImportReport';
 
 interface ImportFlowProps {
   openedFile: OpenedFile;

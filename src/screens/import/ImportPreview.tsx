@@ -1,11 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { ColumnMappingSection } from './ColumnMappingSection';
-import { EntryListSheet } from './EntryListSheet';
-import { ImportSummary } from './ImportSummary';
-import { IssueSections } from './IssueSections';
-import { OptionsSection } from './OptionsSection';
-import { QuestionSection } from './QuestionSection';
 import { Banner } from '../../components/Banner';
 import { Button, TextButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -17,6 +11,12 @@ import { countCopies, type ImportOptions, type ImportPlan } from '../../domain/i
 import { useImportPlan, type OpenedFile } from '../../hooks/useImport';
 import { abbreviateText, describeBlocker } from '../../services/import/importMessages';
 import { getSheet } from '../../services/import/previewImport';
+import { ColumnMappingSection } from './ColumnMappingSection';
+import { EntryListSheet } from './EntryListSheet';
+import { ImportSummary } from './ImportSummary';
+import { IssueSections } from './IssueSections';
+import { OptionsSection } from './OptionsSection';
+import { QuestionSection } from './QuestionSection';
 
 interface ImportPreviewProps {
   openedFile: OpenedFile;

@@ -1,7 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ImportSummary } from './ImportSummary';
-import { IssueSections } from './IssueSections';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/Icon';
@@ -12,6 +10,8 @@ import { useUndoImport, type OpenedFile } from '../../hooks/useImport';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { showToast } from '../../store/toastStore';
 import { spacing } from '../../theme/tokens';
+import { ImportSummary } from './ImportSummary';
+import { IssueSections } from './IssueSections';
 
 export interface CompletedImport {
   plan: ImportPlan;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ImportFlow } from './ImportFlow';
-import { ImportStart } from './ImportStart';
 import { ScreenHeader } from '../../components/Headers';
 import { Screen } from '../../components/Screen';
 import { usePickImportFile, type FileSelection } from '../../hooks/useImport';
+import { ImportFlow } from './ImportFlow';
+import { ImportStart } from './ImportStart';
 
 export function ImportScreen() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { RowListSection } from './RowList';
 import type { ListRowProps } from '../../components/ListRow';
 import type { ImportPlan, RowIssue } from '../../domain/import/importPlan';
 import { joinDetails } from '../../i18n/descriptions';
 import { abbreviateText, describeIssue } from '../../services/import/importMessages';
+import { RowListSection } from './RowList';
 
 /** These rows are skipped by design, so they follow the rows that have a fault. */
 function isExpectedSkip({ reason }: RowIssue): boolean {

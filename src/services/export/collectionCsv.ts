@@ -38,7 +38,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Excel converts a number such as 6848-1 to January 6848. */
 const DATE_LIKE_PATTERN = /^(\d{1,2}|19\d\d|[2-9]\d{3})-([1-9]|1[0-2])$/;
 
-export interface CollectionCsvInput {
+interface CollectionCsvInput {
   sets: readonly OwnedSet[];
   minifigs: readonly OwnedMinifig[];
   collections: readonly Collection[];

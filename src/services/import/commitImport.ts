@@ -23,7 +23,7 @@ import { removeUnreferencedPhotoFiles } from '../photos/photoFiles';
 
 const ENTRIES_PER_BATCH = 500;
 
-export interface ImportRequest {
+interface ImportRequest {
   plan: ImportPlan;
   /** Receives the entries that name no collection. */
   collectionId: string;
