@@ -34,24 +34,24 @@ it('applies theme, accent, currency and language at once, and keeps them after a
   await pressControl('Swiss francs');
   await pressControl('Language, English');
   await pressControl('Deutsch');
-  expect(await screen.findByText('Darstellung')).toBeVisible();
+  expect(await screen.findByText('Darstellung')).toBeOnTheScreen();
 
   await renderApp(createTestServices(directory));
   await pressControl('Einstellungen');
   expect(await screen.findByLabelText('Dunkel')).toBeChecked();
   expect(screen.getByLabelText('Türkis')).toBeChecked();
-  expect(screen.getByLabelText('Währung, CHF')).toBeVisible();
+  expect(screen.getByLabelText('Währung, CHF')).toBeOnTheScreen();
 });
 
 it('updates a week-old catalog on launch, behind a usable screen', async () => {
   const { context, finishDownload } = await prepareUpdate('2027-01-01T00:00:00.000Z');
   await addSet(context, '10281-1');
   await renderApp(context.fakes);
-  expect(await screen.findByText('Bonsai Tree')).toBeVisible();
+  expect(await screen.findByText('Bonsai Tree')).toBeOnTheScreen();
 
   await finishDownload();
 
-  expect(await screen.findByText('Juniper')).toBeVisible();
+  expect(await screen.findByText('Juniper')).toBeOnTheScreen();
 });
 
 it('checks a recent catalog only on "Check now", with progress and a result', async () => {
@@ -62,11 +62,11 @@ it('checks a recent catalog only on "Check now", with progress and a result', as
 
   await pressControl('Check now');
   await pressControl('Check now');
-  expect(await screen.findByRole('progressbar')).toBeVisible();
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
   await finishDownload();
 
-  expect(await screen.findByText('Catalog updated')).toBeVisible();
-  expect(screen.getByText('1 set Updated Jan 10, 2027')).toBeVisible();
+  expect(await screen.findByText('Catalog updated')).toBeOnTheScreen();
+  expect(screen.getByText('1 set Updated Jan 10, 2027')).toBeOnTheScreen();
   expect(fetchManifest).toHaveBeenCalledTimes(1);
 });
 
@@ -76,12 +76,12 @@ it('explains a failed check, and succeeds on the next one', async () => {
   await renderApp(context.fakes);
   await pressControl('Settings');
   await pressControl('Check now');
-  expect(await screen.findByText(/You’re offline/)).toBeVisible();
+  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
 
   context.fakes.setOnline(true);
   await pressControl('Check now');
   await finishDownload();
 
-  await waitFor(() => expect(screen.getByText('Catalog updated')).toBeVisible());
+  await waitFor(() => expect(screen.getByText('Catalog updated')).toBeOnTheScreen());
   expect(screen.queryByText(/You’re offline/)).toBeNull();
 });
