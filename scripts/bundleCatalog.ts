@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { createNodeSqliteDriver } from '../dev/node/createNodeSqliteDriver';
 import type { CatalogManifest } from '../src/api/types';
 import { installCatalogBundle } from '../src/services/catalog/installCatalogBundle';
+import { runScript } from './runScript';
 import { runServerCommand } from './runServerCommand';
 
 /** `inputDirectory` holds the files of `catalog export`. Without it, the server exports its current bundle. */
@@ -32,7 +33,4 @@ const { values } = parseArgs({
   options: { input: { type: 'string' }, output: { type: 'string', default: 'assets/catalog/catalog.db' } },
 });
 
-bundleCatalog(values.input, path.resolve(values.output)).catch((error: unknown) => {
-  console.error(String(error));
-  process.exitCode = 1;
-});
+runScript(() => bundleCatalog(values.input, path.resolve(values.output)));

@@ -6,6 +6,7 @@ import { attachCatalogFile } from '../src/database/catalog/catalogFiles';
 import { findMinifigsByBarcode, listSetMinifigs } from '../src/database/catalog/catalogMinifigRepository';
 import { findSetsByBarcode, findSetsByNumber } from '../src/database/catalog/catalogSetRepository';
 import type { SqlExecutor } from '../src/platform/sqlite';
+import { runScript } from './runScript';
 
 interface ReferenceValue {
   lookup: string;
@@ -84,7 +85,4 @@ async function checkCatalog(filePath: string | undefined): Promise<void> {
   await connection.close();
 }
 
-checkCatalog(process.argv[2]).catch((error: unknown) => {
-  console.error(String(error));
-  process.exitCode = 1;
-});
+runScript(() => checkCatalog(process.argv[2]));

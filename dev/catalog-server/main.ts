@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { runScript } from '../../scripts/runScript';
 import { SERVER_BEHAVIORS, startFakeCatalogServer } from './fakeCatalogServer';
 
 async function runFakeCatalogServer(): Promise<void> {
@@ -21,7 +22,4 @@ async function runFakeCatalogServer(): Promise<void> {
   console.log(`Fake catalog server (${behavior}) at ${server.url}`);
 }
 
-runFakeCatalogServer().catch((error: unknown) => {
-  console.error(String(error));
-  process.exitCode = 1;
-});
+runScript(() => runFakeCatalogServer());

@@ -1,5 +1,5 @@
-import { createEmitter } from './createEmitter';
 import type { Links } from '../../src/platform/device';
+import { createEmitter } from './createEmitter';
 
 export interface FakeLinks extends Links {
   openedUrls: string[];

@@ -1,6 +1,6 @@
-import { createEmitter } from './createEmitter';
 import type { LocalNotice, NoticeService } from '../../src/platform/device';
 import type { Permissions } from '../../src/platform/media';
+import { createEmitter } from './createEmitter';
 
 export interface FakeNoticeService extends NoticeService {
   scheduledNotices: LocalNotice[];

@@ -1,15 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { createNodeFileStore } from './createNodeFileStore';
-import { createNodeSqliteDriver } from './createNodeSqliteDriver';
-import {
-  createFakeImageProcessor,
-  createFakePrinting,
-  createFakeSharing,
-  createFakeViewCapture,
-} from './nodeOutput';
-import { createFakeDocumentPicker, createFakePhotoPicker } from './nodePickers';
 import type { Services } from '../../src/platform/Services';
 import type { DeviceLocale, KeyValueStorage } from '../../src/platform/device';
 import type { FileStore } from '../../src/platform/files';
@@ -23,6 +14,15 @@ import { createFakeTelemetry } from '../fakes/FakeTelemetry';
 import { createFakeArchive } from '../fakes/archive/createFakeArchive';
 import { createSeededRandom } from '../fakes/createSeededRandom';
 import { createFakeDatePicker, createFakeScanner } from '../fakes/headlessComponents';
+import { createNodeFileStore } from './createNodeFileStore';
+import { createNodeSqliteDriver } from './createNodeSqliteDriver';
+import {
+  createFakeImageProcessor,
+  createFakePrinting,
+  createFakeSharing,
+  createFakeViewCapture,
+} from './nodeOutput';
+import { createFakeDocumentPicker, createFakePhotoPicker } from './nodePickers';
 
 export interface NodeServicesOptions {
   /** Holds all persistent state, so a second call with the same directory is a relaunch. */

@@ -1,12 +1,4 @@
 import packageJson from '../../package.json';
-import { DateInput } from './fakes/DateInput';
-import { TypedCodeScanner } from './fakes/TypedCodeScanner';
-import { createBrowserFileStore } from './fakes/browserFileStore';
-import { createBrowserImageProcessor } from './fakes/browserImageProcessor';
-import { createBrowserPrinting, createBrowserSharing, createBrowserViewCapture } from './fakes/browserOutput';
-import { createBrowserDocumentPicker, createBrowserPhotoPicker } from './fakes/browserPickers';
-import { fetchBundledCatalog } from './fakes/fetchBundledCatalog';
-import type { PreviewOptions } from './previewOptions';
 import { createCatalogClient } from '../../src/api/catalogClient';
 import { createTelemetryClient } from '../../src/api/telemetryClient';
 import type { Services } from '../../src/platform/Services';
@@ -19,6 +11,14 @@ import { createFakeLinks } from '../fakes/FakeLinks';
 import { createFakeNoticeService } from '../fakes/FakeNoticeService';
 import { createFakePermissions } from '../fakes/FakePermissions';
 import { createFakeArchive } from '../fakes/archive/createFakeArchive';
+import { DateInput } from './fakes/DateInput';
+import { TypedCodeScanner } from './fakes/TypedCodeScanner';
+import { createBrowserFileStore } from './fakes/browserFileStore';
+import { createBrowserImageProcessor } from './fakes/browserImageProcessor';
+import { createBrowserPrinting, createBrowserSharing, createBrowserViewCapture } from './fakes/browserOutput';
+import { createBrowserDocumentPicker, createBrowserPhotoPicker } from './fakes/browserPickers';
+import { fetchBundledCatalog } from './fakes/fetchBundledCatalog';
+import type { PreviewOptions } from './previewOptions';
 
 function createBrowserDevice({ language = navigator.language, offline }: PreviewOptions): Device {
   const { language: languageCode, region } = new Intl.Locale(language).maximize();

@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
-import { createPreviewServices } from './createPreviewServices';
-import { parsePreviewOptions } from './previewOptions';
 import { App } from '../../App';
 import type { Services } from '../../src/platform/Services';
 import { startApp } from '../../src/services/startApp';
 import { loadDemoCollection } from '../demo/loadDemoCollection';
+import { createPreviewServices } from './createPreviewServices';
+import { parsePreviewOptions } from './previewOptions';
 
 async function loadDemoOnce(services: Services, setCount: number | undefined): Promise<void> {
   const context = await startApp(services);

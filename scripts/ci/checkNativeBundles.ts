@@ -9,6 +9,8 @@ import { runScript } from '../runScript';
 
 const OUTPUT_DIRECTORY = 'build/native';
 const PLATFORMS = ['ios', 'android'] as const;
+/** The Hermes compiler has no build for Linux on Arm. */
+const CAN_COMPILE_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|e2e|bench|scripts)\/|^\/src\/.*__tests__/;
 
 interface ExportMetadata {
@@ -27,14 +29,11 @@ function exportBundles(): void {
     fs.cpSync(SAMPLE_CATALOG_PATH, BUNDLED_CATALOG_PATH);
   }
   try {
-    const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-    execFileSync(
-      'npx',
-      ['expo', 'export', ...platformOptions, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
-      {
-        stdio: 'pipe',
-      },
-    );
+    const options = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+    if (!CAN_COMPILE_BYTECODE) options.push('--no-bytecode');
+    execFileSync('npx', ['expo', 'export', ...options, '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
+      stdio: 'pipe',
+    });
   } finally {
     if (!hasCatalog) fs.rmSync(BUNDLED_CATALOG_PATH);
   }
@@ -46,7 +45,7 @@ runScript(() => {
     const { bundle, assets } = readOutputJson<ExportMetadata>('metadata.json').fileMetadata[platform];
     const { sources } = readOutputJson<{ sources: string[] }>(`${bundle}.map`);
     const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
-    assert(bundle.endsWith('.hbc'), `${bundle} is not Hermes bytecode.`);
+    assert(bundle.endsWith('.hbc') === CAN_COMPILE_BYTECODE, `${bundle} is not Hermes bytecode.`);
     assert(
       assets.some(({ ext }) => ext === 'db'),
       `The ${platform} export lacks the catalog.`,

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { SAMPLE_CATALOG_PATH } from './sampleCatalogPath';
 import { SAMPLE_SOURCE_DIRECTORY } from '../../dev/serverEnvironment';
 import { buildIsolatedCatalog } from '../../scripts/buildIsolatedCatalog';
 import { REPOSITORY_DIRECTORY } from '../../scripts/runServerCommand';
+import { SAMPLE_CATALOG_PATH } from './sampleCatalogPath';
 
 const INPUT_DIRECTORIES = [
   'dev/catalog-sample',

@@ -1,7 +1,7 @@
-import { readFile, writeFile } from './browserFileStore';
 import type { FileStore } from '../../../src/platform/files';
 import type { ImageProcessor } from '../../../src/platform/media';
 import { createCacheUri } from '../../fakes/StreamingFileStore';
+import { readFile, writeFile } from './browserFileStore';
 
 async function renderJpegDataUri(sourceUri: string, maxEdgePixels: number): Promise<string> {
   const bitmap = await createImageBitmap(await readFile(sourceUri));

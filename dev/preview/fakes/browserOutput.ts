@@ -1,9 +1,9 @@
 import { captureRef } from 'react-native-view-shot';
-import { writeFile } from './browserFileStore';
-import { downloadBlob, downloadFile } from './downloads';
 import type { FileStore } from '../../../src/platform/files';
 import type { Printing, Sharing, ViewCapture } from '../../../src/platform/output';
 import { createCacheUri, getFileName } from '../../fakes/StreamingFileStore';
+import { writeFile } from './browserFileStore';
+import { downloadBlob, downloadFile } from './downloads';
 
 /** A page cannot render a PDF, so a PDF file holds HTML that prints with the same page size and margins. */
 function downloadPdf(uri: string): Promise<void> {

@@ -1,8 +1,8 @@
-import { writeFile } from './browserFileStore';
-import { downloadFile } from './downloads';
 import type { DocumentPicker, FileStore } from '../../../src/platform/files';
 import type { PhotoPicker } from '../../../src/platform/media';
 import { createCacheUri } from '../../fakes/StreamingFileStore';
+import { writeFile } from './browserFileStore';
+import { downloadFile } from './downloads';
 
 function chooseFiles(accept: string, maxCount: number): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {

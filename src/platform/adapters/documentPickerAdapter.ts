@@ -21,6 +21,11 @@ async function copyToFileDirectory(source: File, directory: Directory, fileName:
   return true;
 }
 
+/** Before Android 8, a rename to the same name fails. */
+function renameFile(file: File, name: string): void {
+  if (file.name !== name) file.rename(name);
+}
+
 /** A content URI has no child paths, so the copy can only take the name of its source. */
 async function copyToContentDirectory(
   source: File,
@@ -28,7 +33,7 @@ async function copyToContentDirectory(
   fileName: string,
 ): Promise<boolean> {
   const originalName = source.name;
-  source.rename(fileName);
+  renameFile(source, fileName);
   try {
     await source.copy(directory);
     return true;
@@ -36,7 +41,7 @@ async function copyToContentDirectory(
     if (hasErrorCode(error, 'ERR_DESTINATION_ALREADY_EXISTS')) return false;
     throw error;
   } finally {
-    source.rename(originalName);
+    renameFile(source, originalName);
   }
 }
 
