@@ -14,6 +14,8 @@ export async function openCollectionDatabase(sqlite: SqliteDriver): Promise<Data
   try {
     await database.execute(CONNECTION_SETTINGS);
     await migrateDatabase(database);
+    // This rewrites the file's header, so it follows the version check.
+    await database.execute('PRAGMA journal_mode = WAL');
     await database.execute(ITEM_VIEWS);
     return database;
   } catch (error) {
