@@ -121,7 +121,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   filling: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   label: { fontSize: 16 },
   primary: { backgroundColor: colors.accent },
-  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.buttonBorder },
   danger: { backgroundColor: colors.dangerFill },
   textButton: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   textButtonLabel: { fontSize: 14 },

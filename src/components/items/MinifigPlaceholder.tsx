@@ -12,13 +12,12 @@ interface Block {
 
 /** A small figure built from bricks, listed back to front. */
 const BLOCKS: readonly Block[] = [
-  { origin: [-3, -1, 0], size: [6, 4, 0.6], lightness: 44 },
-  { origin: [-1.7, 0, 0.6], size: [1.5, 2, 2], lightness: 48 },
-  { origin: [0.2, 0, 0.6], size: [1.5, 2, 2], lightness: 48 },
-  { origin: [-2.7, 0.3, 3], size: [1, 1.4, 2.3], lightness: 66 },
-  { origin: [-1.7, 0, 2.6], size: [3.4, 2, 3], lightness: 58 },
-  { origin: [1.7, 0.3, 3], size: [1, 1.4, 2.3], lightness: 66 },
-  { origin: [-1.35, -0.2, 5.7], size: [2.7, 2.4, 2.3], lightness: 72 },
+  { origin: [-1.7, 0, 0], size: [1.5, 2.2, 1.6], lightness: 44 },
+  { origin: [0.2, 0, 0], size: [1.5, 2.2, 1.6], lightness: 44 },
+  { origin: [-2.7, 0.4, 2], size: [1, 1.4, 2], lightness: 68 },
+  { origin: [-1.7, 0, 1.6], size: [3.4, 2.2, 2.7], lightness: 54 },
+  { origin: [1.7, 0.4, 2], size: [1, 1.4, 2], lightness: 68 },
+  { origin: [-2, -0.5, 4.9], size: [4, 3, 3.1], lightness: 72 },
 ];
 
 function projectPoint([x, y, z]: Point): [number, number] {
@@ -36,7 +35,7 @@ function listFaces({ origin: [x, y, z], size: [width, depth, height] }: Block) {
 }
 
 const [STUD_X, STUD_Y] = projectPoint([0, 1, 8]);
-const FACE_TRANSFORM = `matrix(0.866 0.5 0 1 ${projectPoint([0, 2.2, 7]).join(' ')})`;
+const FACE_TRANSFORM = `matrix(0.866 0.5 0 1 ${projectPoint([0, 2.5, 6.55]).join(' ')}) scale(1.5)`;
 
 export const MinifigPlaceholder = memo(function MinifigPlaceholder({
   placeholder,
@@ -46,7 +45,7 @@ export const MinifigPlaceholder = memo(function MinifigPlaceholder({
   const getColor = (lightness: number) =>
     `hsl(${placeholder.hue}, ${placeholder.saturation}%, ${lightness}%)`;
   return (
-    <Svg width="100%" height="100%" viewBox="-7.6 -9.6 13.4 13.4">
+    <Svg width="100%" height="100%" viewBox="-7.2 -10 12.6 12.6">
       {BLOCKS.map((block, index) => (
         <Fragment key={index}>
           {listFaces(block).map(({ shade, points }) => (

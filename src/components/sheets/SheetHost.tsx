@@ -8,6 +8,7 @@ import {
   type ReactElement,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { showToast } from '../../store/toastStore';
 
 interface SheetEntry {
   key: number;
@@ -87,6 +88,7 @@ export function SheetHost({ children }: PropsWithChildren) {
 
   const openSheet = useCallback((element: ReactElement) => {
     Keyboard.dismiss();
+    showToast(null);
     const entry = { key: nextKeyRef.current++, element, isClosing: false };
     setEntries((previousEntries) => [...previousEntries, entry]);
   }, []);
