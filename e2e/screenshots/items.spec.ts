@@ -11,6 +11,7 @@ async function scrollBy(page: Page, distance: number): Promise<void> {
 
 defineTour('set detail', { demo: true, offline: true }, async ({ app, page, t, capture }) => {
   await app.press(matchPrefix('Medieval Blacksmith'));
+  await app.getText(/Shelf B$/).waitFor();
   await capture('set-detail');
   await app.press(t('items.instructions'));
   await capture('set-detail-offline');

@@ -1,5 +1,5 @@
 import { listCollections } from '../../database/collectionRepository';
-import { listLocations } from '../../database/locationRepository';
+import { hasLocation } from '../../database/locationRepository';
 import { formatAmountInput } from '../../domain/amountInput';
 import type { OwnedMinifig, OwnedSet } from '../../domain/item';
 import type { ItemFormValues } from '../../domain/itemFormSchemas';
@@ -27,8 +27,8 @@ export async function resolvePlacement({ database, settings }: AppContext, defau
   const collections = await listCollections(database);
   const collection = collections.find(({ id }) => id === collectionId) ?? collections[0];
   if (!collection) throw new Error('The database has no collection to receive a new item.');
-  const location = (await listLocations(database)).find(({ id }) => id === locationId);
-  return { collectionId: collection.id, locationId: location?.id ?? null };
+  const isLocationKnown = locationId !== null && (await hasLocation(database, locationId));
+  return { collectionId: collection.id, locationId: isLocationKnown ? locationId : null };
 }
 
 /** An item that has an amount keeps its currency. Any other item takes the display currency. */
