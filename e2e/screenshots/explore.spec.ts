@@ -5,6 +5,9 @@ defineTour('themes', { demo: true }, async ({ app, t, capture }) => {
   await app.press(t('common.tabs.explore'));
   await app.getControl(t('explore.queue.pick')).waitFor();
   await capture('explore');
+  await app.page.mouse.move(160, 400);
+  await app.page.mouse.wheel(0, 5_000);
+  await capture('explore-more-themes');
 
   await app.enterText(t('explore.search.placeholder'), 'zeppelin');
   await capture('explore-search-no-result');

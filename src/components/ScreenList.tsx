@@ -1,19 +1,29 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { spacing } from '../theme/tokens';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { CONTENT_STYLE, useBottomInset } from './Screen';
-import { spacing } from '../theme/tokens';
 
-interface ScreenListProps<Item> extends FlashListProps<Item> {
+export interface ScreenListProps<Item> extends FlashListProps<Item> {
   hasFloatingButton?: boolean;
+  /** The list scrolls to its top when this value changes. */
+  scrollResetKey?: string;
 }
 
 /** A virtualized list as the body of a screen, with the padding and the maximum width of a ScrollBody. */
-export function ScreenList<Item>({ hasFloatingButton, ...props }: ScreenListProps<Item>) {
+export function ScreenList<Item>({ hasFloatingButton, scrollResetKey, ...props }: ScreenListProps<Item>) {
   const paddingBottom = useBottomInset() + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.xl);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <View style={[CONTENT_STYLE, { flex: 1, paddingHorizontal: 0 }]}>
       <FlashList
+        ref={listRef}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // A new sort or filter must not scroll to keep the previous first row in view.

@@ -1,9 +1,9 @@
-import { searchCatalogSets, selectCatalogSets } from './catalog/catalogSetRepository';
-import type { PageRange } from './itemRepository';
-import { selectJsonValues } from './sql';
 import type { CatalogSet } from '../domain/catalog';
 import type { CatalogListing, OwnershipFilter } from '../domain/catalogListing';
 import type { SqlExecutor } from '../platform/sqlite';
+import { searchCatalogSets, selectCatalogSets } from './catalog/catalogSetRepository';
+import type { PageRange } from './itemRepository';
+import { selectJsonValues } from './sql';
 
 const IS_OWNED = "EXISTS (SELECT 1 FROM owned_sets o WHERE o.setNum = s.setNum AND o.buildState <> 'wanted')";
 
@@ -13,8 +13,8 @@ const OWNERSHIP_CONDITIONS: Record<OwnershipFilter, string> = {
   notOwned: `NOT ${IS_OWNED}`,
 };
 
-/** Within a year, entries without pieces (gear and books) follow the sets. */
-const THEME_SET_ORDER = 'ORDER BY s.year DESC, s.numParts = 0, s.numberSortKey DESC';
+/** Within a year, the largest sets precede promotional bags, gear and books. */
+const THEME_SET_ORDER = 'ORDER BY s.year DESC, s.numParts DESC, s.numberSortKey';
 
 async function addOwnership(executor: SqlExecutor, catalogSets: CatalogSet[]): Promise<CatalogListing[]> {
   const rows = await executor.getAll<{ setNum: string; isOwned: number; wishlistRows: string }>(

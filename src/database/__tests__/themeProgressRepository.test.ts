@@ -44,7 +44,12 @@ describe('listThemeProgress', () => {
     const context = await launchWithThemes();
     await addSet(context, '300-1');
 
-    expect(await getProgressByName(context)).toEqual({ Heroes: '1/4', Comics: '1/3', Vigilantes: '1/2', Castle: '0/1' });
+    expect(await getProgressByName(context)).toEqual({
+      Heroes: '1/4',
+      Comics: '1/3',
+      Vigilantes: '1/2',
+      Castle: '0/1',
+    });
   });
 
   it('counts several copies of a set once', async () => {
@@ -92,7 +97,7 @@ describe('listThemeProgress', () => {
 });
 
 describe('listThemeSets', () => {
-  it('includes sub-themes, newest first, with entries of 0 pieces last in their year', async () => {
+  it('includes sub-themes, newest first, and the largest first within a year', async () => {
     expect(await listSetNums(await launchWithThemes(), 'all')).toEqual(['200-1', '900-1', '300-1', '100-1']);
   });
 

@@ -6,7 +6,7 @@ export const explore: Translation<typeof english> = {
     sharePicture: 'Bild teilen',
     sharePage: 'Bild {{pageNumber}} von {{pageCount}} teilen',
     shareText: 'Text teilen',
-    copyText: 'Text kopieren',
+    copyText: 'Kopieren',
     copied: 'Kopiert',
     page: 'Bild {{pageNumber}} von {{pageCount}}',
     previousPage: 'Vorheriges Bild',

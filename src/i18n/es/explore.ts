@@ -6,7 +6,7 @@ export const explore: Translation<typeof english> = {
     sharePicture: 'Compartir imagen',
     sharePage: 'Compartir imagen {{pageNumber}} de {{pageCount}}',
     shareText: 'Enviar texto',
-    copyText: 'Copiar texto',
+    copyText: 'Copiar',
     copied: 'Copiado',
     page: 'Imagen {{pageNumber}} de {{pageCount}}',
     previousPage: 'Imagen anterior',

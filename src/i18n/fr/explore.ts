@@ -5,8 +5,8 @@ export const explore: Translation<typeof english> = {
   sharing: {
     sharePicture: 'Partager l’image',
     sharePage: 'Partager l’image {{pageNumber}} sur {{pageCount}}',
-    shareText: 'Envoyer le texte',
-    copyText: 'Copier le texte',
+    shareText: 'En texte',
+    copyText: 'Copier',
     copied: 'Copié',
     page: 'Image {{pageNumber}} sur {{pageCount}}',
     previousPage: 'Image précédente',

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ThemeRow } from './ThemeRow';
 import { Button } from '../../components/Button';
 import { GroupedRow } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,6 +12,7 @@ import { SearchField } from '../../components/TextField';
 import { searchThemes } from '../../domain/themeProgress';
 import { useThemeProgress } from '../../hooks/useThemeProgress';
 import { spacing } from '../../theme/tokens';
+import { ThemeRow } from './ThemeRow';
 
 /** The top-level themes in name order. A search also finds sub-themes. */
 export function AllThemesScreen() {
@@ -39,6 +39,7 @@ export function AllThemesScreen() {
       </View>
       <ScreenList
         data={themes}
+        scrollResetKey={query}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === themes.length - 1}>

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListProps } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { WishlistButton } from './WishlistButton';
-import { useWishlistToggle } from './useWishlistToggle';
 import { IconButton } from '../../components/Button';
 import { GroupedRow } from '../../components/Card';
-import { ScreenList } from '../../components/ScreenList';
+import { ScreenList, type ScreenListProps } from '../../components/ScreenList';
 import { CatalogSetRow } from '../../components/items/CatalogSetRow';
 import type { CatalogListing } from '../../domain/catalogListing';
+import { WishlistButton } from './WishlistButton';
+import { useWishlistToggle } from './useWishlistToggle';
 
-interface CatalogListingListProps extends Omit<FlashListProps<CatalogListing>, 'data' | 'renderItem'> {
+interface CatalogListingListProps extends Omit<ScreenListProps<CatalogListing>, 'data' | 'renderItem'> {
   listings: readonly CatalogListing[];
   /** The theme that the screen shows, which the rows need not name. */
   themeId?: number;

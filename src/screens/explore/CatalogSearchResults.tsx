@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CatalogListingList } from './CatalogListingList';
-import { ThemeRow } from './ThemeRow';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -13,6 +11,8 @@ import { Column } from '../../components/Stack';
 import { searchThemes, type ThemeProgress } from '../../domain/themeProgress';
 import { MAX_CATALOG_RESULT_COUNT, useCatalogSearch } from '../../hooks/useCatalogSearch';
 import { spacing } from '../../theme/tokens';
+import { CatalogListingList } from './CatalogListingList';
+import { ThemeRow } from './ThemeRow';
 
 const MAX_THEME_RESULT_COUNT = 2;
 
@@ -62,6 +62,7 @@ export function CatalogSearchResults({ query, themes }: { query: string; themes:
   return (
     <CatalogListingList
       listings={listings}
+      scrollResetKey={query}
       ListHeaderComponent={<Column style={styles.header}>{header}</Column>}
       ListFooterComponent={footer || null}
       ListEmptyComponent={

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CatalogListingList } from './CatalogListingList';
-import { ThemeSummary } from './ThemeSummary';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/Headers';
@@ -14,6 +12,8 @@ import { listChildThemes, type ThemeProgress } from '../../domain/themeProgress'
 import { useThemeProgress, useThemeSets } from '../../hooks/useThemeProgress';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
+import { CatalogListingList } from './CatalogListingList';
+import { ThemeSummary } from './ThemeSummary';
 
 function ThemeSets({ theme, subThemes }: { theme: ThemeProgress; subThemes: readonly ThemeProgress[] }) {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ function ThemeSets({ theme, subThemes }: { theme: ThemeProgress; subThemes: read
   const query = useThemeSets(theme.id, filter);
 
   const header = (
-    <Column gap={subThemes.length > 0 ? 'sm' : 'md'} style={{ paddingBottom: spacing.md }}>
+    <Column style={{ paddingBottom: spacing.md }}>
       <ThemeSummary theme={theme} subThemes={subThemes} />
       <SegmentedControl
         options={OWNERSHIP_FILTERS.map((value) => ({ value, label: t(`explore.filters.${value}`) }))}

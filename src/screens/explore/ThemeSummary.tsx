@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/Card';
-import { Chip, ChipRow } from '../../components/Chip';
+import { ChipRow } from '../../components/Chip';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Column, Row } from '../../components/Stack';
 import { ItemImage } from '../../components/items/ItemImage';
 import type { ThemeProgress } from '../../domain/themeProgress';
-import { useFormatters } from '../../hooks/useSettings';
-import { useOpenTheme } from './ThemeRow';
+import { SubThemeCard } from './SubThemeCard';
 
 interface ThemeSummaryProps {
   theme: ThemeProgress;
@@ -16,8 +15,6 @@ interface ThemeSummaryProps {
 
 export function ThemeSummary({ theme, subThemes }: ThemeSummaryProps) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const openTheme = useOpenTheme();
   const { ownedSetCount, setCount } = theme;
   const progressLabel = t('explore.themes.progress', { ownedSetCount, setCount });
   return (
@@ -35,13 +32,7 @@ export function ThemeSummary({ theme, subThemes }: ThemeSummaryProps) {
       {subThemes.length > 0 && (
         <ChipRow>
           {subThemes.map((subTheme) => (
-            <Chip
-              key={subTheme.id}
-              label={`${subTheme.name} · ${formatNumber(subTheme.ownedSetCount)} / ${formatNumber(subTheme.setCount)}`}
-              trailingIcon="chevron-right"
-              isSelected={false}
-              onPress={() => openTheme(subTheme.id)}
-            />
+            <SubThemeCard key={subTheme.id} theme={subTheme} />
           ))}
         </ChipRow>
       )}

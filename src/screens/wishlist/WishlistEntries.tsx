@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnseenNoticesBanner } from './UnseenNoticesBanner';
-import { WishlistCard } from './WishlistCard';
-import { WishlistEntrySheet } from './WishlistEntrySheet';
 import { Chip, ChipRow } from '../../components/Chip';
 import { FloatingButton } from '../../components/FloatingButton';
 import { ScreenList } from '../../components/ScreenList';
@@ -14,6 +11,9 @@ import { useAppContext } from '../../hooks/useAppContext';
 import { useMarkEntryOwned } from '../../hooks/useWishlist';
 import { getToday } from '../../services/AppContext';
 import { spacing } from '../../theme/tokens';
+import { UnseenNoticesBanner } from './UnseenNoticesBanner';
+import { WishlistCard } from './WishlistCard';
+import { WishlistEntrySheet } from './WishlistEntrySheet';
 
 interface WishlistEntriesProps {
   entries: readonly WishlistEntry[];
@@ -51,6 +51,7 @@ export function WishlistEntries({ entries, collectionId, showsCollection }: Wish
       <ScreenList
         hasFloatingButton
         data={sortedEntries}
+        scrollResetKey={collectionId ?? ''}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
         renderItem={({ item }) => (

@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnseenNoticesBanner } from './UnseenNoticesBanner';
-import { WishlistEntries } from './WishlistEntries';
-import { WishlistSwitcherSheet } from './WishlistSwitcherSheet';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Headers';
@@ -15,6 +12,9 @@ import { useCollections } from '../../hooks/useCollections';
 import { useFormatters } from '../../hooks/useSettings';
 import { useWishlist } from '../../hooks/useWishlist';
 import { joinDetails } from '../../i18n/descriptions';
+import { UnseenNoticesBanner } from './UnseenNoticesBanner';
+import { WishlistEntries } from './WishlistEntries';
+import { WishlistSwitcherSheet } from './WishlistSwitcherSheet';
 
 function EmptyWishlist({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation();
@@ -59,7 +59,8 @@ export function WishlistScreen() {
   const query = useWishlist(collectionId);
   const summary = useWishlistSummary(query.data ?? []);
 
-  const openAdd = () => navigation.navigate('Add', { tab: 'search', isWish: true });
+  const openAdd = () =>
+    navigation.navigate('Add', { tab: 'search', isWish: true, collectionId: collection?.id });
   const switchAction = {
     accessibilityLabel: t('wishlist.switch', { name: collection?.name ?? t('common.allCollections') }),
     onPress: () => openSheet(<WishlistSwitcherSheet selectedId={collectionId} onSelect={setSelectedId} />),

@@ -12,8 +12,8 @@ it('opens a sub-theme and filters its sets by ownership', async () => {
 
   await pressControl('Explore');
   await pressControl(/^Super Heroes, 1 of \d+ owned$/);
-  await pressControl(/^DC · 1 \//);
-  await pressControl('Batman · 1 / 3');
+  await pressControl(/^DC, 1 of/);
+  await pressControl('Batman, 1 of 3 owned');
   expect(
     await screen.findByLabelText('1989 Batmobile, 76139 · 2019 · 3,306 pieces, Owned'),
   ).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { launchWithCatalog, updateToCatalog } from '../../../../test/catalogFixt
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { addCollection, addSet } from '../../../../test/factories';
 import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
-import { findOwnedSet } from '../../../database/ownedSetRepository';
+import { findOwnedSet, listOwnedSetsByNumber } from '../../../database/ownedSetRepository';
 
 async function openWishlist(context: TestContext, setNums: readonly string[] = []) {
   for (const setNum of setNums) await addSet(context, setNum, { buildState: 'wanted' });
@@ -16,7 +16,10 @@ async function openWishlist(context: TestContext, setNums: readonly string[] = [
 describe('the list', () => {
   it("shows retirement hints, and switches to one child's wishlist", async () => {
     const context = await createTestContext();
-    await addSet(context, '21318-1', { buildState: 'wanted', collectionId: await addCollection(context, 'Kid A') });
+    await addSet(context, '21318-1', {
+      buildState: 'wanted',
+      collectionId: await addCollection(context, 'Kid A'),
+    });
     await openWishlist(context, ['10297-1', '21325-1']);
     for (const text of ['Retiring soon · Mar 2027', 'Expected until Jul 2027', 'Retired']) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
@@ -27,6 +30,24 @@ describe('the list', () => {
 
     expect(await screen.findByText('1 set · $250 at retail')).toBeOnTheScreen();
     expect(screen.queryByText('Boutique Hotel')).toBeNull();
+  });
+
+  it('adds a wish to the wishlist that is showing', async () => {
+    const context = await createTestContext();
+    const collectionId = await addCollection(context, 'Kid A');
+    await openWishlist(context);
+    await pressControl('Switch wishlist: All collections');
+    await pressControl('Kid A, 0 sets');
+
+    await pressControl('Add a wish');
+    await enterText('Name, number or theme', 'bonsai');
+    await pressControl(/^Bonsai Tree, 10281/);
+    await pressControl('Save');
+
+    await screen.findByText('Added to the wishlist');
+    expect(await listOwnedSetsByNumber(context.database, '10281-1')).toMatchObject([
+      { collectionId, buildState: 'wanted' },
+    ]);
   });
 
   it('turns a wish into an owned set, and restores it on undo', async () => {
@@ -109,7 +130,12 @@ describe('the gift list', () => {
   }
 
   it('shares and copies the chosen sets as text, with favorites first and no reserved set', async () => {
-    const { sharing } = await openWishlist(await createTestContext(), ['21318-1', '10297-1', '10281-1', '21325-1']);
+    const { sharing } = await openWishlist(await createTestContext(), [
+      '21318-1',
+      '10297-1',
+      '10281-1',
+      '21325-1',
+    ]);
     await enableFlag('Bonsai Tree', 'Favorite');
     await enableFlag('Tree House', 'Someone is buying this');
 
@@ -137,6 +163,8 @@ describe('the gift list', () => {
     expect(await screen.findByText('Set MOC11-1')).toBeOnTheScreen();
     await pressControl('Share picture 2 of 2');
 
-    await waitFor(() => expect(sharing.sharedFiles.map(({ mimeType }) => mimeType)).toEqual(['image/png', 'image/png']));
+    await waitFor(() =>
+      expect(sharing.sharedFiles.map(({ mimeType }) => mimeType)).toEqual(['image/png', 'image/png']),
+    );
   });
 });
