@@ -24,6 +24,7 @@ defineTour('add by scanning', { demo: true }, async ({ app, t, capture }) => {
   await app.press(matchPrefix(t('add.pairing.listTitle')));
   await capture('barcode-pairings');
   await app.press(t('add.pairing.remove', { barcode: SAMPLE_CODES.unknownBarcode }));
+  await app.getText(t('add.pairing.emptyTitle')).waitFor();
   await capture('barcode-pairings-empty');
 });
 
