@@ -35,7 +35,9 @@ function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Resu
 
 /** Expands 4.99E+01. It leaves 1.03E+04, which a spreadsheet has rounded, to be reported as invalid. */
 function expandExponent(text: string): string {
-  const [, fraction = '', exponent] = /^\d(?:[.,](\d+))?E\+0(\d)$/i.exec(text) ?? [];
+  const match = /^\d(?:[.,](\d+))?E\+0(\d)$/i.exec(text);
+  if (!match) return text;
+  const [, fraction = '', exponent] = match;
   const isExact = Number(exponent) <= Math.max(fraction.length, 2);
   return isExact ? String(Number(text.replace(',', '.'))) : text;
 }

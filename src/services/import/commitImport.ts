@@ -20,6 +20,7 @@ import { writeOwnedSets } from '../items/ownedSetService';
 import { resolveLocationPaths } from '../locations/resolveLocationPaths';
 import { removeObsoleteNotices } from '../notices/retireNoticeService';
 import { removeUnreferencedPhotoFiles } from '../photos/photoFiles';
+import { requestNoticePermission } from '../wishlist/requestNoticePermission';
 
 const ENTRIES_PER_BATCH = 500;
 
@@ -123,6 +124,7 @@ export async function commitImport(context: AppContext, request: ImportRequest):
     writePlan(context, transaction, request),
   );
   context.telemetry.track('import_completed');
+  if (request.plan.wishlistSetCount > 0) void requestNoticePermission(context);
   return importedIds;
 }
 

@@ -65,6 +65,16 @@ it('uses a past purchase date as the date added, and sets no built date', async 
   ]);
 });
 
+it.each([
+  ['wanted', ['notifications']],
+  ['built', []],
+])('after importing a %s set, requests the permissions %j', async (state, expectedKinds) => {
+  const context = await createTestContext();
+  await importText(context, `Number,State\n10281,${state}`);
+  await new Promise(setImmediate);
+  expect(context.fakes.permissions.requestedKinds).toEqual(expectedKinds);
+});
+
 it('rejects a plan with an unanswered question', async () => {
   const context = await createTestContext();
   const plan = await planImport(context, 'Number,Date\n10281,03/07/2025');
