@@ -1,20 +1,11 @@
-import fs from 'node:fs/promises';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { extractText } from 'unpdf';
 import { AppDriver } from './support/AppDriver';
 import { openPreview } from './support/openPreview';
+import { printDownloadedDocument } from './support/printDownloadedDocument';
 import { renderPdfPage } from './support/renderPdfPage';
-
-/** The preview downloads a document as HTML, which Chromium then prints. */
-async function printLabelPdf(app: AppDriver, printPage: Page): Promise<Uint8Array> {
-  const downloadEvent = app.page.waitForEvent('download');
-  await app.press('Print');
-  await printPage.setContent(await fs.readFile(await (await downloadEvent).path(), 'utf8'));
-  const pdf = await printPage.pdf({ preferCSSPageSize: true, path: test.info().outputPath('labels.pdf') });
-  return new Uint8Array(pdf);
-}
 
 /** Decodes one label of the first row. It is cropped because jsQR reads only one code from a picture. */
 function decodeLabel(sheet: PNG, columnIndex: number): string {
@@ -27,13 +18,13 @@ function decodeLabel(sheet: PNG, columnIndex: number): string {
 
 test('a QR code decoded from the label PDF opens its location', async ({ page, context }) => {
   const app = new AppDriver(page);
-  const printPage = await context.newPage();
   await openPreview(page, { demo: true });
   await app.press('Locations');
   await app.press('QR labels');
   await app.press('Print labels');
 
-  const sheet = await renderPdfPage(printPage, await printLabelPdf(app, printPage), 1);
+  const pdf = await printDownloadedDocument(app, 'Print');
+  const sheet = await renderPdfPage(await context.newPage(), pdf, 1);
 
   await app.press('Close');
   await app.press('QR labels');
@@ -45,7 +36,7 @@ test('a QR code decoded from the label PDF opens its location', async ({ page, c
   await expect(page.getByRole('heading', { name: 'Attic', exact: true })).toBeVisible();
 });
 
-test('the labels of 16 bins with long names fill exactly two pages', async ({ page, context }) => {
+test('the labels of 16 bins with long names fill exactly two pages', async ({ page }) => {
   const app = new AppDriver(page);
   await openPreview(page);
   await app.press('Skip');
@@ -57,7 +48,7 @@ test('the labels of 16 bins with long names fill exactly two pages', async ({ pa
   await app.press('QR labels');
   await app.press('Print labels');
 
-  const { text } = await extractText(await printLabelPdf(app, await context.newPage()));
+  const { text } = await extractText(await printDownloadedDocument(app, 'Print'));
 
   expect(text.map((pageText) => pageText.match(/bin\s\d+/g)?.length)).toEqual([8, 8]);
 });

@@ -40,7 +40,7 @@ defineTour('locations', { demo: true }, async ({ app, t, capture }) => {
   await app.press(t('common.back'));
   await app.press(matchPrefix('Bin 3,'));
   await capture('location-detail');
-  await app.press(t('common.move'));
+  await app.press(t('locations.detail.move'));
   await capture('location-move-menu');
   await app.press(matchPrefix(t('locations.move.itemsIn')));
   await app.press(t('collection.selection.selectAll'));
@@ -67,14 +67,15 @@ defineTour('location labels', { demo: true }, async ({ app, t, capture }) => {
   await app.press(t('locations.labels.printMany'));
   await capture('labels');
   await app.press(t('common.close'));
+  await app.press(matchPrefix('Bin 3,'));
+  await app.press(t('locations.detail.label'));
+  await capture('label');
+  await app.press(t('common.close'));
+  await app.press(t('common.back'));
   await app.press(t('locations.labels.title'));
   await app.press(t('locations.labels.scan'));
   await app.scanCode('studshelf://location/unknown');
   await capture('label-unknown');
-  await app.press(t('common.close'));
-  await app.press(matchPrefix('Bin 3,'));
-  await app.press(t('locations.detail.label'));
-  await capture('label');
 });
 
 defineTour('location audit', { demo: true }, async ({ app, t, capture }) => {
@@ -87,9 +88,12 @@ defineTour('location audit', { demo: true }, async ({ app, t, capture }) => {
   await app.scanCode('5702016914719');
   await capture('audit-misplaced');
   await app.press(t('locations.audit.finish'));
+  await app.getControl(t('locations.audit.resume')).waitFor();
   await capture('audit-results');
   await app.press(matchPrefix(t('locations.audit.moveHere')));
+  await app.getControl(t('common.undo')).waitFor();
   await app.press(t('locations.audit.unassignAll'));
+  await app.getText(t('locations.audit.allClear')).waitFor();
   await capture('audit-resolved');
   await app.press(t('common.done'));
   await capture('location-checked');

@@ -15,6 +15,7 @@ export const locations: Translation<typeof english> = {
   deletedTitle: 'Dieser Ort wurde gelöscht',
   detail: {
     scanIn: 'Scannen',
+    move: 'Umräumen',
     audit: 'Prüfen',
     label: 'Etikett',
     items: 'An diesem Ort',
@@ -83,7 +84,7 @@ export const locations: Translation<typeof english> = {
   },
   reorder: {
     title: 'Orte anordnen',
-    byName: 'Nach Name',
+    byName: 'Alphabetisch',
     moveFirst: '{{name}} an den Anfang',
     moveUp: '{{name}} nach oben',
     moveDown: '{{name}} nach unten',
@@ -150,7 +151,7 @@ export const locations: Translation<typeof english> = {
     surplus_one: '{{count, number}} unerwartet',
     surplus_other: '{{count, number}} unerwartet',
     finish: 'Prüfung abschließen',
-    resume: 'Weiter prüfen',
+    resume: 'Fortsetzen',
     scan: {
       found: 'Liegt am richtigen Ort',
       repeated: 'Schon abgehakt',

@@ -12,6 +12,7 @@ export const locations = {
   deletedTitle: 'This location was deleted',
   detail: {
     scanIn: 'Scan in',
+    move: 'Move',
     audit: 'Check',
     label: 'Label',
     items: 'In this location',

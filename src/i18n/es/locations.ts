@@ -15,6 +15,7 @@ export const locations: Translation<typeof english> = {
   deletedTitle: 'Este lugar se eliminó',
   detail: {
     scanIn: 'Escanear',
+    move: 'Mover',
     audit: 'Revisar',
     label: 'Etiqueta',
     items: 'En este lugar',

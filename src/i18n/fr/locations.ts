@@ -15,6 +15,7 @@ export const locations: Translation<typeof english> = {
   deletedTitle: 'Ce lieu a été supprimé',
   detail: {
     scanIn: 'Scanner',
+    move: 'Déplacer',
     audit: 'Vérifier',
     label: 'Étiquette',
     items: 'Dans ce lieu',

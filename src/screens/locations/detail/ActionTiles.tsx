@@ -1,10 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useCardStyles } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
-import { spacing } from '../../../theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
+
+/** Below this width, in units of the font size, the tiles form two columns. */
+const MIN_SINGLE_ROW_WIDTH = 350;
 
 interface TileAction {
   icon: IconName;
@@ -14,6 +17,8 @@ interface TileAction {
 
 export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
   const cardStyles = useCardStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   return (
     <Row wraps align="stretch">
       {actions.map(({ icon, label, onPress }) => (
@@ -21,7 +26,7 @@ export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
           key={icon}
           accessibilityLabel={label}
           onPress={() => onPress()}
-          style={[cardStyles.card, styles.tile]}
+          style={[cardStyles.card, styles.tile, isNarrow && styles.narrowTile]}
         >
           <Icon name={icon} size={17} color="accentText" />
           <AppText variant="labelStrong" isCentered>
@@ -36,7 +41,7 @@ export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '20%',
+    flexBasis: '20%',
     minHeight: 62,
     alignItems: 'center',
     justifyContent: 'center',
@@ -44,4 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  narrowTile: { flexBasis: '40%', minHeight: MIN_TOUCH_SIZE, flexDirection: 'row' },
 });

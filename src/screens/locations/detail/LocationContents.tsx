@@ -63,7 +63,7 @@ export function LocationContents({ node, tree }: { node: LocationNode; tree: Loc
               label: t('locations.detail.scanIn'),
               onPress: () => navigation.navigate('BatchScan', params),
             },
-            { icon: 'arrows-alt', label: t('common.move'), onPress: menus.openMoveMenu },
+            { icon: 'arrows-alt', label: t('locations.detail.move'), onPress: menus.openMoveMenu },
             {
               icon: 'clipboard-check',
               label: t('locations.detail.audit'),

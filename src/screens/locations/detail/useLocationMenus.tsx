@@ -27,7 +27,7 @@ export function useLocationMenus(node: LocationNode, startSelection: () => void)
     pickItems,
     promptNewChild: actions.promptNewChild,
     openMoveMenu: () =>
-      openMenu(t('common.move'), [
+      openMenu(t('locations.detail.move'), [
         {
           icon: 'sign-in-alt',
           title: t('locations.move.itemsIn'),

@@ -36,17 +36,22 @@ interface ShelfCardProps {
 function ShelfPictures({ location, width }: ShelfCardProps) {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
-  const slotCount = Math.floor((width - 2 * CARD_PADDING) / (PICTURE_SIZE + spacing.sm));
+  const slotCount = Math.round((width - 2 * CARD_PADDING) / (PICTURE_SIZE + spacing.sm));
   const itemCount = countItems(location);
   const pictureCount = itemCount > slotCount ? slotCount - 1 : itemCount;
-  const { data: items = [] } = useItems({ locationId: location.id }, 'dateAdded', slotCount);
+  const { data: items } = useItems({ locationId: location.id }, 'dateAdded', slotCount);
   return (
     <View>
       <Row style={styles.pictures}>
-        {items.slice(0, pictureCount).map((item, index) => (
-          <ItemImage key={index} {...getItemImageProps(item)} style={styles.picture} />
-        ))}
-        {itemCount > pictureCount && items.length > 0 && (
+        {Array.from({ length: pictureCount }, (_, index) => {
+          const item = items?.[index];
+          return item ? (
+            <ItemImage key={index} {...getItemImageProps(item)} style={styles.picture} />
+          ) : (
+            <View key={index} style={[styles.picture, styles.skeleton]} />
+          );
+        })}
+        {itemCount > pictureCount && (
           <AppText
             variant="bodyStrong"
             color="textMuted"
@@ -103,14 +108,17 @@ export function ShelfCard({ location, width }: ShelfCardProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   summary: { gap: spacing.md, padding: CARD_PADDING },
-  pictures: { height: PICTURE_SIZE, paddingLeft: spacing.xs },
+  // A picture replaces its skeleton on load, which would cancel a press that started on the skeleton.
+  pictures: { height: PICTURE_SIZE, paddingLeft: spacing.xs, pointerEvents: 'none' },
   picture: {
+    flexShrink: 1,
     width: PICTURE_SIZE,
     height: PICTURE_SIZE,
     borderTopLeftRadius: radius.tile,
     borderTopRightRadius: radius.tile,
   },
-  remainder: { flex: 1, fontSize: 14 },
+  skeleton: { backgroundColor: colors.track },
+  remainder: { flexGrow: 1, flexShrink: 0, fontSize: 14 },
   board: { height: 5, borderRadius: radius.pill, backgroundColor: colors.switchTrack },
   // Each chip's touch target is taller than the chip, and supplies part of the spacing.
   chips: { marginTop: -spacing.sm, paddingHorizontal: CARD_PADDING, paddingBottom: spacing.sm },
