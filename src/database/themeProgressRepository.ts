@@ -12,14 +12,12 @@ const CATALOG_TOTALS = `(
   GROUP BY ancestorId
 )`;
 
-/** A set that the catalog lacks does not count, so that the owned count never exceeds the total. */
+/** An owned set that left the catalog still counts, so the caller caps the count at the theme's total. */
 const OWNED_TOTALS = `(
   SELECT ancestorId AS themeId, sum(setCount) AS setCount, max(maxParts), largestRowId
   FROM (
     SELECT themeId, count(DISTINCT setNum) AS setCount, max(numParts) AS maxParts, rowid AS largestRowId
-    FROM owned_sets o
-    WHERE buildState <> 'wanted' AND EXISTS (SELECT 1 FROM catalog.sets WHERE setNum = o.setNum)
-    GROUP BY themeId
+    FROM owned_sets WHERE buildState <> 'wanted' AND NOT isCustom GROUP BY themeId
   ) JOIN catalog.theme_ancestors USING (themeId)
   GROUP BY ancestorId
 )`;
@@ -28,7 +26,7 @@ const OWNED_TOTALS = `(
 export function listThemeProgress(executor: SqlExecutor): Promise<ThemeProgress[]> {
   return executor.getAll(
     `SELECT t.id, t.name, t.parentId, t.searchText, total.setCount, total.pieceCount,
-       coalesce(owned.setCount, 0) AS ownedSetCount,
+       min(coalesce(owned.setCount, 0), total.setCount) AS ownedSetCount,
        (SELECT name FROM catalog.themes WHERE id = t.parentId) AS parentName,
        coalesce(
          (SELECT imageUrl FROM owned_sets WHERE rowid = owned.largestRowId),

@@ -68,6 +68,14 @@ describe('listThemeProgress', () => {
     expect(await getProgressByName(context)).toMatchObject({ Castle: '0/1' });
   });
 
+  it('caps the owned count at the total when an owned set left the catalog', async () => {
+    const context = await launchWithThemes();
+    await addSet(context, '400-1');
+    await addSet(context, '401-1', { themeId: 4, isCustom: false });
+
+    expect(await getProgressByName(context)).toMatchObject({ Castle: '1/1' });
+  });
+
   it('takes the picture of the largest owned set, or else of the largest set', async () => {
     const context = await launchWithThemes();
     const getImageUrl = async () =>
