@@ -8,7 +8,7 @@ test('a shared collection is a PNG with drawn content', async ({ page }, testInf
   await openPreview(page, { demo: true });
   const app = new AppDriver(page);
   await app.press('Share');
-  const [download] = await Promise.all([page.waitForEvent('download'), app.press('Share picture')]);
+  const [download] = await Promise.all([page.waitForEvent('download'), app.press(/^Share picture 1 of/)]);
 
   const picturePath = testInfo.outputPath('picture.png');
   await download.saveAs(picturePath);
