@@ -14,7 +14,6 @@ export interface FakeDatePicker extends DatePicker {
   /** Returns null while no calendar is mounted. */
   getProps: () => DatePickerProps | null;
   emitDate: (date: string) => void;
-  emitDismiss: () => void;
 }
 
 /** Creates a component that renders nothing and exposes its props while it is mounted. */
@@ -56,6 +55,5 @@ export function createFakeDatePicker(): FakeDatePicker {
     Calendar: Component,
     getProps,
     emitDate: (date) => requireProps().onChange(date),
-    emitDismiss: () => requireProps().onDismiss(),
   };
 }

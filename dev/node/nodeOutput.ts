@@ -16,10 +16,6 @@ export interface FakePrinting extends Printing {
   printedUris: string[];
 }
 
-export interface FakeViewCapture extends ViewCapture {
-  capturedUris: string[];
-}
-
 export interface FakeImageProcessor extends ImageProcessor {
   resizeRequests: { sourceUri: string; maxEdgePixels: number }[];
 }
@@ -53,18 +49,15 @@ export function createFakePrinting(files: FileStore): FakePrinting {
   return fake;
 }
 
-export function createFakeViewCapture(files: FileStore): FakeViewCapture {
-  const fake: FakeViewCapture = {
-    capturedUris: [],
+export function createFakeViewCapture(files: FileStore): ViewCapture {
+  return {
     async captureView(viewRef) {
       if (!viewRef.current) throw new Error('viewRef does not refer to a mounted view.');
       const uri = createCacheUri(files, 'capture.png');
       await files.write(uri, '');
-      fake.capturedUris.push(uri);
       return uri;
     },
   };
-  return fake;
 }
 
 /** Passes the source's bytes through unchanged, so that a test can identify an image by its content. */
