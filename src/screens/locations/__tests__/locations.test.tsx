@@ -237,7 +237,7 @@ describe('checking a location', () => {
     await screen.findByText('Not in your collections yet');
 
     await pressControls('Finish check', 'Add: Medieval Blacksmith', 'Save');
-    await screen.findByLabelText('Instructions');
+    await screen.findByRole('button', { name: 'Instructions' });
     await pressControl('Back');
 
     expect(await screen.findByText('1 of 2 found')).toBeOnTheScreen();
