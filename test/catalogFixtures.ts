@@ -1,7 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { createTestContext, TEST_TIME, type TestContext } from './createTestContext';
-import { createTemporaryDirectory } from './setup/createTemporaryDirectory';
 import { buildCatalogBundle, compressBundle } from '../dev/catalog-server/bundleFactory';
 import { startFakeCatalogServer, type FakeCatalogServer } from '../dev/catalog-server/fakeCatalogServer';
 import { createInMemoryCatalogClient } from '../dev/catalog-server/inMemoryCatalogClient';
@@ -12,6 +10,8 @@ import type { CatalogRelease } from '../src/database/catalog/catalogFileWriter';
 import { getCatalogFileNames } from '../src/database/catalog/catalogFiles';
 import { installCatalogBundle } from '../src/services/catalog/installCatalogBundle';
 import { updateCatalog } from '../src/services/catalog/updateCatalog';
+import { createTestContext, TEST_TIME, type TestContext } from './createTestContext';
+import { createTemporaryDirectory } from './setup/createTemporaryDirectory';
 
 export const BUNDLED_RELEASE: CatalogRelease = { version: 'bundled', updatedAt: '2027-01-01T00:00:00Z' };
 

@@ -1,10 +1,10 @@
-import { createTemporaryDirectory } from './setup/createTemporaryDirectory';
-import { SAMPLE_CATALOG_PATH } from './setup/sampleCatalogPath';
 import { createNodeServices, type FakeServices } from '../dev/node/createNodeServices';
 import { listCollections } from '../src/database/collectionRepository';
 import type { AppContext } from '../src/services/AppContext';
 import { completeOnboarding } from '../src/services/collections/completeOnboarding';
 import { startApp } from '../src/services/startApp';
+import { createTemporaryDirectory } from './setup/createTemporaryDirectory';
+import { SAMPLE_CATALOG_PATH } from './setup/sampleCatalogPath';
 
 /** Noon, local time, on 10 January 2027. */
 export const TEST_TIME = new Date(2027, 0, 10, 12);

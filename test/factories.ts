@@ -1,4 +1,3 @@
-import type { TestContext } from './createTestContext';
 import { findCatalogSet } from '../src/database/catalog/catalogSetRepository';
 import { saveOwnedMinifigs } from '../src/database/ownedMinifigRepository';
 import { savePhotos } from '../src/database/photoRepository';
@@ -15,6 +14,7 @@ import { buildCollection, saveCollection } from '../src/services/collections/col
 import { prepareOwnedSet, writeOwnedSets } from '../src/services/items/ownedSetService';
 import { resolveLocationPaths } from '../src/services/locations/resolveLocationPaths';
 import { getPhotoUri, PHOTO_DIRECTORY } from '../src/services/photos/photoFiles';
+import type { TestContext } from './createTestContext';
 
 /** Returns the new collection's ID. */
 export async function addCollection(context: TestContext, name: string): Promise<string> {

@@ -1,7 +1,7 @@
 import type { FakeServices } from '../dev/node/createNodeServices';
+import type { SqlConnection } from '../src/platform/sqlite';
 import { createTestContext, createTestServices, type TestContext } from './createTestContext';
 import { createTemporaryDirectory } from './setup/createTemporaryDirectory';
-import type { SqlConnection } from '../src/platform/sqlite';
 
 /** `once` fails one call, as a transient error does. `crash` fails that call and all later ones, as a kill does. */
 export type FaultMode = 'once' | 'crash';

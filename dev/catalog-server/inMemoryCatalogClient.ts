@@ -1,5 +1,5 @@
-import { buildManifest } from './bundleFactory';
 import type { CatalogClient } from '../../src/platform/server';
+import { buildManifest } from './bundleFactory';
 
 /** Serves one bundle without HTTP, which React Native's jest presets lack. */
 export function createInMemoryCatalogClient(bundleBytes: Uint8Array, updatedAt: Date): CatalogClient {

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import type { RandomSource } from './randomSource';
 import type { CatalogMinifig, CatalogSet } from '../../src/domain/catalog';
 import { toCalendarDate } from '../../src/domain/dates';
 import type { OwnedBuildState, OwnedMinifig, OwnedSet } from '../../src/domain/item';
@@ -7,6 +6,7 @@ import { buildOwnedMinifig, getCatalogSetIdentity } from '../../src/domain/owned
 import type { SqlExecutor } from '../../src/platform/sqlite';
 import type { AppContext } from '../../src/services/AppContext';
 import { prepareOwnedSet } from '../../src/services/items/ownedSetService';
+import type { RandomSource } from './randomSource';
 
 export const FEATURED_SET_NUMS = ['10281-1', '75192-1', '21325-1', '10497-1', '42115-1'];
 export const WISHLIST_SET_NUMS = ['10297-1', '21318-1', '71043-1', '75301-1', '40460-1'];

@@ -1,9 +1,9 @@
-import type { RandomSource } from './randomSource';
 import { saveLocations } from '../../src/database/locationRepository';
 import type { LocationIcon } from '../../src/domain/location';
 import type { SqlExecutor } from '../../src/platform/sqlite';
 import type { AppContext } from '../../src/services/AppContext';
 import { resolveLocationPaths } from '../../src/services/locations/resolveLocationPaths';
+import type { RandomSource } from './randomSource';
 
 const SETS_PER_LOCATION = 20;
 

@@ -1,12 +1,3 @@
-import {
-  buildDemoMinifigs,
-  buildDemoSets,
-  buildDemoWishlist,
-  FEATURED_SET_NUMS,
-  WISHLIST_SET_NUMS,
-} from './demoItems';
-import { createDemoLocations } from './demoLocations';
-import { createRandomSource } from './randomSource';
 import { selectCatalogSets } from '../../src/database/catalog/catalogSetRepository';
 import { listCollections, saveCollections } from '../../src/database/collectionRepository';
 import { saveOwnedMinifigs } from '../../src/database/ownedMinifigRepository';
@@ -16,6 +7,15 @@ import { getTimestamp, type AppContext } from '../../src/services/AppContext';
 import { buildCollection } from '../../src/services/collections/collectionService';
 import { completeOnboarding } from '../../src/services/collections/completeOnboarding';
 import { writeOwnedSets } from '../../src/services/items/ownedSetService';
+import {
+  buildDemoMinifigs,
+  buildDemoSets,
+  buildDemoWishlist,
+  FEATURED_SET_NUMS,
+  WISHLIST_SET_NUMS,
+} from './demoItems';
+import { createDemoLocations } from './demoLocations';
+import { createRandomSource } from './randomSource';
 
 const DEFAULT_SET_COUNT = 128;
 const SETS_PER_MINIFIG = 6;

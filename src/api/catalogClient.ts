@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { assertBundleSize, CatalogUpdateError, MAX_BUNDLE_BYTES } from '../domain/catalogUpdate';
+import type { CatalogClient } from '../platform/server';
 import { getWithIdleTimeout } from './getWithIdleTimeout';
 import { createHttpClient, REQUEST_TIMEOUT_MS } from './httpClient';
 import type { CatalogManifest } from './types';
-import { assertBundleSize, CatalogUpdateError, MAX_BUNDLE_BYTES } from '../domain/catalogUpdate';
-import type { CatalogClient } from '../platform/server';
 
 /** React Native decodes a binary response from base64 on the JS thread, which a small range blocks only briefly. */
 const RANGE_BYTES = 128 * 1024;

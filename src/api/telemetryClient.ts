@@ -1,6 +1,6 @@
+import type { Telemetry } from '../platform/server';
 import { createHttpClient, REQUEST_TIMEOUT_MS } from './httpClient';
 import type { TelemetryMessage } from './types';
-import type { Telemetry } from '../platform/server';
 
 const ERROR_CLASS_PATTERN = /^[A-Za-z][A-Za-z0-9]{0,39}$/;
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { useTheme } from '../theme/ThemeContext';
 import { getTint, type ColorName } from '../theme/palettes';
 import { radius, spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface BadgeProps {
   label?: string;

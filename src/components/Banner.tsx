@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/ThemeContext';
+import { getTint, type ColorName } from '../theme/palettes';
+import { radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Touchable } from './Touchable';
-import { useTheme } from '../theme/ThemeContext';
-import { getTint, type ColorName } from '../theme/palettes';
-import { radius, spacing } from '../theme/tokens';
 
 interface BannerProps {
   icon: IconName;

@@ -1,8 +1,8 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Pattern, Rect } from 'react-native-svg';
-import { AppText } from './AppText';
 import { useTheme } from '../theme/ThemeContext';
+import { AppText } from './AppText';
 
 const STUD_PITCH = 40;
 

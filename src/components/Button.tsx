@@ -1,10 +1,10 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import { createThemedStyles, useTheme } from '../theme/ThemeContext';
 import type { ColorName } from '../theme/palettes';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 const CONTENT_COLORS = { primary: 'onAccent', secondary: 'text', danger: 'onDangerFill' } as const;
 

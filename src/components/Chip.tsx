@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
+import { createThemedStyles } from '../theme/ThemeContext';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { createThemedStyles } from '../theme/ThemeContext';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 
 interface ChipProps {
   label: string;

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from './Icon';
-import { Row } from './Stack';
-import { Touchable } from './Touchable';
 import { ACCENT_HEXES, type AccentHex } from '../domain/settings';
 import { ThemeContext } from '../theme/ThemeContext';
 import { ACCENTS, getTheme } from '../theme/palettes';
 import { MIN_TOUCH_SIZE, radius } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Touchable } from './Touchable';
 
 const COLOR_NAMES = {
   '#F59E0B': 'amber',

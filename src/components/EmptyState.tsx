@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from './AppText';
-import { IconTile, type IconName } from './Icon';
-import { Column } from './Stack';
 import shelfIllustration from '../../assets/images/illustration-shelf.png';
 import stackIllustration from '../../assets/images/illustration-stack.png';
 import type { ColorName } from '../theme/palettes';
 import { spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { IconTile, type IconName } from './Icon';
+import { Column } from './Stack';
 
 const ILLUSTRATIONS = {
   shelf: { source: shelfIllustration, aspectRatio: 4 / 3 },

@@ -1,10 +1,10 @@
+import { createThemedStyles } from '../theme/ThemeContext';
+import { applyOpacity } from '../theme/palettes';
+import { radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { useBottomInset } from './Screen';
 import { Touchable } from './Touchable';
-import { createThemedStyles } from '../theme/ThemeContext';
-import { applyOpacity } from '../theme/palettes';
-import { radius, spacing } from '../theme/tokens';
 
 const SIZE = 56;
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton, TextButton } from './Button';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
-import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
 
 interface ScreenHeaderProps {
   title?: string;

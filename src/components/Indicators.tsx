@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { Icon } from './Icon';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { radius } from '../theme/tokens';
+import { Icon } from './Icon';
 
 // These only show a state. The Touchable that contains one carries the role and the label.
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../theme/palettes';
+import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, IconTile, type IconName } from './Icon';
 import { SwitchIndicator } from './Indicators';
 import { Touchable } from './Touchable';
-import type { ColorName } from '../theme/palettes';
-import { spacing } from '../theme/tokens';
 
 export interface ListRowProps {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
 import { useTheme } from '../theme/ThemeContext';
 import { spacing } from '../theme/tokens';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
 
 export function LoadingIndicator() {
   const { t } = useTranslation();

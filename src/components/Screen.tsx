@@ -3,9 +3,9 @@ import { useContext, type PropsWithChildren } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StudPattern } from './Brand';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { MAX_CONTENT_WIDTH, spacing } from '../theme/tokens';
+import { StudPattern } from './Brand';
 
 /** Keeps a focused field clear of a BottomBar that sits on the keyboard. */
 const FOCUSED_FIELD_OFFSET = 110;

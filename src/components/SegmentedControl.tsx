@@ -1,9 +1,9 @@
 import { View } from 'react-native';
+import { createThemedStyles } from '../theme/ThemeContext';
+import { radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { createThemedStyles } from '../theme/ThemeContext';
-import { radius, spacing } from '../theme/tokens';
 
 const PADDING = 3;
 

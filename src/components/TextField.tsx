@@ -1,12 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { createThemedStyles, useTheme } from '../theme/ThemeContext';
+import { radius, spacing, typography } from '../theme/tokens';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Stack';
-import { createThemedStyles, useTheme } from '../theme/ThemeContext';
-import { radius, spacing, typography } from '../theme/tokens';
 
 interface InputBoxProps extends TextInputProps {
   leading?: ReactNode;

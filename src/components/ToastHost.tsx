@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from './AppText';
-import { TextButton } from './Button';
-import { Icon } from './Icon';
 import { showToast, undoToast, useToastStore, type Toast } from '../store/toastStore';
 import { createThemedStyles, DarkThemeScope } from '../theme/ThemeContext';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { TextButton } from './Button';
+import { Icon } from './Icon';
 
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 7_000;

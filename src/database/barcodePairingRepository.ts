@@ -1,6 +1,6 @@
-import { insertRows } from './sql';
 import type { BarcodePairing } from '../domain/scanResult';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './sql';
 
 export interface NamedBarcodePairing extends BarcodePairing {
   /** Null when neither the catalog nor the user's data contains the set. */

@@ -1,6 +1,6 @@
-import { buildItemCondition } from './itemFilterSql';
 import { getBuildQueueFilter } from '../domain/buildQueue';
 import type { SqlExecutor } from '../platform/sqlite';
+import { buildItemCondition } from './itemFilterSql';
 
 export interface BuildQueueTotals {
   setCount: number;

@@ -1,6 +1,6 @@
-import { insertRows } from './sql';
 import type { Collection } from '../domain/collection';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows } from './sql';
 
 const COLUMNS = ['id', 'name', 'colorHex', 'createdAt'] as const;
 

@@ -1,7 +1,7 @@
-import { selectJsonValues } from './sql';
 import type { CalendarDate } from '../domain/dates';
 import type { Condition, OwnedBuildState } from '../domain/item';
 import type { SqlExecutor } from '../platform/sqlite';
+import { selectJsonValues } from './sql';
 
 const ITEM_TABLES = ['owned_sets', 'owned_minifigs'] as const;
 const ID_CONDITION = `id IN ${selectJsonValues()}`;

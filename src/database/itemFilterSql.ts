@@ -1,7 +1,7 @@
-import { selectJsonValues } from './sql';
 import type { ItemFilter } from '../domain/itemList';
 import { parseSearchTerms } from '../domain/searchTerm';
 import type { SqlValue } from '../platform/sqlite';
+import { selectJsonValues } from './sql';
 
 export interface SqlCondition {
   sql: string;

@@ -1,8 +1,8 @@
-import { buildItemCondition } from './itemFilterSql';
-import { selectFirstPhotoPath } from './photoRepository';
 import type { ItemFilter, ItemSort, ItemSummary } from '../domain/itemList';
 import { normalizeSearchText } from '../domain/text';
 import type { SqlExecutor } from '../platform/sqlite';
+import { buildItemCondition } from './itemFilterSql';
+import { selectFirstPhotoPath } from './photoRepository';
 
 export interface PageRange {
   offset: number;

@@ -1,5 +1,5 @@
-import { createDatabase, type Database } from './connection';
 import type { SqliteDriver } from '../platform/sqlite';
+import { createDatabase, type Database } from './connection';
 import { ITEM_VIEWS } from './itemViews';
 import { migrateDatabase } from './migrations/migrateDatabase';
 

@@ -1,7 +1,7 @@
-import { DERIVED_ITEM_COLUMNS, deriveItemColumns } from './derivedColumns';
-import { insertRows, selectJsonValues } from './sql';
 import type { OwnedMinifig } from '../domain/item';
 import type { SqlExecutor, SqlParameters } from '../platform/sqlite';
+import { DERIVED_ITEM_COLUMNS, deriveItemColumns } from './derivedColumns';
+import { insertRows, selectJsonValues } from './sql';
 
 const COLUMNS = [
   'id',

@@ -1,7 +1,7 @@
-import { selectJsonValues, type SqlRow } from './sql';
 import type { ItemKind } from '../domain/item';
 import type { CopyGroup, Wish } from '../domain/ownership';
 import type { SqlExecutor } from '../platform/sqlite';
+import { selectJsonValues, type SqlRow } from './sql';
 
 /** Groups the owned copies of a set or a loose figure by collection and location, oldest collection first. */
 export function listCopyGroups(executor: SqlExecutor, kind: ItemKind, number: string): Promise<CopyGroup[]> {

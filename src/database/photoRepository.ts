@@ -1,6 +1,6 @@
-import { insertRows, selectJsonValues } from './sql';
 import type { Photo } from '../domain/item';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows, selectJsonValues } from './sql';
 
 const COLUMNS = ['id', 'ownerId', 'filePath', 'createdAt'] as const;
 const SELECT_PHOTOS = `SELECT ${COLUMNS.join(', ')} FROM photos`;

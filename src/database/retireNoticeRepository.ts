@@ -1,7 +1,7 @@
-import { insertRows, type SqlRow } from './sql';
 import type { CalendarDate } from '../domain/dates';
 import type { RetireNotice } from '../domain/item';
 import type { SqlExecutor } from '../platform/sqlite';
+import { insertRows, type SqlRow } from './sql';
 
 /** A notice with the oldest wishlist row of its set. */
 export interface RetireNoticeDetail extends RetireNotice {

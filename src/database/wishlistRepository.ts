@@ -1,9 +1,9 @@
-import { getExchangeRates } from './catalog/catalogReferenceRepository';
-import { selectFirstPhotoPath } from './photoRepository';
-import type { SqlRow } from './sql';
 import { getRetailPrice, type CatalogSet } from '../domain/catalog';
 import type { WishlistEntry } from '../domain/wishlist';
 import type { SqlExecutor } from '../platform/sqlite';
+import { getExchangeRates } from './catalog/catalogReferenceRepository';
+import { selectFirstPhotoPath } from './photoRepository';
+import type { SqlRow } from './sql';
 
 type WishlistRow = SqlRow<Omit<WishlistEntry, 'retailPrice'>> & { retailPriceCents: string };
 

@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ParseKeys } from 'i18next';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppContext } from './useAppContext';
 import type { AppContext } from '../services/AppContext';
 import { showToast } from '../store/toastStore';
+import { useAppContext } from './useAppContext';
 
 export interface AsyncAction<Input, Output> {
   /** Ignores a call while the previous one is running, so that a double tap acts once. */

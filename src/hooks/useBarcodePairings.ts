@@ -1,10 +1,10 @@
-import { useUserDataMutation, useUserDataQuery } from './useDatabase';
 import {
   deleteBarcodePairing,
   listBarcodePairings,
   saveBarcodePairing,
 } from '../database/barcodePairingRepository';
 import type { BarcodePairing } from '../domain/scanResult';
+import { useUserDataMutation, useUserDataQuery } from './useDatabase';
 
 export function useBarcodePairings() {
   return useUserDataQuery(['barcodePairings'], ({ database }) => listBarcodePairings(database));

@@ -1,6 +1,4 @@
 import { useRef, useState } from 'react';
-import { useAppContext } from './useAppContext';
-import { useUserDataMutation } from './useDatabase';
 import { listItems } from '../database/itemRepository';
 import {
   decideBatchScan,
@@ -11,6 +9,8 @@ import {
   type ScannedProduct,
 } from '../domain/batchScan';
 import { saveBatch } from '../services/scan/saveBatch';
+import { useAppContext } from './useAppContext';
+import { useUserDataMutation } from './useDatabase';
 
 /** Holds the unsaved list of a batch scan, newest first. */
 export function useBatchEntries(destination: BatchDestination) {

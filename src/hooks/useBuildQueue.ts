@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useId, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useAppContext } from './useAppContext';
-import { useUserDataQuery } from './useDatabase';
 import { getBuildQueueTotals } from '../database/buildQueueRepository';
 import { selectRandomSet } from '../services/explore/selectRandomSet';
+import { useAppContext } from './useAppContext';
+import { useUserDataQuery } from './useDatabase';
 
 const SHUFFLE_FRAME_COUNT = 6;
 const SHUFFLE_FRAME_MS = 110;

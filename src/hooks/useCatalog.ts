@@ -1,6 +1,6 @@
-import { useCatalogQuery } from './useDatabase';
 import { getCatalogInfo, getExchangeRates, listThemes } from '../database/catalog/catalogReferenceRepository';
 import { findCatalogSet } from '../database/catalog/catalogSetRepository';
+import { useCatalogQuery } from './useDatabase';
 
 export function useCatalogSet(setNum: string) {
   return useCatalogQuery(['set', setNum], ({ database }) => findCatalogSet(database, setNum));

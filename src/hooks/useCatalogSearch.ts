@@ -1,6 +1,6 @@
 import { useDeferredValue } from 'react';
-import { useUserDataQuery } from './useDatabase';
 import { searchCatalogListings } from '../database/catalogListingRepository';
+import { useUserDataQuery } from './useDatabase';
 
 export const MAX_CATALOG_RESULT_COUNT = 100;
 

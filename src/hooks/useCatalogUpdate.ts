@@ -1,10 +1,10 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useAppContext } from './useAppContext';
 import { isCatalogCheckDue, type CatalogUpdateResult } from '../domain/catalogUpdate';
 import type { AppContext } from '../services/AppContext';
 import { updateCatalog } from '../services/catalog/updateCatalog';
 import { useCatalogUpdateStore } from '../store/catalogUpdateStore';
+import { useAppContext } from './useAppContext';
 
 /** Limits the renders that an update causes. */
 const PROGRESS_STEP_COUNT = 50;

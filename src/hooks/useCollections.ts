@@ -1,9 +1,9 @@
-import { useUserDataMutation, useUserDataQuery } from './useDatabase';
-import { useSetting } from './useSettings';
 import { countItemsByCollection, listCollections } from '../database/collectionRepository';
 import type { Collection } from '../domain/collection';
 import { deleteCollection, saveCollection } from '../services/collections/collectionService';
 import { completeOnboarding } from '../services/collections/completeOnboarding';
+import { useUserDataMutation, useUserDataQuery } from './useDatabase';
+import { useSetting } from './useSettings';
 
 export function useCollections() {
   return useUserDataQuery(['collections'], ({ database }) => listCollections(database));

@@ -6,9 +6,9 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { AppContext } from '../services/AppContext';
 import { useAppContext } from './useAppContext';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
-import type { AppContext } from '../services/AppContext';
 
 export const USER_DATA_KEY = 'userData';
 const CATALOG_KEY = 'catalog';

@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useAppContext } from './useAppContext';
-import { useUserDataMutation } from './useDatabase';
 import type { Condition, OwnedBuildState } from '../domain/item';
 import type { AppContext } from '../services/AppContext';
 import { deleteItems, finalizeItemDeletion, undoItemDeletion } from '../services/items/deleteItems';
@@ -14,6 +12,8 @@ import {
 } from '../services/items/editItems';
 import { markSetOwned } from '../services/items/ownedSetService';
 import { showToast } from '../store/toastStore';
+import { useAppContext } from './useAppContext';
+import { useUserDataMutation } from './useDatabase';
 
 type Ids = readonly string[];
 

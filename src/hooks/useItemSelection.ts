@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
-import { toggleMember } from '../domain/toggleMember';
-import { useAsyncAction } from './useAsyncAction';
 import { listItemIds } from '../database/itemRepository';
 import type { ItemFilter } from '../domain/itemList';
+import { toggleMember } from '../domain/toggleMember';
+import { useAsyncAction } from './useAsyncAction';
 
 export interface ItemSelection {
   /** Null outside selection mode. */

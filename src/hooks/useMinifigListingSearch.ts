@@ -1,8 +1,8 @@
 import { useDeferredValue } from 'react';
-import { MAX_CATALOG_RESULT_COUNT } from './useCatalogSearch';
-import { useUserDataQuery } from './useDatabase';
 import { searchCatalogMinifigs } from '../database/catalog/catalogMinifigRepository';
 import { filterOwnedFigNums } from '../database/ownershipRepository';
+import { MAX_CATALOG_RESULT_COUNT } from './useCatalogSearch';
+import { useUserDataQuery } from './useDatabase';
 
 /** Searches the catalog's figures as the user types, and marks those that are owned. */
 export function useMinifigListingSearch(query: string) {

@@ -1,7 +1,7 @@
-import { useUserDataQuery } from './useDatabase';
 import { filterOwnedFigNums, listCopyGroups, listWishes } from '../database/ownershipRepository';
 import type { ItemKind } from '../domain/item';
 import { loadMinifigSeries } from '../services/scan/loadMinifigSeries';
+import { useUserDataQuery } from './useDatabase';
 
 export function useCopyGroups(kind: ItemKind, number: string) {
   return useUserDataQuery(['copyGroups', kind, number], ({ database }) =>

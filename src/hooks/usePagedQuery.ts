@@ -1,9 +1,9 @@
 import { keepPreviousData, useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
-import { useAppContext } from './useAppContext';
-import { USER_DATA_KEY } from './useDatabase';
 import type { PageRange } from '../database/itemRepository';
 import { ITEM_PAGE_SIZE } from '../domain/itemList';
 import type { AppContext } from '../services/AppContext';
+import { useAppContext } from './useAppContext';
+import { USER_DATA_KEY } from './useDatabase';
 
 function flattenPages<Row>({ pages }: InfiniteData<Row[]>): Row[] {
   return pages.flat();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { listRetireNotices, markRetireNoticesSeen } from '../database/retireNoticeRepository';
 import { useAppContext } from './useAppContext';
 import { useUserDataMutation, useUserDataQuery } from './useDatabase';
-import { listRetireNotices, markRetireNoticesSeen } from '../database/retireNoticeRepository';
 
 export function useRetireNotices() {
   return useUserDataQuery(['retireNotices'], ({ database }) => listRetireNotices(database));

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useAppContext } from './useAppContext';
-import { useReportFailure } from './useAsyncAction';
 import type { Settings } from '../domain/settings';
 import { createFormatters, type Formatters } from '../i18n/formatters';
+import { useAppContext } from './useAppContext';
+import { useReportFailure } from './useAsyncAction';
 
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
   return useStore(useAppContext().settings, (settings) => settings[key]);

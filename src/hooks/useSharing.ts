@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { useAsyncAction } from './useAsyncAction';
 import type { AppContext } from '../services/AppContext';
 import { showToast } from '../store/toastStore';
+import { useAsyncAction } from './useAsyncAction';
 
 export type TextFactory = (context: AppContext) => string | Promise<string>;
 

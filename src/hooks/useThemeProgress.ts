@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useUserDataQuery } from './useDatabase';
-import { usePagedQuery } from './usePagedQuery';
 import { listThemeSets } from '../database/catalogListingRepository';
 import { listThemeProgress } from '../database/themeProgressRepository';
 import type { OwnershipFilter } from '../domain/catalogListing';
+import { useUserDataQuery } from './useDatabase';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useThemeProgress() {
   const subscribed = useIsFocused();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useAppContext } from './useAppContext';
-import { useUserDataMutation, useUserDataQuery } from './useDatabase';
-import { useMarkSetOwned } from './useItemEdits';
-import { useSetting } from './useSettings';
 import { listWishlistEntries } from '../database/wishlistRepository';
 import type { WishlistEntry } from '../domain/wishlist';
 import { addToWishlist, type WishlistAddition } from '../services/wishlist/addToWishlist';
 import { undoMarkSetOwned, updateGiftFlags } from '../services/wishlist/editWishlistRow';
 import { showToast } from '../store/toastStore';
+import { useAppContext } from './useAppContext';
+import { useUserDataMutation, useUserDataQuery } from './useDatabase';
+import { useMarkSetOwned } from './useItemEdits';
+import { useSetting } from './useSettings';
 
 /** A null `collectionId` covers every collection. */
 export function useWishlist(collectionId: string | null) {

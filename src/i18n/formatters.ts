@@ -3,10 +3,10 @@ import localizedFormat from 'dayjs/plugin/localizedFormat';
 import 'dayjs/locale/de';
 import 'dayjs/locale/es';
 import 'dayjs/locale/fr';
-import { getTranslator } from '.';
 import type { CalendarDate } from '../domain/dates';
 import { roundMoney, type DisplayAmount, type Money } from '../domain/money';
 import type { Language } from '../domain/settings';
+import { getTranslator } from '.';
 
 dayjs.extend(localizedFormat);
 

@@ -1,10 +1,10 @@
 import 'intl-pluralrules';
 import { createInstance, type TFunction } from 'i18next';
+import type { Language } from '../domain/settings';
 import { de } from './de';
 import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
-import type { Language } from '../domain/settings';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -5,12 +5,12 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { RootNavigator } from './RootNavigator';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ToastHost } from '../components/ToastHost';
 import { SheetHost } from '../components/sheets/SheetHost';
 import { useAppContext } from '../hooks/useAppContext';
 import { useTheme } from '../theme/ThemeContext';
+import { RootNavigator } from './RootNavigator';
 
 export function AppNavigation() {
   const { telemetry } = useAppContext();

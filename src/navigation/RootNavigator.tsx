@@ -1,5 +1,9 @@
-import { TabNavigator } from './TabNavigator';
 import { useAppContext } from '../hooks/useAppContext';
+import { useLaunchCatalogCheck } from '../hooks/useCatalogUpdate';
+import { useLocationDeepLinks } from '../hooks/useLocationLinks';
+import { useNoticeTaps } from '../hooks/useRetireNotices';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { TabNavigator } from './TabNavigator';
 import { addScreens } from './groups/addScreens';
 import { backupScreens } from './groups/backupScreens';
 import { exploreScreens } from './groups/exploreScreens';
@@ -9,10 +13,6 @@ import { locationScreens } from './groups/locationScreens';
 import { settingsScreens } from './groups/settingsScreens';
 import { statsScreens } from './groups/statsScreens';
 import { Stack, useStackOptions } from './navigators';
-import { useLaunchCatalogCheck } from '../hooks/useCatalogUpdate';
-import { useLocationDeepLinks } from '../hooks/useLocationLinks';
-import { useNoticeTaps } from '../hooks/useRetireNotices';
-import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 
 export function RootNavigator() {
   const { settings } = useAppContext();

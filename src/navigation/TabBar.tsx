@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { TabParamList } from './types';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { radius, spacing } from '../theme/tokens';
+import type { TabParamList } from './types';
 
 const TABS = {
   Collection: { icon: 'th-large', labelKey: 'common.tabs.collection' },

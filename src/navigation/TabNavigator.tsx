@@ -1,10 +1,10 @@
+import { useUnseenNotices } from '../hooks/useRetireNotices';
+import { CollectionScreen } from '../screens/collection/CollectionScreen';
 import { TabBar } from './TabBar';
 import { exploreTabs } from './groups/exploreScreens';
 import { locationTabs } from './groups/locationScreens';
 import { statsTabs } from './groups/statsScreens';
 import { Tab } from './navigators';
-import { useUnseenNotices } from '../hooks/useRetireNotices';
-import { CollectionScreen } from '../screens/collection/CollectionScreen';
 
 export function TabNavigator() {
   const unseenNoticeCount = useUnseenNotices().length;

@@ -1,7 +1,7 @@
 import { createContext, useContext, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import { getTheme, type Theme } from './palettes';
 import { ACCENT_HEXES } from '../domain/settings';
+import { getTheme, type Theme } from './palettes';
 
 export const ThemeContext = createContext<Theme>(getTheme(true, ACCENT_HEXES[0]));
 

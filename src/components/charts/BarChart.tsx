@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { applyOpacity } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeContext';
+import { applyOpacity } from '../../theme/palettes';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Stack';
 

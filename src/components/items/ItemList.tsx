@@ -3,11 +3,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ItemCard } from './ItemCard';
-import { ItemRow } from './ItemRow';
-import { SelectionBar } from './SelectionBar';
-import type { ItemViewProps } from './itemPresentation';
-import { useOpenItem } from './useOpenItem';
 import type { ItemFilter, ItemLayout, ItemSort, ItemSummary } from '../../domain/itemList';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -18,6 +13,11 @@ import { GroupedRow } from '../Card';
 import { FLOATING_BUTTON_CLEARANCE } from '../FloatingButton';
 import { QueryView } from '../QueryView';
 import { useBottomInset } from '../Screen';
+import { ItemCard } from './ItemCard';
+import { ItemRow } from './ItemRow';
+import { SelectionBar } from './SelectionBar';
+import type { ItemViewProps } from './itemPresentation';
+import { useOpenItem } from './useOpenItem';
 
 const TARGET_CARD_WIDTH = 185;
 

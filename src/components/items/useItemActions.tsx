@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { BUILD_STATE_APPEARANCE } from './BuildStateBadge';
 import { CONDITIONS, OWNED_BUILD_STATES } from '../../domain/item';
 import { useDeleteItems, useMoveItems, useSetBuildState, useSetCondition } from '../../hooks/useItemEdits';
 import { showToast } from '../../store/toastStore';
@@ -8,6 +7,7 @@ import { LocationPickerSheet } from '../pickers/LocationPickerSheet';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { OptionSheet } from '../sheets/OptionSheet';
 import { useOpenSheet } from '../sheets/SheetHost';
+import { BUILD_STATE_APPEARANCE } from './BuildStateBadge';
 
 /** Returns functions that each ask for one change to the items with `ids`, apply it, and call `onDone`. */
 export function useItemActions(ids: readonly string[], onDone?: () => void) {

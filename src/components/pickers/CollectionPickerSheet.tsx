@@ -9,9 +9,9 @@ import { radius } from '../../theme/tokens';
 import { Button } from '../Button';
 import { RowGroup } from '../Card';
 import { ListRow } from '../ListRow';
-import { CollectionFormSheet } from './CollectionFormSheet';
 import { Sheet } from '../sheets/Sheet';
 import { useOpenSheet, useSheetControls } from '../sheets/SheetHost';
+import { CollectionFormSheet } from './CollectionFormSheet';
 
 export function CollectionSwatch({ colorHex }: { colorHex: string }) {
   return (

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SET_NUMBER_INPUT_PROPS } from './SetNumberField';
-import { SetPickerSheet } from './SetPickerSheet';
 import type { NumberResult } from '../../domain/scanResult';
 import { formatSetNumber } from '../../domain/setNumber';
 import { useAppContext } from '../../hooks/useAppContext';
@@ -13,6 +11,8 @@ import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { Sheet } from '../sheets/Sheet';
 import { useOpenSheet, useSheetControls } from '../sheets/SheetHost';
+import { SET_NUMBER_INPUT_PROPS } from './SetNumberField';
+import { SetPickerSheet } from './SetPickerSheet';
 
 interface BarcodePairingSheetProps {
   barcode: string;

@@ -1,9 +1,5 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BarcodePairingSheet } from './BarcodePairingSheet';
-import { LookupNotice, type LookupProblem } from './LookupNotice';
-import { MinifigPickerSheet } from './MinifigPickerSheet';
-import { SetPickerSheet } from './SetPickerSheet';
 import { classifyCode, normalizeBarcode } from '../../domain/barcode';
 import type { CatalogMinifig } from '../../domain/catalog';
 import { RESCAN_DELAY_MS } from '../../domain/frameFilter';
@@ -14,6 +10,10 @@ import { lookupSetNumber } from '../../services/scan/lookupSetNumber';
 import { resolveScannedCode } from '../../services/scan/resolveScannedCode';
 import { showToast } from '../../store/toastStore';
 import { useOpenSheet } from '../sheets/SheetHost';
+import { BarcodePairingSheet } from './BarcodePairingSheet';
+import { LookupNotice, type LookupProblem } from './LookupNotice';
+import { MinifigPickerSheet } from './MinifigPickerSheet';
+import { SetPickerSheet } from './SetPickerSheet';
 
 interface CodeLookupHandlers {
   onSet: (match: SetMatch) => void | Promise<void>;

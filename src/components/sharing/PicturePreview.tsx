@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type RefObject } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { PICTURE_WIDTH } from './PictureFrame';
 import { radius, spacing } from '../../theme/tokens';
+import { PICTURE_WIDTH } from './PictureFrame';
 
 interface PicturePreviewProps {
   /** Receives the view to capture, which has neither the preview's scale nor its rounded corners. */

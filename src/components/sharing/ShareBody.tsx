@@ -1,11 +1,11 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PicturePreview } from './PicturePreview';
 import { useSharePicture, useShareText, type TextFactory } from '../../hooks/useSharing';
 import { AppText } from '../AppText';
 import { Button, IconButton } from '../Button';
 import { BottomBar, ScrollBody } from '../Screen';
 import { Row } from '../Stack';
+import { PicturePreview } from './PicturePreview';
 
 interface PagerProps {
   pageIndex: number;

@@ -1,7 +1,7 @@
-import { buildSearchQuery } from './catalogSearchSql';
 import { normalizeBarcode } from '../../domain/barcode';
 import type { CatalogMinifig } from '../../domain/catalog';
 import type { SqlExecutor } from '../../platform/sqlite';
+import { buildSearchQuery } from './catalogSearchSql';
 
 const COLUMNS = 's.figNum, s.name, s.imageUrl';
 

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CollectionItems } from './CollectionItems';
-import { CollectionSwitcherSheet } from './CollectionSwitcherSheet';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Headers';
@@ -14,6 +12,8 @@ import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { countItems, sumItemCounts } from '../../domain/locationTree';
 import { useCollectionCounts, useCollections, useOpenCollection } from '../../hooks/useCollections';
 import { describeItemCounts } from '../../i18n/descriptions';
+import { CollectionItems } from './CollectionItems';
+import { CollectionSwitcherSheet } from './CollectionSwitcherSheet';
 
 function EmptyCollection() {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { DeleteCollectionButton } from './DeleteCollectionButton';
 import { IconButton } from '../../components/Button';
 import { CollectionFormSheet } from '../../components/pickers/CollectionFormSheet';
 import { CollectionPickerSheet } from '../../components/pickers/CollectionPickerSheet';
@@ -7,6 +6,7 @@ import { useOpenSheet } from '../../components/sheets/SheetHost';
 import type { Collection } from '../../domain/collection';
 import { useOpenCollection } from '../../hooks/useCollections';
 import { useUpdateSettings } from '../../hooks/useSettings';
+import { DeleteCollectionButton } from './DeleteCollectionButton';
 
 export function CollectionSwitcherSheet() {
   const { t } = useTranslation();

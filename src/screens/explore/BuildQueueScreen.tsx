@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RandomSetSheet } from './RandomSetSheet';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
@@ -18,6 +17,7 @@ import { useItemSelection } from '../../hooks/useItemSelection';
 import { useSetting } from '../../hooks/useSettings';
 import { joinDetails } from '../../i18n/descriptions';
 import type { ScreenProps } from '../../navigation/types';
+import { RandomSetSheet } from './RandomSetSheet';
 
 interface CollectionChipsProps {
   collectionId: string | undefined;

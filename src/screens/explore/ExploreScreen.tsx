@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CatalogSearchResults } from './CatalogSearchResults';
-import { ThemeOverview } from './ThemeOverview';
 import { TabHeader } from '../../components/Headers';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -9,6 +7,8 @@ import { FindField } from '../../components/find/FindField';
 import type { ThemeProgress } from '../../domain/themeProgress';
 import { useBuildQueueTotals } from '../../hooks/useBuildQueue';
 import { useThemeProgress } from '../../hooks/useThemeProgress';
+import { CatalogSearchResults } from './CatalogSearchResults';
+import { ThemeOverview } from './ThemeOverview';
 
 export function ExploreScreen() {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BuildQueueCard } from './BuildQueueCard';
-import { ThemeRow } from './ThemeRow';
 import { GroupedRow } from '../../components/Card';
 import { SectionHeader } from '../../components/Headers';
 import { ScreenList } from '../../components/ScreenList';
 import { listChildThemes, type ThemeProgress } from '../../domain/themeProgress';
 import { spacing } from '../../theme/tokens';
+import { BuildQueueCard } from './BuildQueueCard';
+import { ThemeRow } from './ThemeRow';
 
 interface ThemeOverviewProps {
   themes: readonly ThemeProgress[];

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { CurrencySheet } from './CurrencySheet';
 import { Card, RowGroup } from '../../components/Card';
 import { ColorPicker } from '../../components/ColorPicker';
 import { SectionHeader } from '../../components/Headers';
@@ -11,6 +10,7 @@ import { LANGUAGES, THEME_MODES } from '../../domain/settings';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { LANGUAGE_NAMES } from '../../i18n';
 import { spacing } from '../../theme/tokens';
+import { CurrencySheet } from './CurrencySheet';
 
 export function AppearanceSection() {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ScreenHeader } from '../../components/Headers';
-import { ItemImage } from '../../components/items/ItemImage';
-import { getItemImageProps } from '../../components/items/itemPresentation';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { Column, Row } from '../../components/Stack';
+import { ItemImage } from '../../components/items/ItemImage';
+import { getItemImageProps } from '../../components/items/itemPresentation';
 import { PictureFrame, PictureText } from '../../components/sharing/PictureFrame';
 import { ShareBody } from '../../components/sharing/ShareBody';
-import { Column, Row } from '../../components/Stack';
 import type { ItemFilter } from '../../domain/itemList';
 import { countItems } from '../../domain/locationTree';
 import type { ValueTotals } from '../../domain/valuation';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ScreenHeader } from '../../components/Headers';
-import { BuildStateBadge } from '../../components/items/BuildStateBadge';
-import { ItemImage } from '../../components/items/ItemImage';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { Column } from '../../components/Stack';
+import { BuildStateBadge } from '../../components/items/BuildStateBadge';
+import { ItemImage } from '../../components/items/ItemImage';
 import { PictureFrame, PictureText } from '../../components/sharing/PictureFrame';
 import { ShareBody } from '../../components/sharing/ShareBody';
-import { Column } from '../../components/Stack';
 import type { OwnedSet } from '../../domain/item';
 import { useSetDetails } from '../../hooks/useItemDetails';
 import { useThemeName } from '../../hooks/useThemeName';

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Column, Row } from '../../components/Stack';
 import { BarChart } from '../../components/charts/BarChart';
 import { ItemImage } from '../../components/items/ItemImage';
 import { PictureText } from '../../components/sharing/PictureFrame';
-import { Column, Row } from '../../components/Stack';
 import { toCalendarDate } from '../../domain/dates';
 import type { YearSummary } from '../../domain/stats';
 import { useFormatters } from '../../hooks/useSettings';
 import { joinDetails } from '../../i18n/descriptions';
-import { applyOpacity } from '../../theme/palettes';
 import { createThemedStyles } from '../../theme/ThemeContext';
+import { applyOpacity } from '../../theme/palettes';
 import { radius, spacing } from '../../theme/tokens';
 
 /** The content of the year's picture. It belongs inside a PictureFrame. */

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { useEntryDetails } from './useEntryDetails';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { CheckIndicator } from '../../components/Indicators';
@@ -8,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { ItemImage } from '../../components/items/ItemImage';
 import type { WishlistEntry } from '../../domain/wishlist';
 import { spacing } from '../../theme/tokens';
+import { useEntryDetails } from './useEntryDetails';
 
 interface GiftCandidateRowProps {
   entry: WishlistEntry;

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { GiftListForm } from './GiftListForm';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/Headers';
@@ -11,6 +10,7 @@ import { useAppContext } from '../../hooks/useAppContext';
 import { useWishlist } from '../../hooks/useWishlist';
 import type { ScreenProps } from '../../navigation/types';
 import { getToday } from '../../services/AppContext';
+import { GiftListForm } from './GiftListForm';
 
 export function GiftListEditorScreen({ route, navigation }: ScreenProps<'GiftListEditor'>) {
   const { collectionId, sort } = route.params;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GiftCandidateRow } from './GiftCandidateRow';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { GroupedRow, RowGroup } from '../../components/Card';
@@ -16,6 +15,7 @@ import { hasSeveralRecipients } from '../../domain/giftList';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import type { WishlistEntry } from '../../domain/wishlist';
 import { spacing } from '../../theme/tokens';
+import { GiftCandidateRow } from './GiftCandidateRow';
 
 interface GiftListFormProps {
   candidates: readonly WishlistEntry[];

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { GiftListPicture } from './GiftListPicture';
 import { ScreenHeader } from '../../components/Headers';
 import { Screen } from '../../components/Screen';
 import { ShareBody } from '../../components/sharing/ShareBody';
 import { paginateGiftEntries } from '../../domain/giftList';
 import type { ScreenProps } from '../../navigation/types';
 import { createGiftListText } from '../../services/wishlist/giftListText';
+import { GiftListPicture } from './GiftListPicture';
 
 export function GiftListPreviewScreen({ route }: ScreenProps<'GiftListPreview'>) {
   const { t } = useTranslation();

@@ -1,7 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoticePermissionBanner } from './NoticePermissionBanner';
-import { RetireNoticeRow } from './RetireNoticeRow';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { GroupedRow } from '../../components/Card';
@@ -14,6 +12,8 @@ import type { RetireNoticeDetail } from '../../database/retireNoticeRepository';
 import { useMarkNoticesSeen, useRetireNotices } from '../../hooks/useRetireNotices';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
+import { NoticePermissionBanner } from './NoticePermissionBanner';
+import { RetireNoticeRow } from './RetireNoticeRow';
 
 /** Marks the notices as seen at once, and labels them as new until the screen closes. */
 function NoticeList({ notices }: { notices: readonly RetireNoticeDetail[] }) {

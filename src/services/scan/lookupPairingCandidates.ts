@@ -1,7 +1,7 @@
-import { lookupSetNumber } from './lookupSetNumber';
 import { listSeriesMinifigs } from '../../database/minifigSeriesRepository';
 import type { NumberResult } from '../../domain/scanResult';
 import type { AppContext } from '../AppContext';
+import { lookupSetNumber } from './lookupSetNumber';
 
 /** Like `lookupSetNumber`, but a minifigure series gives one variant, since all of them share a barcode. */
 export async function lookupPairingCandidates(context: AppContext, input: string): Promise<NumberResult> {

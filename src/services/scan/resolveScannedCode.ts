@@ -1,4 +1,3 @@
-import { lookupSetNumber } from './lookupSetNumber';
 import { findBarcodePairing } from '../../database/barcodePairingRepository';
 import { findMinifigsByBarcode } from '../../database/catalog/catalogMinifigRepository';
 import { findSetsByBarcode } from '../../database/catalog/catalogSetRepository';
@@ -7,6 +6,7 @@ import { classifyCode, normalizeBarcode } from '../../domain/barcode';
 import { parseLocationLink } from '../../domain/locationLink';
 import { toSetMatch, type ScanResult } from '../../domain/scanResult';
 import type { AppContext } from '../AppContext';
+import { lookupSetNumber } from './lookupSetNumber';
 
 async function resolvePairing(context: AppContext, code: string): Promise<ScanResult | null> {
   const pairing = await findBarcodePairing(context.database, normalizeBarcode(code));

@@ -1,9 +1,9 @@
-import { requestNoticePermission } from './requestNoticePermission';
 import { listOwnedSetsByNumber } from '../../database/ownedSetRepository';
 import type { CatalogSet } from '../../domain/catalog';
 import { getCatalogSetIdentity } from '../../domain/ownedItemFactory';
 import type { AppContext } from '../AppContext';
 import { prepareOwnedSet, writeOwnedSets } from '../items/ownedSetService';
+import { requestNoticePermission } from './requestNoticePermission';
 
 export interface WishlistAddition {
   catalogSet: CatalogSet;

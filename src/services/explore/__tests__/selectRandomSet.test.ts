@@ -17,7 +17,8 @@ it('selects and counts only sealed and disassembled sets', async () => {
   const context = await createTestContext();
   await addSet(context, '10281-1', { buildState: 'sealed' });
   await addSet(context, '21318-1', { buildState: 'disassembled' });
-  for (const buildState of ['built', 'storage', 'wanted'] as const) await addSet(context, '75192-1', { buildState });
+  for (const buildState of ['built', 'storage', 'wanted'] as const)
+    await addSet(context, '75192-1', { buildState });
   await addMinifig(context, 'Pirate');
 
   expect(await collectSelectedNames(context)).toEqual(new Set(['Bonsai Tree', 'Tree House']));
@@ -40,7 +41,10 @@ it('does not repeat the previous selection after a relaunch', async () => {
   const getRandomNumber = () => 0;
   const firstItem = await selectRandomSet({ ...context, getRandomNumber });
 
-  const secondItem = await selectRandomSet({ ...(await createTestContext(context.directory)), getRandomNumber });
+  const secondItem = await selectRandomSet({
+    ...(await createTestContext(context.directory)),
+    getRandomNumber,
+  });
 
   expect(new Set([firstItem?.name, secondItem?.name])).toEqual(new Set(['Bonsai Tree', 'Tree House']));
 });

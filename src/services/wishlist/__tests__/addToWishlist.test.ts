@@ -32,15 +32,18 @@ it('adds a set that the collection owns and another collection has on its wishli
   expect(await addBonsai(context)).toMatchObject({ status: 'added' });
 });
 
-it.each(['granted', 'denied'] as const)('does not prompt again after the permission is %s', async (answer) => {
-  const context = await createTestContext();
-  context.fakes.permissions.answers.notifications = answer;
+it.each(['granted', 'denied'] as const)(
+  'does not prompt again after the permission is %s',
+  async (answer) => {
+    const context = await createTestContext();
+    context.fakes.permissions.answers.notifications = answer;
 
-  await requestNoticePermission(context);
-  await requestNoticePermission(context);
+    await requestNoticePermission(context);
+    await requestNoticePermission(context);
 
-  expect(context.fakes.permissions.requestedKinds).toEqual(['notifications']);
-});
+    expect(context.fakes.permissions.requestedKinds).toEqual(['notifications']);
+  },
+);
 
 it('resolves when the permission prompt fails', async () => {
   const context = await createTestContext();

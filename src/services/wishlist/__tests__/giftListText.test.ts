@@ -31,7 +31,10 @@ it('lists favorites first, omits reserved sets, and mentions only a near or past
 it('names the recipients of a list that covers several collections', async () => {
   const context = await createTestContext();
   for (const name of ['Kid A', 'Kid B']) {
-    await addSet(context, '10281-1', { buildState: 'wanted', collectionId: await addCollection(context, name) });
+    await addSet(context, '10281-1', {
+      buildState: 'wanted',
+      collectionId: await addCollection(context, name),
+    });
   }
 
   expect(await createText(context, false)).toContain(
@@ -42,7 +45,14 @@ it('names the recipients of a list that covers several collections', async () =>
 it('contains no price paid, note or location', async () => {
   const context = await createTestContext();
   const locationId = await addLocation(context, 'Attic');
-  await addSet(context, '10281-1', { buildState: 'wanted', pricePaidCents: 1_234, notes: 'Secret', locationId });
+  await addSet(context, '10281-1', {
+    buildState: 'wanted',
+    pricePaidCents: 1_234,
+    notes: 'Secret',
+    locationId,
+  });
 
-  expect(await createText(context)).toBe('Birthday\n\n• Bonsai Tree · Set 10281 · $49.99\n\nMade with Studshelf');
+  expect(await createText(context)).toBe(
+    'Birthday\n\n• Bonsai Tree · Set 10281 · $49.99\n\nMade with Studshelf',
+  );
 });
