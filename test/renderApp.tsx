@@ -1,9 +1,7 @@
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../App';
 import type { FakeServices } from '../dev/node/createNodeServices';
 import { createTestServices } from './createTestContext';
-
-configure({ asyncUtilTimeout: 15_000 });
 
 let unmountApp: (() => void) | undefined;
 

@@ -75,6 +75,7 @@ export function createNodeServices({ directory, catalogPath, now, locale }: Node
     isSplashScreenVisible: true,
     getLocale: () => ({ ...DEFAULT_LOCALE, ...locale }),
     isOnline: async () => isOnline,
+    setThemeMode: () => undefined,
     hideSplashScreen: () => void (device.isSplashScreenVisible = false),
   };
 

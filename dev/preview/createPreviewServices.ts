@@ -31,6 +31,8 @@ function createBrowserDevice({ language = navigator.language, offline }: Preview
     }),
     isOnline: async () => navigator.onLine && !offline,
     // The end-to-end tests wait for this attribute.
+    setThemeMode: (themeMode) =>
+      (document.documentElement.style.colorScheme = themeMode === 'system' ? 'light dark' : themeMode),
     hideSplashScreen: () => document.body.setAttribute('data-started', ''),
   };
 }

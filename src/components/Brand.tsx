@@ -1,6 +1,6 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Pattern, Rect } from 'react-native-svg';
+import Svg, { Circle, Defs, Pattern, Rect } from 'react-native-svg';
 import { useTheme } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 
@@ -25,9 +25,11 @@ export function StudPattern() {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
       <Svg width="100%" height="100%">
-        <Pattern id={patternId} width={STUD_PITCH} height={STUD_PITCH} patternUnits="userSpaceOnUse">
-          <Circle cx={STUD_PITCH / 2} cy={STUD_PITCH / 2} r={10} fill={colors.text} fillOpacity={0.035} />
-        </Pattern>
+        <Defs>
+          <Pattern id={patternId} width={STUD_PITCH} height={STUD_PITCH} patternUnits="userSpaceOnUse">
+            <Circle cx={STUD_PITCH / 2} cy={STUD_PITCH / 2} r={10} fill={colors.text} fillOpacity={0.035} />
+          </Pattern>
+        </Defs>
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
       </Svg>
     </View>

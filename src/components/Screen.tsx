@@ -62,8 +62,9 @@ export function ScrollBody({ style, children }: PropsWithChildren<{ style?: Styl
 export function BottomBar({ children }: PropsWithChildren) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
   return (
-    <KeyboardStickyView offset={{ opened: bottomInset }}>
+    <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
       <View style={[styles.bar, { paddingBottom: bottomInset + spacing.md }]}>
         <View style={styles.barContent}>{children}</View>
       </View>

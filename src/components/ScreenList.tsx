@@ -2,8 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { spacing } from '../theme/tokens';
-import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
-import { CONTENT_STYLE, useBottomInset } from './Screen';
+import { CONTENT_STYLE } from './Screen';
+import { useListProps } from './useListProps';
 
 export interface ScreenListProps<Item> extends FlashListProps<Item> {
   hasFloatingButton?: boolean;
@@ -13,7 +13,7 @@ export interface ScreenListProps<Item> extends FlashListProps<Item> {
 
 /** A virtualized list as the body of a screen, with the padding and the maximum width of a ScrollBody. */
 export function ScreenList<Item>({ hasFloatingButton, scrollResetKey, ...props }: ScreenListProps<Item>) {
-  const paddingBottom = useBottomInset() + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.xl);
+  const listProps = useListProps(spacing.lg, hasFloatingButton);
   const listRef = useRef<FlashListRef<Item>>(null);
 
   useEffect(() => {
@@ -22,15 +22,7 @@ export function ScreenList<Item>({ hasFloatingButton, scrollResetKey, ...props }
 
   return (
     <View style={[CONTENT_STYLE, { flex: 1, paddingHorizontal: 0 }]}>
-      <FlashList
-        ref={listRef}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        // A new sort or filter must not scroll to keep the previous first row in view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
-        {...props}
-      />
+      <FlashList ref={listRef} {...listProps} {...props} />
     </View>
   );
 }

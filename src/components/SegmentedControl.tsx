@@ -4,6 +4,7 @@ import { radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { TAB_ROLE } from './accessibility';
 
 const PADDING = 3;
 
@@ -29,7 +30,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={option.value}
-            role={role}
+            role={role === 'tab' ? TAB_ROLE : role}
             accessibilityLabel={option.label}
             {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
             hitSlop={{ top: PADDING, bottom: PADDING }}

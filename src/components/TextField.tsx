@@ -1,12 +1,14 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../theme/ThemeContext';
+import { applyOpacity } from '../theme/palettes';
 import { radius, spacing, typography } from '../theme/tokens';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Stack';
+import { useAnnouncement } from './accessibility';
 
 interface InputBoxProps extends TextInputProps {
   leading?: ReactNode;
@@ -25,7 +27,10 @@ function InputBox({ leading, trailing, isInvalid, onFocus, onBlur, style, ...pro
       <TextInput
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        // Android paints the selection with this color as it is, and iOS makes it translucent.
+        selectionColor={Platform.OS === 'android' ? applyOpacity(colors.accent, 0.35) : colors.accent}
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         onFocus={(event) => {
           setIsFocused(true);
@@ -61,8 +66,9 @@ export function TextField({ label, errorMessage, ...props }: TextFieldProps) {
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
-    <AppText role="alert" aria-live="polite" variant="label" color="danger">
+    <AppText role="alert" variant="label" color="danger">
       {message}
     </AppText>
   );

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showToast, undoToast, useToastStore, type Toast } from '../store/toastStore';
@@ -9,6 +9,7 @@ import { MAX_CONTENT_WIDTH, radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { TextButton } from './Button';
 import { Icon } from './Icon';
+import { useAnnouncement } from './accessibility';
 
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 7_000;
@@ -21,9 +22,9 @@ function ToastView({ toast }: { toast: Toast }) {
   const styles = useStyles();
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const isError = toast.tone === 'error';
+  useAnnouncement(toast.message);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs = toast.onUndo || isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timeout = setTimeout(() => showToast(null), durationMs);
     return () => clearTimeout(timeout);

@@ -1,10 +1,5 @@
 import { getCatalogInfo, getExchangeRates, listThemes } from '../database/catalog/catalogReferenceRepository';
-import { findCatalogSet } from '../database/catalog/catalogSetRepository';
 import { useCatalogQuery } from './useDatabase';
-
-export function useCatalogSet(setNum: string) {
-  return useCatalogQuery(['set', setNum], ({ database }) => findCatalogSet(database, setNum));
-}
 
 export function useCatalogInfo() {
   return useCatalogQuery(['info'], ({ database }) => getCatalogInfo(database));

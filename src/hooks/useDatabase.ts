@@ -53,7 +53,7 @@ export function useCatalogQuery<Data>(
 }
 
 /** Most writes affect lists, counts and totals alike, so all user data is invalidated together. */
-export function invalidateUserData(queryClient: QueryClient): Promise<void> {
+function invalidateUserData(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [USER_DATA_KEY] });
 }
 

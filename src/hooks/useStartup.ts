@@ -1,3 +1,5 @@
+import FontAwesome5 from '@expo/vector-icons/FontAwesome5';
+import { loadAsync, type FontSource } from 'expo-font';
 import { useEffect, useState } from 'react';
 import type { Services } from '../platform/Services';
 import type { AppContext } from '../services/AppContext';
@@ -13,8 +15,10 @@ export function useStartup(services: Services, settings: SettingsStore) {
 
   useEffect(() => {
     const pendingContext = startApp(services, settings);
-    pendingContext
-      .then((context) => {
+    // Without this, each icon of the first screen appears late. An icon retries a font that fails here.
+    const pendingFont = loadAsync(FontAwesome5.font as Record<string, FontSource>).catch(() => undefined);
+    Promise.all([pendingContext, pendingFont])
+      .then(([context]) => {
         setStartup({ status: 'ready', context });
         void runLaunchTasks(context);
       })

@@ -7,26 +7,9 @@ import type { CalendarDate } from '../domain/dates';
 import { roundMoney, type DisplayAmount, type Money } from '../domain/money';
 import type { Language } from '../domain/settings';
 import { getTranslator } from '.';
+import { getNumberFormat } from './numberFormats';
 
 dayjs.extend(localizedFormat);
-
-const numberFormats = new Map<string, Intl.NumberFormat>();
-
-/** Constructing an Intl.NumberFormat costs far more than using one, so each is cached. */
-function getNumberFormat(
-  language: Language,
-  style: 'decimal' | 'percent' | 'currency',
-  currency?: string,
-  isWhole = false,
-) {
-  const key = `${language} ${style} ${currency} ${isWhole}`;
-  const cachedFormat = numberFormats.get(key);
-  if (cachedFormat) return cachedFormat;
-  const digits = isWhole && { minimumFractionDigits: 0, maximumFractionDigits: 0 };
-  const numberFormat = new Intl.NumberFormat(language, { style, ...(currency && { currency }), ...digits });
-  numberFormats.set(key, numberFormat);
-  return numberFormat;
-}
 
 /** Hermes on iOS has no `signDisplay`. */
 function getSign(value: number): string {

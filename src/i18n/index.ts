@@ -5,6 +5,7 @@ import { de } from './de';
 import { en } from './en';
 import { es } from './es';
 import { fr } from './fr';
+import { getNumberFormat } from './numberFormats';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -48,6 +49,11 @@ void i18n.init({
   // React Native renders text verbatim. Code that writes HTML or XML escapes the finished string.
   interpolation: { escapeValue: false },
 });
+
+// The built-in formatter constructs and keeps an Intl.NumberFormat for each distinct count.
+i18n.services.formatter?.add('number', (value: number, language = 'en') =>
+  getNumberFormat(language, 'decimal').format(value),
+);
 
 /** For code outside React. Components call `useTranslation`. */
 export function getTranslator(language: Language): TFunction {

@@ -1,9 +1,11 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { TAB_ROLE } from '../components/accessibility';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { radius, spacing } from '../theme/tokens';
 import type { TabParamList } from './types';
@@ -19,9 +21,11 @@ const TABS = {
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
       role="tablist"
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[
         styles.bar,
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
@@ -42,7 +46,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             accessibilityLabel={badge ? t('common.tabs.withBadge', { label, badge }) : label}
             onPress={handlePress}

@@ -11,7 +11,7 @@ export const Stack = createStackNavigator<RootParamList>();
 export const Tab = createBottomTabNavigator<TabParamList>();
 
 /** Each screen draws its own header. */
-export const STACK_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+const STACK_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
 export function useStackOptions(): StackNavigationOptions {
   return useReducedMotion() ? { ...STACK_OPTIONS, animation: 'none' } : STACK_OPTIONS;

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ThemeMode } from '../domain/settings';
 
 export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -17,6 +18,8 @@ export interface Device {
   getLocale: () => DeviceLocale;
   isOnline: () => Promise<boolean>;
   hideSplashScreen: () => void;
+  /** Applies the app's theme to system UI, such as dialogs and the share sheet. */
+  setThemeMode: (themeMode: ThemeMode) => void;
 }
 
 export interface Links {

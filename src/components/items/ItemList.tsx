@@ -10,9 +10,8 @@ import type { ItemSelection } from '../../hooks/useItemSelection';
 import { usePagedItems } from '../../hooks/useItems';
 import { spacing } from '../../theme/tokens';
 import { GroupedRow } from '../Card';
-import { FLOATING_BUTTON_CLEARANCE } from '../FloatingButton';
 import { QueryView } from '../QueryView';
-import { useBottomInset } from '../Screen';
+import { useListProps } from '../useListProps';
 import { ItemCard } from './ItemCard';
 import { ItemRow } from './ItemRow';
 import { SelectionBar } from './SelectionBar';
@@ -45,7 +44,7 @@ export function ItemList(props: ItemListProps) {
   const { t } = useTranslation();
   const { haptics } = useAppContext();
   const { width } = useWindowDimensions();
-  const bottomInset = useBottomInset();
+  const listProps = useListProps(spacing.lg - CARD_MARGIN, true);
   const openItem = useOpenItem();
   const query = usePagedItems(filter, sort);
   const items = query.data ?? [];
@@ -99,14 +98,7 @@ export function ItemList(props: ItemListProps) {
           if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
         }}
         onEndReachedThreshold={2}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        // A new sort or filter must not scroll to keep the previous first row in view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{
-          paddingHorizontal: spacing.lg - CARD_MARGIN,
-          paddingBottom: bottomInset + FLOATING_BUTTON_CLEARANCE,
-        }}
+        {...listProps}
       />
       {selectedIds &&
         (selectionBar ?? (

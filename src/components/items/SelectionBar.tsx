@@ -31,7 +31,7 @@ export function SelectionBar({ ids, onSelectAll, onEnd }: SelectionBarProps) {
     <BottomBar>
       <Row gap="xs" style={styles.summary}>
         <IconButton isPlain icon="times" accessibilityLabel={t('collection.selection.end')} onPress={onEnd} />
-        <AppText aria-live="polite" variant="bodyStrong" style={styles.count}>
+        <AppText accessibilityLiveRegion="polite" variant="bodyStrong" style={styles.count}>
           {t('collection.selection.count', { count: ids.length })}
         </AppText>
         <TextButton label={t('collection.selection.selectAll')} onPress={onSelectAll} />

@@ -16,7 +16,7 @@ export interface ItemViewProps {
   onLongPress?: (item: ItemSummary) => void;
 }
 
-export function describeItemNumber(t: TFunction, { kind, number }: ItemSummary): string {
+function describeItemNumber(t: TFunction, { kind, number }: ItemSummary): string {
   if (number === null) return t('common.customMinifig');
   return kind === 'set' ? formatSetNumber(number) : t('common.minifig');
 }

@@ -23,7 +23,7 @@ function Pager({ pageIndex, pageCount, onChange }: PagerProps) {
         isDisabled={pageIndex === 0}
         onPress={() => onChange(pageIndex - 1)}
       />
-      <AppText variant="bodyStrong" aria-live="polite">
+      <AppText variant="bodyStrong" accessibilityLiveRegion="polite">
         {t('explore.sharing.page', { pageNumber: pageIndex + 1, pageCount })}
       </AppText>
       <IconButton

@@ -2,6 +2,7 @@ import { nativeApplicationVersion } from 'expo-application';
 import { getLocales } from 'expo-localization';
 import { getNetworkStateAsync } from 'expo-network';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { Appearance } from 'react-native';
 import type { Device, DeviceLocale } from '../device';
 
 function getLocale(): DeviceLocale {
@@ -22,5 +23,7 @@ export function createDeviceAdapter(): Device {
     // On Android, `isConnected` is also true behind a captive portal.
     isOnline: async () => (await getNetworkStateAsync()).isInternetReachable === true,
     hideSplashScreen: hide,
+    setThemeMode: (themeMode) =>
+      Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode),
   };
 }

@@ -35,5 +35,5 @@ export function UserDataSummary({ counts }: { counts: UserDataCounts }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
-  cell: { flexGrow: 1, minWidth: '33%' },
+  cell: { flexGrow: 1, flexBasis: '30%' },
 });

@@ -32,7 +32,7 @@ export function MinifigCountSheet({ entry }: { entry: ChecklistEntry }) {
             isDisabled={presentCount === 0}
             onPress={() => changeCount(-1)}
           />
-          <AppText variant="section" aria-live="polite" isCentered>
+          <AppText variant="section" accessibilityLiveRegion="polite" isCentered>
             {t('items.checklist.count', { presentCount, requiredCount })}
           </AppText>
           <IconButton

@@ -3,6 +3,7 @@ import { createTestContext, type TestContext } from '../../../../test/createTest
 import { addLocation, addSet } from '../../../../test/factories';
 import { getSetLocationId, listLocationPaths } from '../../../../test/locationQueries';
 import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
+import { TAB_ROLE } from '../../../components/accessibility';
 import type { OwnedSet } from '../../../domain/item';
 import { createLocationLink } from '../../../domain/locationLink';
 import { updateLocation } from '../../../services/locations/editLocations';
@@ -44,7 +45,7 @@ describe('browsing', () => {
 
     expect(await screen.findByText('878')).toBeOnTheScreen();
     expect(await screen.findByLabelText(/^Bonsai Tree, 10281, My Collection/)).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Locations' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Locations' })).toBeSelected();
   });
 
   test("the breadcrumb opens the parent, which lists its descendants' items", async () => {

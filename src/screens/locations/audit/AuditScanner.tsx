@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Column } from '../../../components/Stack';
+import { useAnnouncement } from '../../../components/accessibility';
 import { ScannerPanel } from '../../../components/scanner/ScannerPanel';
 import { SetNumberField } from '../../../components/scanner/SetNumberField';
 import { useCodeLookup } from '../../../components/scanner/useCodeLookup';
@@ -18,13 +19,9 @@ const SCAN_APPEARANCE = {
 function ScanBanner({ scan }: { scan: AuditScan }) {
   const { t } = useTranslation();
   const path = useLocationPath(scan.status === 'unowned' ? null : scan.item.locationId);
-  return (
-    <Banner
-      {...SCAN_APPEARANCE[scan.status]}
-      title={scan.item.name}
-      message={t(`locations.audit.scan.${scan.status}`, { path })}
-    />
-  );
+  const message = t(`locations.audit.scan.${scan.status}`, { path });
+  useAnnouncement(`${scan.item.name}: ${message}`);
+  return <Banner {...SCAN_APPEARANCE[scan.status]} title={scan.item.name} message={message} />;
 }
 
 export function AuditScanner({ audit: { lastScan, recordScan, clearLastScan } }: { audit: LocationAudit }) {
@@ -39,11 +36,10 @@ export function AuditScanner({ audit: { lastScan, recordScan, clearLastScan } }:
   });
   return (
     <Column>
-      <ScannerPanel isCompact hint={t('locations.audit.scanHint')} onCode={handleCode} />
+      {/* The field and the result precede the camera, so that the keyboard covers neither. */}
       <SetNumberField onSubmit={handleNumber} />
-      {(notice ?? lastScan) && (
-        <Column aria-live="polite">{notice ?? (lastScan && <ScanBanner scan={lastScan} />)}</Column>
-      )}
+      {notice ?? (lastScan && <ScanBanner scan={lastScan} />)}
+      <ScannerPanel isCompact hint={t('locations.audit.scanHint')} onCode={handleCode} />
     </Column>
   );
 }

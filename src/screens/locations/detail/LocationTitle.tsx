@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
@@ -41,13 +41,11 @@ export function LocationTitle({
           ))}
         </Row>
       )}
-      <AppText
-        role="heading"
-        variant={location.name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-        style={styles.name}
-      >
-        {location.name}
-      </AppText>
+      <View style={styles.name}>
+        <AppText role="heading" variant={location.name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
+          {location.name}
+        </AppText>
+      </View>
       {location.lastCheckedAt !== null && (
         <Row gap="xs" style={styles.lastCheck}>
           <Icon name="check-circle" size={12} color="success" />

@@ -80,7 +80,11 @@ export function NewLocationSheet({ parent }: { parent: LocationNode | null }) {
       {count === null ? (
         <FieldError message={t('locations.form.invalidCount', { maximum: MAX_NUMBERED_LOCATION_COUNT })} />
       ) : (
-        <AppText aria-live="polite" variant="label" color={isSeries ? 'accentText' : 'textMuted'}>
+        <AppText
+          accessibilityLiveRegion="polite"
+          variant="label"
+          color={isSeries ? 'accentText' : 'textMuted'}
+        >
           {isSeries
             ? t('locations.form.series', { first: names[0], last: names.at(-1) })
             : t('locations.form.seriesHint')}

@@ -28,7 +28,7 @@ export function LabelOutputBar({ locationIds }: { locationIds: ReadonlySet<strin
 
   return (
     <BottomBar>
-      <AppText aria-live="polite" variant="label" color="textMuted" isCentered>
+      <AppText accessibilityLiveRegion="polite" variant="label" color="textMuted" isCentered>
         {count === 0 ? t('locations.labels.noneSelected') : summary}
       </AppText>
       {printLabels.isPending && <ProgressBar fraction={progress} accessibilityLabel={t('common.loading')} />}
