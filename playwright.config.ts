@@ -23,6 +23,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
+    { name: 'bench', testDir: 'bench', testMatch: '*.spec.ts' },
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: 'screenshots/**' },
     {
       name: 'screenshots',
