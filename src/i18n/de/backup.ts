@@ -50,6 +50,8 @@ export const backup: Translation<typeof english> = {
     previewTitle: 'Backup vom {{date}}',
     previewMessage: 'Die Datei ist vollständig und lässt sich wiederherstellen.',
     undoMessage: 'So war deine Sammlung direkt vor der letzten Wiederherstellung.',
+    undoTitle: 'Wiederherstellung zurücknehmen?',
+    keep: 'Alles so lassen',
     warningTitle: 'Das ersetzt alles auf diesem Handy',
     warningMessage_one:
       'Du hast jetzt {{count, number}} Objekt. Studshelf behält eine Kopie, damit du es zurücknehmen kannst.',

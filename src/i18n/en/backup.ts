@@ -45,6 +45,8 @@ export const backup = {
     previewTitle: 'Backup from {{date}}',
     previewMessage: 'The file is complete and can be restored.',
     undoMessage: 'This is your collection as it was just before the last restore.',
+    undoTitle: 'Undo the last restore?',
+    keep: 'Keep things as they are',
     warningTitle: 'This replaces everything on this phone',
     warningMessage_one:
       'You have {{count, number}} item now. Studshelf keeps a copy, so you can undo the restore.',

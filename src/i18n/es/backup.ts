@@ -49,6 +49,8 @@ export const backup: Translation<typeof english> = {
     previewTitle: 'Copia del {{date}}',
     previewMessage: 'El archivo está completo y se puede restaurar.',
     undoMessage: 'Así estaba tu colección justo antes de la última restauración.',
+    undoTitle: '¿Deshacer la última restauración?',
+    keep: 'Dejarlo como está',
     warningTitle: 'Esto sustituye todo lo de este móvil',
     warningMessage_one:
       'Ahora tienes {{count, number}} artículo. Studshelf guarda una copia para que puedas deshacerlo.',

@@ -49,6 +49,8 @@ export const backup: Translation<typeof english> = {
     previewTitle: 'Sauvegarde du {{date}}',
     previewMessage: 'Le fichier est complet et peut être restauré.',
     undoMessage: 'Voici votre collection juste avant la dernière restauration.',
+    undoTitle: 'Annuler la dernière restauration ?',
+    keep: 'Ne rien changer',
     warningTitle: 'Cela remplace tout sur ce téléphone',
     warningMessage_one:
       'Vous avez {{count, number}} article. Studshelf en garde une copie pour que vous puissiez annuler.',

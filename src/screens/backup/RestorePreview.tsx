@@ -24,9 +24,13 @@ export function RestorePreview({ staged: { backup, isUndo }, onConfirm, onCancel
     <>
       <ScrollBody>
         <EmptyState
-          icon="file-archive"
+          icon={isUndo ? 'undo' : 'file-archive'}
           iconColor="success"
-          title={t('backup.restore.previewTitle', { date: formatLongDate(backup.createdAt) })}
+          title={
+            isUndo
+              ? t('backup.restore.undoTitle')
+              : t('backup.restore.previewTitle', { date: formatLongDate(backup.createdAt) })
+          }
           message={t(isUndo ? 'backup.restore.undoMessage' : 'backup.restore.previewMessage')}
         />
         <UserDataSummary counts={countUserData(backup.data)} />
@@ -42,10 +46,14 @@ export function RestorePreview({ staged: { backup, isUndo }, onConfirm, onCancel
       <BottomBar>
         <Button
           variant={currentItemCount > 0 ? 'danger' : 'primary'}
-          label={t('backup.restore.confirm')}
+          label={t(isUndo ? 'backup.restore.undo' : 'backup.restore.confirm')}
           onPress={onConfirm}
         />
-        <TextButton color="textMuted" label={t('common.cancel')} onPress={onCancel} />
+        <TextButton
+          color="textMuted"
+          label={t(isUndo ? 'backup.restore.keep' : 'common.cancel')}
+          onPress={onCancel}
+        />
       </BottomBar>
     </>
   );

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { Button, TextButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/Headers';
-import { Screen, ScrollBody } from '../../components/Screen';
+import { BottomBar, Screen, ScrollBody } from '../../components/Screen';
 import { useCanUndoRestore, useRestoreBackup, useStageRestore } from '../../hooks/useBackup';
 import type { ScreenProps } from '../../navigation/types';
 import type { RestoreResult, StagedRestore, StagingResult } from '../../services/backup/restoreBackup';
@@ -29,9 +29,8 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
   }
 
   const undoButton = canUndo && (
-    <Button
-      variant="secondary"
-      icon="undo"
+    <TextButton
+      color="textMuted"
       label={t('backup.restore.undo')}
       onPress={() => stageRestore.run('undo', setOutcome)}
     />
@@ -67,19 +66,23 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
         );
       case 'restored':
         return (
-          <ScrollBody>
-            <EmptyState
-              illustration="stack"
-              title={t('backup.restore.doneTitle')}
-              message={t('backup.restore.doneMessage')}
-            >
+          <>
+            <ScrollBody>
+              <EmptyState
+                illustration="stack"
+                title={t('backup.restore.doneTitle')}
+                message={t('backup.restore.doneMessage')}
+              />
+            </ScrollBody>
+            {/* The buttons are in the preview's order, so that a double tap on its confirmation does not hit the undo. */}
+            <BottomBar>
               <Button
                 label={t('backup.restore.showCollection')}
                 onPress={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
               />
               {undoButton}
-            </EmptyState>
-          </ScrollBody>
+            </BottomBar>
+          </>
         );
       default:
         return (

@@ -1,15 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { IconTile } from '../../components/Icon';
+import { EmptyState } from '../../components/EmptyState';
 import { BottomBar, ScrollBody } from '../../components/Screen';
-import { Column } from '../../components/Stack';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { countCopies, type ImportedIds, type ImportPlan } from '../../domain/import/importPlan';
 import { useUndoImport, type OpenedFile } from '../../hooks/useImport';
 import { useUpdateSettings } from '../../hooks/useSettings';
 import { showToast } from '../../store/toastStore';
-import { spacing } from '../../theme/tokens';
 import { ImportSummary } from './ImportSummary';
 import { IssueSections } from './IssueSections';
 
@@ -27,6 +26,7 @@ interface ImportReportProps extends CompletedImport {
 export function ImportReport({ plan, collectionId, importedIds, openedFile, onUndone }: ImportReportProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const updateSettings = useUpdateSettings();
   const undoImport = useUndoImport();
   const isWishlistOnly = plan.wishlistSetCount === countCopies(plan);
@@ -44,18 +44,34 @@ export function ImportReport({ plan, collectionId, importedIds, openedFile, onUn
     });
   }
 
+  function confirmUndo() {
+    openSheet(
+      <ConfirmSheet
+        isDestructive
+        title={t('importExport.import.report.undoTitle')}
+        message={t('importExport.import.report.undoMessage')}
+        confirmLabel={t('importExport.import.report.undo')}
+        cancelLabel={t('importExport.import.report.keep')}
+        onConfirm={handleUndo}
+      />,
+    );
+  }
+
   return (
     <>
       <ScrollBody>
-        <Column align="center" style={{ paddingVertical: spacing.lg }}>
-          <IconTile name="check" size={64} color="success" />
-          <AppText role="heading" variant="heading" isCentered>
-            {t('importExport.import.report.title')}
-          </AppText>
-        </Column>
+        <EmptyState icon="check" iconColor="success" title={t('importExport.import.report.title')} />
         <ImportSummary openedFile={openedFile} counts={plan} />
         <IssueSections plan={plan} />
+        <Button
+          variant="secondary"
+          icon="undo"
+          label={t('importExport.import.report.undo')}
+          isBusy={undoImport.isPending}
+          onPress={confirmUndo}
+        />
       </ScrollBody>
+      {/* The second tap of a double tap on the preview's import button hits this bar, so it holds no undo. */}
       <BottomBar>
         <Button
           label={t(
@@ -63,13 +79,6 @@ export function ImportReport({ plan, collectionId, importedIds, openedFile, onUn
           )}
           isDisabled={undoImport.isPending}
           onPress={showImportedItems}
-        />
-        <Button
-          variant="secondary"
-          icon="undo"
-          label={t('importExport.import.report.undo')}
-          isBusy={undoImport.isPending}
-          onPress={handleUndo}
         />
       </BottomBar>
     </>

@@ -36,12 +36,22 @@ it('shows the imported sets in the collection', async () => {
   expect(await screen.findByLabelText(/^Bonsai Tree, 10281, Bin 3/)).toBeOnTheScreen();
 });
 
-it('undoes an import from its report', async () => {
+it('undoes an import after a confirmation', async () => {
   const { database } = await openFile('set_number,quantity\n10281,2');
   await confirmImport('Import 2 items');
   await pressControl('Undo import');
+  await screen.findByText('Undo this import?');
+  await pressControl('Undo import');
   expect(await screen.findByText('Import undone')).toBeOnTheScreen();
   expect(await selectOwnedSets(database)).toEqual([]);
+});
+
+it('keeps an import whose undo is not confirmed', async () => {
+  const { database } = await openFile('set_number,quantity\n10281,2');
+  await confirmImport('Import 2 items');
+  await pressControl('Undo import');
+  await pressControl('Keep the import');
+  expect(await selectOwnedSets(database)).toHaveLength(2);
 });
 
 it('imports an ambiguous date only after the user chooses its reading', async () => {
