@@ -1,11 +1,16 @@
 import { getRetailPrice, type CatalogSet } from '../domain/catalog';
+import type { Collection } from '../domain/collection';
 import type { WishlistEntry } from '../domain/wishlist';
 import type { SqlExecutor } from '../platform/sqlite';
 import { getExchangeRates } from './catalog/catalogReferenceRepository';
+import { listCollections } from './collectionRepository';
 import { selectFirstPhotoPath } from './photoRepository';
 import type { SqlRow } from './sql';
 
-type WishlistRow = SqlRow<Omit<WishlistEntry, 'retailPrice'>> & { retailPriceCents: string };
+interface WishlistRow extends SqlRow<Omit<WishlistEntry, 'retailPrice' | 'owningCollection'>> {
+  retailPriceCents: string;
+  owningCollectionId: string | null;
+}
 
 /** Returns one collection's wishlist, or every collection's for null, in name order. Prices are in `currency`. */
 export async function listWishlistEntries(
@@ -14,11 +19,13 @@ export async function listWishlistEntries(
   currency: string,
 ): Promise<WishlistEntry[]> {
   const rates = await getExchangeRates(executor);
+  const collections = await listCollections(executor);
   const rows = await executor.getAll<WishlistRow>(
     `SELECT o.id, o.setNum, o.name, o.imageUrl, o.collectionId, o.createdAt, o.isFavorite, o.isReserved,
        c.name AS collectionName, s.retireDate, coalesce(s.retailPriceCents, '{}') AS retailPriceCents,
        ${selectFirstPhotoPath('o.id')} AS photoPath,
-       EXISTS (SELECT 1 FROM owned_sets WHERE setNum = o.setNum AND buildState <> 'wanted') AS isOwned
+       (SELECT coalesce(max(collectionId) FILTER (WHERE collectionId = c.id), min(collectionId))
+        FROM owned_sets WHERE setNum = o.setNum AND buildState <> 'wanted') AS owningCollectionId
      FROM collections c
      CROSS JOIN owned_sets o ON o.collectionId = c.id AND o.buildState = 'wanted'
      LEFT JOIN catalog.sets s ON s.setNum = o.setNum
@@ -26,15 +33,30 @@ export async function listWishlistEntries(
      ORDER BY o.nameSortKey, o.numberSortKey, c.name`,
     [collectionId],
   );
-  return rows.map(({ retailPriceCents, ...row }) => ({
-    ...row,
+  const collectionsById = new Map<string | null, Collection>(
+    collections.map((collection) => [collection.id, collection]),
+  );
+  // Many sets have the same prices, so each distinct JSON text is parsed and converted once.
+  const retailPricesByJson = new Map(
+    [...new Set(rows.map((row) => row.retailPriceCents))].map((json) => [
+      json,
+      getRetailPrice(JSON.parse(json) as CatalogSet['retailPriceCents'], currency, rates),
+    ]),
+  );
+  // Without a JIT compiler, object rest and spread cost more than the query, so each field is listed.
+  return rows.map((row) => ({
+    id: row.id,
+    setNum: row.setNum,
+    name: row.name,
+    imageUrl: row.imageUrl,
+    photoPath: row.photoPath,
+    collectionId: row.collectionId,
+    collectionName: row.collectionName,
+    createdAt: row.createdAt,
+    retireDate: row.retireDate,
     isFavorite: row.isFavorite === 1,
     isReserved: row.isReserved === 1,
-    isOwned: row.isOwned === 1,
-    retailPrice: getRetailPrice(
-      JSON.parse(retailPriceCents) as CatalogSet['retailPriceCents'],
-      currency,
-      rates,
-    ),
+    owningCollection: collectionsById.get(row.owningCollectionId) ?? null,
+    retailPrice: retailPricesByJson.get(row.retailPriceCents) ?? null,
   }));
 }

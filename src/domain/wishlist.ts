@@ -1,3 +1,4 @@
+import type { Collection } from './collection';
 import type { CalendarDate } from './dates';
 import type { OwnedSet } from './item';
 import type { DisplayAmount } from './money';
@@ -14,8 +15,8 @@ export interface WishlistEntry
   collectionName: string;
   retireDate: CalendarDate | null;
   retailPrice: DisplayAmount | null;
-  /** True when any collection owns a copy. */
-  isOwned: boolean;
+  /** A collection that owns a copy of the set. The entry's own collection takes precedence. */
+  owningCollection: Collection | null;
 }
 
 type Comparator = (left: WishlistEntry, right: WishlistEntry, today: CalendarDate) => number;

@@ -26,16 +26,35 @@ it.each([
   expect(sortWishlist(entries, sort, getToday(context)).map(({ name }) => name)).toEqual(expectedNames);
 });
 
-it("lists only one collection's wishes, and flags a set that another collection owns", async () => {
+it("lists only one collection's wishes", async () => {
   const context = await launchWithWishlist(['21318-1']);
   const collectionId = await addCollection(context, 'Kid A');
   await addSet(context, '10281-1', { buildState: 'wanted', collectionId });
-  await addSet(context, '10281-1');
 
   expect(await listWishlistEntries(context.database, collectionId, 'USD')).toMatchObject([
-    { name: 'Bonsai Tree', collectionName: 'Kid A', isOwned: true },
+    { name: 'Bonsai Tree', collectionName: 'Kid A' },
   ]);
 });
+
+it.each([
+  [[], undefined],
+  [['Kid B'], 'Kid B'],
+  [['Kid A', 'Kid B', 'Kid C'], 'Kid A'],
+])(
+  "reports the owning collection of Kid A's wish when %j own a copy",
+  async (ownerNames: string[], expectedName) => {
+    const context = await createTestContext();
+    for (const name of ['Kid B', 'Kid A', 'Kid C']) {
+      const collectionId = await addCollection(context, name);
+      if (name === 'Kid A') await addSet(context, '10281-1', { buildState: 'wanted', collectionId });
+      if (ownerNames.includes(name)) await addSet(context, '10281-1', { collectionId });
+    }
+
+    const entries = await listWishlistEntries(context.database, null, 'USD');
+
+    expect(entries.map(({ owningCollection }) => owningCollection?.name)).toEqual([expectedName]);
+  },
+);
 
 it('sums listed prices exactly', async () => {
   const { database } = await launchWithWishlist(['10281-1', '21318-1']);

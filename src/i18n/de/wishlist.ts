@@ -32,6 +32,7 @@ export const wishlist: Translation<typeof english> = {
   reserved: 'Das kauft schon jemand',
   reservedHint: 'Bleibt von der Geschenkliste weg',
   alreadyOwned: 'Schon vorhanden',
+  ownedIn: 'Schon in {{name}}',
   remove: 'Von der Wunschliste nehmen',
   news: {
     title: 'Auslauf-News',

@@ -29,6 +29,7 @@ export const wishlist = {
   reserved: 'Someone is buying this',
   reservedHint: 'Stays off the gift list',
   alreadyOwned: 'Already owned',
+  ownedIn: 'Already in {{name}}',
   remove: 'Remove from the wishlist',
   news: {
     title: 'Retirement news',

@@ -32,6 +32,7 @@ export const wishlist: Translation<typeof english> = {
   reserved: 'Alguien lo va a comprar',
   reservedHint: 'No sale en la lista de regalos',
   alreadyOwned: 'Ya lo tienes',
+  ownedIn: 'Ya está en {{name}}',
   remove: 'Quitar de la lista de deseos',
   news: {
     title: 'Avisos de retirada',

@@ -32,6 +32,7 @@ export const wishlist: Translation<typeof english> = {
   reserved: 'Quelqu’un l’achète',
   reservedHint: 'Absent de la liste de cadeaux',
   alreadyOwned: 'Déjà possédé',
+  ownedIn: 'Déjà dans {{name}}',
   remove: 'Retirer de la liste d’envies',
   news: {
     title: 'Avis de retrait',

@@ -28,11 +28,19 @@ export function WishlistCard({ entry, showsCollection, onMarkOwned, onOpenAction
   const isNarrow = useIsNarrowScreen();
   const details = useEntryDetails(entry, showsCollection);
   const retirementHint = useRetirementHint(entry.retireDate);
-  const { id, name, setNum, imageUrl, photoPath } = entry;
+  const { id, name, setNum, imageUrl, photoPath, owningCollection } = entry;
   const badges = [
     entry.isFavorite && ({ icon: 'star', color: 'accentText', label: t('wishlist.favorite') } as const),
     entry.isReserved && ({ icon: 'gift', color: 'info', label: t('wishlist.reserved') } as const),
-    entry.isOwned && ({ icon: 'check', color: 'success', label: t('wishlist.alreadyOwned') } as const),
+    owningCollection &&
+      ({
+        icon: 'check',
+        color: 'success',
+        label:
+          owningCollection.id === entry.collectionId
+            ? t('wishlist.alreadyOwned')
+            : t('wishlist.ownedIn', { name: owningCollection.name }),
+      } as const),
   ].filter((badge) => !!badge);
 
   return (

@@ -64,6 +64,18 @@ describe('the list', () => {
     await screen.findByLabelText('Got it: Bonsai Tree');
     expect(await findOwnedSet(context.database, wishlistSet.id)).toEqual(wishlistSet);
   });
+
+  it('names the owning collection only on the wishes of other collections', async () => {
+    const context = await createTestContext();
+    const collectionId = await addCollection(context, 'Kid A');
+    await addSet(context, '10281-1', { collectionId });
+    await addSet(context, '10281-1', { buildState: 'wanted', collectionId });
+
+    await openWishlist(context, ['10281-1']);
+
+    expect(await screen.findByLabelText(/^Bonsai Tree, .*Kid A, .*Already owned$/)).toBeOnTheScreen();
+    expect(screen.getByText('Already in Kid A')).toBeOnTheScreen();
+  });
 });
 
 describe('retirement news', () => {
