@@ -78,6 +78,6 @@ defineTour('shop check', { demo: true }, async ({ app, t, capture }) => {
   await app.scanCode(SAMPLE_CODES.detectiveBox);
   await app.getText('Film Noir Detective').waitFor();
   await app.press(t('common.add'));
-  await app.getText(t('add.shop.added', { name: t('onboarding.defaultCollectionName') })).waitFor();
+  await app.getText(t('items.editor.added', { name: t('onboarding.defaultCollectionName') })).waitFor();
   await capture('shop-check-added');
 });

@@ -1,3 +1,4 @@
+import { SAMPLE_CODES } from '../../test/sampleCodes';
 import { matchPrefix } from '../support/AppDriver';
 import { defineTour } from '../support/defineTour';
 
@@ -83,9 +84,9 @@ defineTour('location audit', { demo: true }, async ({ app, t, capture }) => {
   await app.press(matchPrefix('Bin 3,'));
   await app.press(t('locations.detail.audit'));
   await capture('audit');
-  await app.press(t('locations.audit.tickAll'));
+  await app.press(t('locations.audit.markAllSeen'));
   for (const index of [0, 1]) await app.page.getByRole('checkbox').nth(index).click();
-  await app.scanCode('5702016914719');
+  await app.scanCode(SAMPLE_CODES.bonsaiTree);
   await capture('audit-misplaced');
   await app.press(t('locations.audit.finish'));
   await app.getControl(t('locations.audit.resume')).waitFor();
@@ -93,7 +94,7 @@ defineTour('location audit', { demo: true }, async ({ app, t, capture }) => {
   await app.press(matchPrefix(t('locations.audit.moveHere')));
   await app.getControl(t('common.undo')).waitFor();
   await app.press(t('locations.audit.unassignAll'));
-  await app.getText(t('locations.audit.allClear')).waitFor();
+  await app.getText(t('locations.audit.noDifferences')).waitFor();
   await capture('audit-resolved');
   await app.press(t('common.done'));
   await capture('location-checked');

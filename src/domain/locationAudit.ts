@@ -36,7 +36,7 @@ export function isSameProduct(left: Pick<ItemSummary, 'kind' | 'number'>, right:
 
 /**
  * Decides which of the user's `copies` of `scannedItem` a scan refers to. `locationIds` is the audited subtree.
- * A surplus scan counts as a repeat, because a box cannot be told from another copy of it.
+ * An extra scan counts as a repeat, because a box cannot be told from another copy of it.
  */
 export function classifyScan(
   scannedItem: ScannedItem,

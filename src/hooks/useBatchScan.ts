@@ -8,7 +8,7 @@ import {
   type OwnedCopy,
   type ScannedProduct,
 } from '../domain/batchScan';
-import { saveBatch } from '../services/scan/saveBatch';
+import { saveBatch, undoBatchAdditions } from '../services/scan/saveBatch';
 import { useAppContext } from './useAppContext';
 import { useUserDataMutation } from './useDatabase';
 
@@ -48,4 +48,8 @@ export function useBatchEntries(destination: BatchDestination) {
 
 export function useSaveBatch() {
   return useUserDataMutation(saveBatch);
+}
+
+export function useUndoBatchAdditions() {
+  return useUserDataMutation(undoBatchAdditions);
 }

@@ -1,10 +1,7 @@
 import { useId } from 'react';
-import { searchCatalogMinifigs } from '../database/catalog/catalogMinifigRepository';
 import { loadMinifigDraft, saveMinifigForm, type MinifigFormRequest } from '../services/items/minifigForm';
 import { findWish, loadSetDraft, saveSetForm, type SetFormRequest } from '../services/items/setForm';
-import { useCatalogQuery, useUserDataMutation, useUserDataQuery } from './useDatabase';
-
-const MAX_SEARCH_RESULT_COUNT = 60;
+import { useUserDataMutation, useUserDataQuery } from './useDatabase';
 
 // A draft's key is unique to its editor, so that no editor opens with the cached draft of another.
 
@@ -27,13 +24,5 @@ export function useSaveMinifigForm() {
 export function useWish(setNum: string, collectionId: string) {
   return useUserDataQuery(['wish', setNum, collectionId], ({ database }) =>
     findWish(database, setNum, collectionId),
-  );
-}
-
-export function useCatalogMinifigSearch(query: string) {
-  return useCatalogQuery(
-    ['minifigPicker', query],
-    ({ database }) => searchCatalogMinifigs(database, query, MAX_SEARCH_RESULT_COUNT),
-    { keepsPreviousData: true },
   );
 }

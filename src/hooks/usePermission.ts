@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import type { PermissionKind, PermissionStatus } from '../platform/media';
 import { ensurePermission } from '../services/permissions/ensurePermission';
 import { useAppContext } from './useAppContext';
+import { useAsyncAction } from './useAsyncAction';
 
 /** Asks for the permission on mount, and reads it again when the user returns from the system's settings. */
 export function usePermission(kind: PermissionKind, { promptsOnMount = true } = {}): PermissionStatus {
@@ -25,4 +26,8 @@ export function usePermission(kind: PermissionKind, { promptsOnMount = true } = 
   }, [refetch]);
 
   return status;
+}
+
+export function useOpenSystemSettings() {
+  return useAsyncAction(({ permissions }) => permissions.openSystemSettings());
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { OWNED_BUILD_STATES, type OwnedBuildState } from '../../domain/item';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -8,9 +8,6 @@ import { Icon } from '../Icon';
 import { Row } from '../Stack';
 import { Touchable } from '../Touchable';
 import { BUILD_STATE_APPEARANCE } from '../items/BuildStateBadge';
-
-/** Below this width, in units of the font size, the four labels need two rows. */
-const MIN_WIDTH_FOR_ONE_ROW = 360;
 
 interface BuildStatePickerProps {
   value: OwnedBuildState;
@@ -20,8 +17,7 @@ interface BuildStatePickerProps {
 export function BuildStatePicker({ value, onChange }: BuildStatePickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const hasTwoRows = width / fontScale < MIN_WIDTH_FOR_ONE_ROW;
+  const hasTwoRows = useIsNarrowScreen();
   return (
     <Row role="radiogroup" align="stretch" wraps={hasTwoRows}>
       {OWNED_BUILD_STATES.map((buildState) => {

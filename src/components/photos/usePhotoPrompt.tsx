@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { PhotoReference } from '../../domain/itemFormSchemas';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOpenSystemSettings } from '../../hooks/usePermission';
 import type { PhotoSource } from '../../platform/media';
 import { pickPhotos } from '../../services/photos/pickPhotos';
 import { OptionSheet, type SheetOption } from '../sheets/OptionSheet';
@@ -11,7 +12,7 @@ export function usePhotoPrompt(onPick: (photos: PhotoReference[]) => void) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const pick = useAsyncAction(pickPhotos, 'items.photos.failed');
-  const openSettings = useAsyncAction(({ permissions }) => permissions.openSystemSettings());
+  const openSettings = useOpenSystemSettings();
 
   function createSourceOption(source: PhotoSource): SheetOption {
     return {

@@ -18,11 +18,11 @@ interface BarcodePairingSheetProps {
   barcode: string;
   onPaired: () => void;
   /** Receives a number that the catalog lacks, after the barcode was paired with it. */
-  onAddByHand?: (setNum: string) => void;
+  onAddCustomSet?: (setNum: string) => void;
 }
 
 /** Asks for the set number of a barcode that the catalog lacks, and stores the pairing. */
-export function BarcodePairingSheet({ barcode, onPaired, onAddByHand }: BarcodePairingSheetProps) {
+export function BarcodePairingSheet({ barcode, onPaired, onAddCustomSet }: BarcodePairingSheetProps) {
   const { t } = useTranslation();
   const context = useAppContext();
   const openSheet = useOpenSheet();
@@ -71,8 +71,12 @@ export function BarcodePairingSheet({ barcode, onPaired, onAddByHand }: BarcodeP
         onChangeText={changeInput}
         onSubmitEditing={submitInput}
       />
-      {failure?.kind === 'unlisted' && onAddByHand ? (
-        <Button icon="pen" label={t('add.byHand')} onPress={() => pairBarcode(failure.setNum, onAddByHand)} />
+      {failure?.kind === 'unlisted' && onAddCustomSet ? (
+        <Button
+          icon="pen"
+          label={t('add.byHand')}
+          onPress={() => pairBarcode(failure.setNum, onAddCustomSet)}
+        />
       ) : (
         <Button label={t('add.pairing.confirm')} isBusy={savePairing.isPending} onPress={submitInput} />
       )}

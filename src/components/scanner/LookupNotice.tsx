@@ -2,22 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { formatSetNumber } from '../../domain/setNumber';
 import { Banner } from '../Banner';
 
-export type LookupProblem = { kind: 'boxCode' | 'other' } | { kind: 'unlisted'; setNum: string };
+export type LookupFailure = { kind: 'boxCode' | 'other' } | { kind: 'unlisted'; setNum: string };
 
 interface LookupNoticeProps {
-  problem: LookupProblem;
-  onAddByHand?: (setNum: string) => void;
+  failure: LookupFailure;
+  onAddCustomSet?: (setNum: string) => void;
 }
 
-export function LookupNotice({ problem, onAddByHand }: LookupNoticeProps) {
+export function LookupNotice({ failure, onAddCustomSet }: LookupNoticeProps) {
   const { t } = useTranslation();
-  if (problem.kind !== 'unlisted') {
+  if (failure.kind !== 'unlisted') {
     return (
       <Banner
         icon="barcode"
         color="info"
-        title={t(`add.notice.${problem.kind}Title`)}
-        message={t(`add.notice.${problem.kind}Message`)}
+        title={t(`add.notice.${failure.kind}Title`)}
+        message={t(`add.notice.${failure.kind}Message`)}
       />
     );
   }
@@ -25,10 +25,10 @@ export function LookupNotice({ problem, onAddByHand }: LookupNoticeProps) {
     <Banner
       icon="question-circle"
       color="info"
-      title={t('add.notice.unlistedTitle', { number: formatSetNumber(problem.setNum) })}
+      title={t('add.notice.unlistedTitle', { number: formatSetNumber(failure.setNum) })}
       message={t('add.notice.unlistedMessage')}
       actionLabel={t('add.byHand')}
-      onPress={onAddByHand && (() => onAddByHand(problem.setNum))}
+      onPress={onAddCustomSet && (() => onAddCustomSet(failure.setNum))}
     />
   );
 }

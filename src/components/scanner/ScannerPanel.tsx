@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { usePermission } from '../../hooks/usePermission';
+import { useOpenSystemSettings, usePermission } from '../../hooks/usePermission';
 import { DarkThemeScope } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -9,7 +8,7 @@ import { Card } from '../Card';
 import { IconTile, type IconName } from '../Icon';
 import { Viewfinder, type ViewfinderProps } from './Viewfinder';
 
-interface CameraProblemProps {
+interface CameraUnavailableCardProps {
   icon: IconName;
   title: string;
   message: string;
@@ -18,7 +17,14 @@ interface CameraProblemProps {
   isCompact?: boolean;
 }
 
-function CameraProblem({ icon, title, message, actionLabel, onAction, isCompact }: CameraProblemProps) {
+function CameraUnavailableCard({
+  icon,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  isCompact,
+}: CameraUnavailableCardProps) {
   return (
     <Card style={[{ alignItems: 'center', justifyContent: 'center' }, !isCompact && { minHeight: 300 }]}>
       {!isCompact && <IconTile name={icon} size={64} />}
@@ -37,12 +43,12 @@ function CameraProblem({ icon, title, message, actionLabel, onAction, isCompact 
 export function ScannerPanel(props: Pick<ViewfinderProps, 'onCode' | 'hint' | 'isCompact'>) {
   const { t } = useTranslation();
   const permissionStatus = usePermission('camera');
-  const openSettings = useAsyncAction(({ permissions }) => permissions.openSystemSettings());
+  const openSettings = useOpenSystemSettings();
   const [hasCameraError, setHasCameraError] = useState(false);
 
   if (permissionStatus === 'denied') {
     return (
-      <CameraProblem
+      <CameraUnavailableCard
         icon="camera"
         title={t('add.scanner.deniedTitle')}
         message={t('add.scanner.deniedMessage')}
@@ -54,7 +60,7 @@ export function ScannerPanel(props: Pick<ViewfinderProps, 'onCode' | 'hint' | 'i
   }
   if (hasCameraError) {
     return (
-      <CameraProblem
+      <CameraUnavailableCard
         icon="video-slash"
         title={t('add.scanner.errorTitle')}
         message={t('add.scanner.errorMessage')}

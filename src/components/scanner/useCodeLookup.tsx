@@ -11,7 +11,7 @@ import { resolveScannedCode } from '../../services/scan/resolveScannedCode';
 import { showToast } from '../../store/toastStore';
 import { useOpenSheet } from '../sheets/SheetHost';
 import { BarcodePairingSheet } from './BarcodePairingSheet';
-import { LookupNotice, type LookupProblem } from './LookupNotice';
+import { LookupNotice, type LookupFailure } from './LookupNotice';
 import { MinifigPickerSheet } from './MinifigPickerSheet';
 import { SetPickerSheet } from './SetPickerSheet';
 
@@ -21,7 +21,7 @@ interface CodeLookupHandlers {
   onMinifig: (minifig: CatalogMinifig, isPicked: boolean) => void | Promise<void>;
   onLocationLabel: (locationId: string) => void | Promise<void>;
   /** Offers "Add by hand" for a number that the catalog lacks. */
-  onAddByHand?: (setNum: string) => void;
+  onAddCustomSet?: (setNum: string) => void;
   /** Runs when a code or number gives no single result at once, so that the previous result can be cleared. */
   onUnresolved?: () => void;
 }
@@ -34,14 +34,14 @@ export function useCodeLookup({
   onSet,
   onMinifig,
   onLocationLabel,
-  onAddByHand,
+  onAddCustomSet,
   onUnresolved,
 }: CodeLookupHandlers) {
   const { t } = useTranslation();
   const context = useAppContext();
   const openSheet = useOpenSheet();
-  const reportFailure = useReportFailure('common.errors.actionFailed');
-  const [problem, setProblem] = useState<LookupProblem | null>(null);
+  const reportError = useReportFailure('common.errors.actionFailed');
+  const [failure, setFailure] = useState<LookupFailure | null>(null);
   const lastMatchRef = useRef<{ time: number; figNum?: string } | null>(null);
 
   /** A box carries several codes side by side. Those that follow a match at once must not replace it. */
@@ -62,13 +62,13 @@ export function useCodeLookup({
     context.haptics.playFeedback('success');
   }
 
-  function reportUnresolved(newProblem: LookupProblem | null = null) {
-    context.haptics.playFeedback(newProblem ? 'warning' : 'selection');
-    setProblem(newProblem);
+  function reportUnresolved(newFailure: LookupFailure | null = null) {
+    context.haptics.playFeedback(newFailure ? 'warning' : 'selection');
+    setFailure(newFailure);
     onUnresolved?.();
   }
 
-  const runHandler = (result: void | Promise<void>) => void Promise.resolve(result).catch(reportFailure);
+  const runHandler = (result: void | Promise<void>) => void Promise.resolve(result).catch(reportError);
 
   async function selectSet(sets: SetMatch[], reason: 'variants' | 'sharedBarcode') {
     if (sets[0] && sets.length === 1) {
@@ -96,13 +96,15 @@ export function useCodeLookup({
       void handleCode(barcode);
     }
     reportUnresolved();
-    openSheet(<BarcodePairingSheet barcode={barcode} onPaired={handlePaired} onAddByHand={onAddByHand} />);
+    openSheet(
+      <BarcodePairingSheet barcode={barcode} onPaired={handlePaired} onAddCustomSet={onAddCustomSet} />,
+    );
   }
 
   async function processCode(code: string) {
     const result = await resolveScannedCode(context, code);
     if (isAdjacentCode(result)) return;
-    setProblem(null);
+    setFailure(null);
     if (result.kind === 'sets') return selectSet(result.sets, 'sharedBarcode');
     if (result.kind === 'minifigs') return selectMinifig(result.minifigs);
     if (result.kind === 'locationLabel') return onLocationLabel(result.locationId);
@@ -112,7 +114,7 @@ export function useCodeLookup({
 
   async function processNumber(input: string): Promise<NumberRejection | null> {
     const result = await lookupSetNumber(context, input);
-    setProblem(null);
+    setFailure(null);
     if (result.kind === 'rejected') return result.reason;
     if (result.kind === 'sets') await selectSet(result.sets, 'variants');
     // The digits under a barcode can be typed when the camera cannot read it.
@@ -122,20 +124,25 @@ export function useCodeLookup({
   }
 
   function handleCode(code: string): Promise<void> {
-    return processCode(code).catch(reportFailure);
+    return processCode(code).catch(reportError);
   }
 
   function handleNumber(input: string): Promise<NumberRejection | null> {
     return processNumber(input).catch((error: unknown) => {
-      reportFailure(error);
+      reportError(error);
       return null;
     });
+  }
+
+  function addCustomSet(setNum: string) {
+    setFailure(null);
+    onAddCustomSet?.(setNum);
   }
 
   return {
     handleCode,
     handleNumber,
-    notice: problem && <LookupNotice problem={problem} onAddByHand={onAddByHand} />,
-    clearNotice: () => setProblem(null),
+    notice: failure && <LookupNotice failure={failure} onAddCustomSet={onAddCustomSet && addCustomSet} />,
+    clearNotice: () => setFailure(null),
   };
 }

@@ -35,7 +35,7 @@ describe('classifyScan', () => {
     expect(classifyCopies([firstCopy, secondCopy], ['first'])).toEqual({ status: 'found', item: secondCopy });
   });
 
-  test('a surplus scan does not claim a copy from another location', () => {
+  test('an extra scan does not claim a copy from another location', () => {
     expect(classifyCopies([firstCopy, cellarCopy], ['first']).status).toBe('repeated');
   });
 

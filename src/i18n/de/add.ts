@@ -13,7 +13,7 @@ export const add: Translation<typeof english> = {
   addMinifigHint: 'Eine lose oder eigene Figur',
   scanSeveral: 'Mehrere nacheinander scannen',
   scanner: {
-    hint: 'Auf den Barcode der Packung richten',
+    hint: 'Auf den Barcode der Schachtel richten',
     torch: 'Taschenlampe',
     deniedTitle: 'Kamerazugriff ist aus',
     deniedMessage:
@@ -22,19 +22,19 @@ export const add: Translation<typeof english> = {
     errorMessage: 'Vielleicht nutzt sie eine andere App.',
   },
   notice: {
-    boxCodeTitle: 'Diesen Packungscode kennen wir noch nicht',
-    boxCodeMessage: 'Scanne den Barcode der Packung und wähle dann die Figur.',
+    boxCodeTitle: 'Diesen Schachtelcode kennen wir noch nicht',
+    boxCodeMessage: 'Scanne den Barcode der Schachtel und wähle dann die Figur.',
     otherTitle: 'Das ist kein Barcode eines Sets',
-    otherMessage: 'Suche den Strichcode an der Seite oder Unterseite der Packung.',
+    otherMessage: 'Suche den Strichcode an der Seite oder Unterseite der Schachtel.',
     unlistedTitle: '{{number}} steht nicht im Katalog',
-    unlistedMessage: 'Prüfe die Nummer auf der Packung.',
+    unlistedMessage: 'Prüfe die Nummer auf der Schachtel.',
   },
   number: {
     label: 'Setnummer',
     placeholder: '75192 oder 75192-1',
     compactPlaceholder: 'Nummer eingeben',
     submit: 'Set finden',
-    required: 'Gib die Nummer auf der Packung ein.',
+    required: 'Gib die Nummer auf der Schachtel ein.',
     invalid: 'Nur Buchstaben und Ziffern, etwa 75192 oder 75192-1.',
   },
   search: {
@@ -62,7 +62,7 @@ export const add: Translation<typeof english> = {
     sharedMinifigCode: 'Dieser Code passt zu mehreren Figuren',
   },
   minifig: {
-    inside: 'In dieser Packung',
+    inside: 'In dieser Schachtel',
     notOwned: 'Fehlt dir noch',
     progress: '{{ownedCount, number}} von {{totalCount, number}} gesammelt',
     add: 'Figur hinzufügen',
@@ -70,16 +70,16 @@ export const add: Translation<typeof english> = {
   pairing: {
     title: 'Welches Set ist das?',
     message:
-      'Der Barcode {{barcode}} steht nicht im Katalog. Gib die Nummer auf der Packung ein, und Studshelf merkt sie sich.',
+      'Der Barcode {{barcode}} steht nicht im Katalog. Gib die Nummer auf der Schachtel ein, und Studshelf merkt sie sich.',
     confirm: 'Barcode merken',
     saved: 'Barcode gemerkt',
     listMessage: 'Entferne einen falschen, dann fragt der nächste Scan wieder nach der Nummer.',
     emptyTitle: 'Noch keine Barcodes',
     emptyMessage:
-      'Wenn du eine Packung scannst, die der Katalog nicht kennt, und ihre Nummer eingibst, erscheint sie hier.',
+      'Wenn du eine Schachtel scannst, die der Katalog nicht kennt, und ihre Nummer eingibst, erscheint sie hier.',
     remove: 'Barcode {{barcode}} entfernen',
     removed: 'Barcode entfernt',
-    numberLabel: 'Nummer auf der Packung',
+    numberLabel: 'Nummer auf der Schachtel',
     listTitle: 'Gemerkte Barcodes',
   },
   batch: {
@@ -96,10 +96,10 @@ export const add: Translation<typeof english> = {
     movesFrom: 'Kommt aus {{path}}',
     alreadyHere: 'Schon hier',
     remove: '{{name}} von der Liste entfernen',
-    save_one: '{{count, number}} Eintrag speichern',
-    save_other: '{{count, number}} Einträge speichern',
-    saved_one: '{{count, number}} Eintrag in {{path}} gespeichert',
-    saved_other: '{{count, number}} Einträge in {{path}} gespeichert',
+    save_one: '{{count, number}} Objekt speichern',
+    save_other: '{{count, number}} Objekte speichern',
+    saved_one: '{{count, number}} Objekt in {{path}} gespeichert',
+    saved_other: '{{count, number}} Objekte in {{path}} gespeichert',
     conflictTitle: 'Verschieben oder noch eins?',
     conflictMessage: '{{name}} hast du schon an einem anderen Ort.',
     moveFrom: 'Aus {{path}} verschieben',
@@ -114,13 +114,12 @@ export const add: Translation<typeof english> = {
     title: 'Laden-Check',
     introTitle: 'Haben wir das schon?',
     introMessage:
-      'Scanne eine Packung und sieh, wer sie hat und wer sie sich wünscht. Nichts wird gespeichert.',
+      'Scanne eine Schachtel und sieh, wer sie hat und wer sie sich wünscht. Nichts wird gespeichert.',
     notOwned: 'Das hast du noch nicht',
     notOwnedMessage: 'Es ist in keiner deiner Sammlungen.',
     wished: 'Auf der Wunschliste',
     reserved: 'Das kauft schon jemand',
     retailPrice: 'UVP',
     noPrice: 'Unbekannt',
-    added: 'Zu {{name}} hinzugefügt',
   },
 };

@@ -115,6 +115,5 @@ export const add = {
     reserved: 'Someone is buying this',
     retailPrice: 'Retail price',
     noPrice: 'Unknown',
-    added: 'Added to {{name}}',
   },
 };

@@ -22,6 +22,9 @@ export const items = {
     clearField: 'Clear: {{field}}',
     notesPlaceholder: 'A gift from Grandma, one sticker missing…',
     wishHint: 'On the wishlist, not owned yet',
+    toWishTitle: 'Move this set to the wishlist?',
+    toWishMessage: 'When you save, it loses its location and build state, and no longer counts as owned.',
+    toWishConfirm: 'Move to wishlist',
     gotItHint: 'This set is on the wishlist. Saving takes it off.',
     alreadyWished: 'Already on this wishlist',
     setNumber: 'Set number',
@@ -37,7 +40,7 @@ export const items = {
   errors: {
     amountInvalid: 'Enter an amount such as 1299.50.',
     amountNegative: 'An amount can’t be negative.',
-    amountTooPrecise: 'Use at most 2 decimals.',
+    amountTooPrecise: 'Use at most 2 decimals and no thousands separator.',
     amountTooLarge: 'An amount can be up to 9,999,999.99.',
     notesTooLong: 'Notes can have up to 5,000 characters.',
     numberRequired: 'Enter a set number.',

@@ -76,7 +76,7 @@ export const add: Translation<typeof english> = {
     emptyTitle: 'Aún no hay códigos',
     emptyMessage: 'Cuando escanees una caja que el catálogo no conoce y escribas su número, aparecerá aquí.',
     remove: 'Quitar el código {{barcode}}',
-    removed: 'Código quitado',
+    removed: 'Código eliminado',
     numberLabel: 'Número de la caja',
     listTitle: 'Códigos recordados',
   },
@@ -116,8 +116,7 @@ export const add: Translation<typeof english> = {
     notOwnedMessage: 'No está en ninguna de tus colecciones.',
     wished: 'En la lista de deseos',
     reserved: 'Alguien lo va a comprar',
-    retailPrice: 'Precio oficial',
+    retailPrice: 'PVP',
     noPrice: 'Desconocido',
-    added: 'Añadido a {{name}}',
   },
 };

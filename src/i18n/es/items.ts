@@ -25,6 +25,9 @@ export const items: Translation<typeof english> = {
     clearField: 'Borrar: {{field}}',
     notesPlaceholder: 'Regalo de la abuela, falta una pegatina…',
     wishHint: 'En la lista de deseos, aún no lo tienes',
+    toWishTitle: '¿Mover este set a la lista de deseos?',
+    toWishMessage: 'Al guardar, perderá su lugar y su estado de montaje, y dejará de contar como tuyo.',
+    toWishConfirm: 'Mover a deseos',
     gotItHint: 'Este set está en la lista de deseos. Al guardar, se quita de ella.',
     alreadyWished: 'Ya está en esta lista de deseos',
     setNumber: 'Número del set',
@@ -40,7 +43,7 @@ export const items: Translation<typeof english> = {
   errors: {
     amountInvalid: 'Escribe un importe como 1299,50.',
     amountNegative: 'El importe no puede ser negativo.',
-    amountTooPrecise: 'Usa 2 decimales como máximo.',
+    amountTooPrecise: 'Usa 2 decimales como máximo, sin separador de miles.',
     amountTooLarge: 'El importe máximo es 9.999.999,99.',
     notesTooLong: 'Las notas admiten hasta 5000 caracteres.',
     numberRequired: 'Escribe el número del set.',

@@ -2,7 +2,7 @@ import type { locations as english } from '../en/locations';
 import type { Translation } from '../types';
 
 export const locations: Translation<typeof english> = {
-  unknownLabel: 'El lugar de esta etiqueta se eliminó o pertenece a otro teléfono.',
+  unknownLabel: 'El lugar de esta etiqueta se eliminó o pertenece a otro móvil.',
   find: '¿Dónde está…?',
   locationCount_one: '{{count, number}} lugar',
   locationCount_other: '{{count, number}} lugares',
@@ -126,7 +126,7 @@ export const locations: Translation<typeof english> = {
     durability: 'Sigue funcionando aunque cambies el nombre o lo muevas.',
     scan: 'Escanear una etiqueta',
     scanHint: 'Apunta al código QR de la etiqueta',
-    cameraTip: 'La cámara de tu teléfono también abre las etiquetas.',
+    cameraTip: 'La cámara de tu móvil también abre las etiquetas.',
     notALabel: 'Ese código no es una etiqueta de Studshelf.',
     printMany: 'Imprimir etiquetas',
     print: 'Imprimir',
@@ -146,10 +146,10 @@ export const locations: Translation<typeof english> = {
     scanHint: 'Escanea o marca lo que hay aquí',
     expected: 'Debería estar aquí',
     nothingExpected: 'No hay nada registrado aquí. Escanea lo que encuentres.',
-    tickAll: 'Marcar todo',
+    markAllSeen: 'Marcar todo',
     progress: 'Encontrados: {{foundCount, number}} de {{expectedCount, number}}',
-    surplus_one: '{{count, number}} inesperado',
-    surplus_other: '{{count, number}} inesperados',
+    unexpected_one: '{{count, number}} inesperado',
+    unexpected_other: '{{count, number}} inesperados',
     finish: 'Terminar la revisión',
     resume: 'Continuar',
     scan: {
@@ -158,7 +158,7 @@ export const locations: Translation<typeof english> = {
       misplaced: 'Registrado en {{path}}',
       unowned: 'Aún no está en tus colecciones',
     },
-    allClear: 'Todo está en su lugar',
+    noDifferences: 'Todo está en su lugar',
     differences_one: '{{count, number}} diferencia por resolver',
     differences_other: '{{count, number}} diferencias por resolver',
     missing: 'Falta',
@@ -167,7 +167,7 @@ export const locations: Translation<typeof english> = {
     moveHere: 'Traer aquí',
     moveAllHere: 'Traer todo aquí',
     unassign: 'Quitar lugar',
-    unassignAll: 'Quitar de aquí todo',
+    unassignAll: 'Quitar todos',
     markFound: 'Sí que está aquí',
   },
 };

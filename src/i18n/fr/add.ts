@@ -87,7 +87,7 @@ export const add: Translation<typeof english> = {
     destination: 'Tout sera rangé ici',
     chooseLocation: 'Choisir un lieu',
     chooseLocationHint: 'Ou scannez son étiquette',
-    collectionTitle: 'Collection des nouveautés',
+    collectionTitle: 'Collection pour les ajouts',
     emptyTitle: 'Rien de scanné pour l’instant',
     emptyMessage: 'Les sets que vous avez déjà sont déplacés ici, les autres sont ajoutés.',
     new: 'Nouveau',
@@ -117,8 +117,7 @@ export const add: Translation<typeof english> = {
     notOwnedMessage: 'Il n’est dans aucune de vos collections.',
     wished: 'Dans la liste d’envies',
     reserved: 'Quelqu’un l’achète déjà',
-    retailPrice: 'Prix officiel',
+    retailPrice: 'Prix public',
     noPrice: 'Inconnu',
-    added: 'Ajouté à {{name}}',
   },
 };

@@ -33,7 +33,7 @@ export function useAddLookup(options: NewItemDefaults) {
     onMinifig: (minifig, isPicked) =>
       isPicked ? editors.openMinifig({ figNum: minifig.figNum }) : setProduct({ kind: 'minifig', minifig }),
     onLocationLabel: openLocationLink,
-    onAddByHand: (setNum) => editors.openCustomSet({ setNum }),
+    onAddCustomSet: (setNum) => editors.openCustomSet({ setNum }),
     onUnresolved: () => setProduct(null),
   });
 

@@ -65,7 +65,7 @@ function SetForm({ draft }: { draft: SetDraft }) {
           </>
         )}
         <PlacementFields hasLocation={!isWish}>
-          <WishSwitch />
+          <WishSwitch isOwned={!isNew && !draft.initialValues.isWish} />
         </PlacementFields>
         {!isWish && <OwnershipFields initialBuiltAt={item.builtAt} />}
         <NotesField />

@@ -3,21 +3,37 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
 import { SwitchRow } from '../../components/ListRow';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { parseAmountInput } from '../../domain/amountInput';
 import type { SetFormValues } from '../../domain/itemFormSchemas';
 import { useWish } from '../../hooks/useItemForms';
 
-export function WishSwitch() {
+/** `isOwned` is true for a stored, owned set, which loses its location and build state as a wish. */
+export function WishSwitch({ isOwned }: { isOwned: boolean }) {
   const { t } = useTranslation();
+  const openSheet = useOpenSheet();
   const { getValues, resetField } = useFormContext<SetFormValues>();
   const { field } = useController<SetFormValues, 'isWish'>({ name: 'isWish' });
 
-  function handleChange(isWish: boolean) {
+  function applyChange(isWish: boolean) {
     // A wish hides the amount fields, so an error in one of them would block Save invisibly.
     for (const name of ['pricePaidCents', 'ownValueCents'] as const) {
       if (parseAmountInput(getValues(name)).status === 'invalid') resetField(name);
     }
     field.onChange(isWish);
+  }
+
+  function handleChange(isWish: boolean) {
+    if (!isWish || !isOwned) return applyChange(isWish);
+    openSheet(
+      <ConfirmSheet
+        title={t('items.editor.toWishTitle')}
+        message={t('items.editor.toWishMessage')}
+        confirmLabel={t('items.editor.toWishConfirm')}
+        onConfirm={() => applyChange(true)}
+      />,
+    );
   }
 
   return (

@@ -5,7 +5,7 @@ import { QueryView } from '../../components/QueryView';
 import { SearchSheet } from '../../components/form/SearchSheet';
 import { ItemImage } from '../../components/items/ItemImage';
 import type { CatalogMinifig } from '../../domain/catalog';
-import { useCatalogMinifigSearch } from '../../hooks/useItemForms';
+import { useMinifigListingSearch } from '../../hooks/useMinifigListingSearch';
 
 interface MinifigSearchSheetProps {
   initialQuery: string;
@@ -15,7 +15,7 @@ interface MinifigSearchSheetProps {
 export function MinifigSearchSheet({ initialQuery, onSelect }: MinifigSearchSheetProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState(initialQuery);
-  const searchQuery = useCatalogMinifigSearch(query);
+  const searchQuery = useMinifigListingSearch(query);
   const hasNoMatch = query.trim() !== '' && !searchQuery.isPlaceholderData;
   return (
     <SearchSheet
@@ -38,7 +38,7 @@ export function MinifigSearchSheet({ initialQuery, onSelect }: MinifigSearchShee
           )}
         </QueryView>
       }
-      onSelect={onSelect}
+      onSelect={({ isOwned, ...minifig }) => onSelect(minifig)}
     />
   );
 }

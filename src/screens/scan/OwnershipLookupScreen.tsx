@@ -48,7 +48,7 @@ export function OwnershipLookupScreen() {
     onSet: (match) => showProduct({ kind: 'set', match }),
     onMinifig: (minifig, isPicked) => showProduct({ kind: 'minifig', minifig }, isPicked),
     onLocationLabel: openLocationLink,
-    onAddByHand: (setNum) => editors.openCustomSet({ setNum }),
+    onAddCustomSet: (setNum) => editors.openCustomSet({ setNum }),
     onUnresolved: () => setLookup(null),
   });
 

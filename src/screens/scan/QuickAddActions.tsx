@@ -2,14 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Chip, ChipRow } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/Stack';
 import { getProductSummary, type ScannedProduct } from '../../domain/batchScan';
 import { useAppContext } from '../../hooks/useAppContext';
-import { useSaveBatch } from '../../hooks/useBatchScan';
+import { useSaveBatch, useUndoBatchAdditions } from '../../hooks/useBatchScan';
 import { useCollections, useDefaultCollection } from '../../hooks/useCollections';
 import { useWishes } from '../../hooks/useOwnership';
 import { useAddToWishlist } from '../../hooks/useWishlist';
+import type { BatchAdditions } from '../../services/scan/saveBatch';
+import { spacing } from '../../theme/tokens';
 
 /** Adds or wishlists `product` with one tap. The collection that wishes for it is preselected. */
 export function QuickAddActions({ product, newItemId }: { product: ScannedProduct; newItemId: string }) {
@@ -19,15 +21,25 @@ export function QuickAddActions({ product, newItemId }: { product: ScannedProduc
   const defaultCollection = useDefaultCollection();
   const { data: wishes } = useWishes(getProductSummary(product).number);
   const saveBatch = useSaveBatch();
+  const undoAdditions = useUndoBatchAdditions();
   const addToWishlist = useAddToWishlist();
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const [isAdded, setIsAdded] = useState(false);
+  const [additions, setAdditions] = useState<BatchAdditions | null>(null);
 
   const collectionId = chosenId ?? wishes?.[0]?.collectionId ?? defaultCollection?.id;
   const collection = collections.find(({ id }) => id === collectionId);
   if (!collection || !wishes) return null;
-  if (isAdded)
-    return <Banner icon="check" color="success" title={t('add.shop.added', { name: collection.name })} />;
+  if (additions) {
+    return (
+      <Banner
+        icon="check"
+        color="success"
+        title={t('items.editor.added', { name: collection.name })}
+        actionLabel={t('common.undo')}
+        onPress={() => undoAdditions.run(additions, () => setAdditions(null))}
+      />
+    );
+  }
 
   const catalogSet = product.kind === 'set' ? product.match.catalogSet : null;
   const isWished = wishes.some((wish) => wish.collectionId === collection.id);
@@ -36,20 +48,20 @@ export function QuickAddActions({ product, newItemId }: { product: ScannedProduc
     // Fulfilling the wish removes it, which would change the preselection.
     setChosenId(collection.id);
     const entries = [{ id: newItemId, product, ownedCopy: null }];
-    saveBatch.run({ collectionId: collection.id, locationId: null, entries }, () => {
+    saveBatch.run({ collectionId: collection.id, locationId: null, entries }, (result) => {
       haptics.playFeedback('success');
-      setIsAdded(true);
+      setAdditions(result);
     });
   };
 
   return (
     <Column gap="sm">
       {collections.length > 1 && (
-        <ChipRow>
+        <Row wraps gap="none" style={{ columnGap: spacing.sm }}>
           {collections.map(({ id, name }) => (
             <Chip key={id} label={name} isSelected={id === collection.id} onPress={() => setChosenId(id)} />
           ))}
-        </ChipRow>
+        </Row>
       )}
       <Row wraps>
         {catalogSet && (

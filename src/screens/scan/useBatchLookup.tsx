@@ -82,7 +82,7 @@ export function useBatchLookup(
     onSet: (match) => handleProduct({ kind: 'set', match }),
     onMinifig: (minifig) => handleProduct({ kind: 'minifig', minifig }),
     onLocationLabel: handleLocationLabel,
-    onAddByHand: (setNum) => editors.openCustomSet({ setNum }),
+    onAddCustomSet: (setNum) => editors.openCustomSet({ setNum }),
   });
   return { entries, removeEntry, lookup };
 }

@@ -63,10 +63,10 @@ export function InstructionsButton({
   variant: 'primary' | 'secondary';
 }) {
   const { t } = useTranslation();
-  const open = useAsyncAction(openInstructions);
+  const openPage = useAsyncAction(openInstructions);
 
   function handlePress() {
-    open.run(setNum, (result) => {
+    openPage.run(setNum, (result) => {
       if (result === 'offline') showToast({ message: t('items.detail.needsConnection'), tone: 'error' });
     });
   }

@@ -70,7 +70,9 @@ function SetView({ details, nextAddParams }: { details: SetDetails; nextAddParam
     >
       {isWish ? <WishCard wish={ownedSet} /> : <PlacementCard item={ownedSet} />}
       <Row wraps align="stretch">
-        <InstructionsButton setNum={setNum} variant={isWish || nextAddParams ? 'secondary' : 'primary'} />
+        {!ownedSet.isCustom && (
+          <InstructionsButton setNum={setNum} variant={isWish || nextAddParams ? 'secondary' : 'primary'} />
+        )}
         <Button
           fills
           variant="secondary"

@@ -1,6 +1,6 @@
-import { updateItemField } from '../../database/itemEditRepository';
+import { deleteItemRows, updateItemField } from '../../database/itemEditRepository';
 import { saveOwnedMinifigs } from '../../database/ownedMinifigRepository';
-import { selectOwnedSets } from '../../database/ownedSetRepository';
+import { saveOwnedSets, selectOwnedSets } from '../../database/ownedSetRepository';
 import { selectJsonValues } from '../../database/sql';
 import type { BatchDestination, BatchEntry } from '../../domain/batchScan';
 import type { OwnedMinifig, OwnedSet } from '../../domain/item';
@@ -14,12 +14,19 @@ export interface Batch extends BatchDestination {
   entries: readonly BatchEntry[];
 }
 
+/** What `undoBatchAdditions` needs. */
+export interface BatchAdditions {
+  insertedIds: string[];
+  /** The wishlist rows that became owned sets, in their previous state. */
+  fulfilledWishes: OwnedSet[];
+}
+
 /** A set that the destination's collection wishes for fulfills that wish. */
 async function buildNewSets(
   context: AppContext,
   transaction: SqlExecutor,
   { entries, ...destination }: Batch,
-): Promise<OwnedSet[]> {
+): Promise<{ ownedSets: OwnedSet[]; wishes: OwnedSet[] }> {
   const newSets = entries.flatMap(({ id, product, ownedCopy }) => {
     if (ownedCopy || product.kind !== 'set') return [];
     const { catalogSet, ...identity } = product.match;
@@ -31,11 +38,12 @@ async function buildNewSets(
     [destination.collectionId, JSON.stringify(newSets.map(({ setNum }) => setNum))],
   );
   const wishesBySetNum = new Map(wishes.map((wish) => [wish.setNum, wish]));
-  return newSets.map((newSet) => {
+  const ownedSets = newSets.map((newSet) => {
     const wish = wishesBySetNum.get(newSet.setNum);
     wishesBySetNum.delete(newSet.setNum);
     return wish ? { ...convertWishToOwnedSet(context, wish), ...destination } : newSet;
   });
+  return { ownedSets, wishes };
 }
 
 function buildNewMinifigs(context: AppContext, { entries, ...destination }: Batch): OwnedMinifig[] {
@@ -50,15 +58,29 @@ function buildNewMinifigs(context: AppContext, { entries, ...destination }: Batc
 }
 
 /** Moves the owned copies and adds the new items, in one transaction. */
-export async function saveBatch(context: AppContext, batch: Batch): Promise<void> {
+export async function saveBatch(context: AppContext, batch: Batch): Promise<BatchAdditions> {
   const movedIds = batch.entries.filter(({ ownedCopy }) => ownedCopy).map(({ id }) => id);
-  await context.database.runTransaction(async (transaction) => {
+  const additions = await context.database.runTransaction(async (transaction) => {
     await updateItemField(transaction, movedIds, 'locationId', batch.locationId);
-    await writeOwnedSets(transaction, await buildNewSets(context, transaction, batch));
-    await saveOwnedMinifigs(transaction, buildNewMinifigs(context, batch));
+    const { ownedSets, wishes } = await buildNewSets(context, transaction, batch);
+    const minifigs = buildNewMinifigs(context, batch);
+    await writeOwnedSets(transaction, ownedSets);
+    await saveOwnedMinifigs(transaction, minifigs);
+    const wishIds = new Set(wishes.map(({ id }) => id));
+    const insertedIds = [...ownedSets, ...minifigs].map(({ id }) => id).filter((id) => !wishIds.has(id));
+    return { insertedIds, fulfilledWishes: wishes };
   });
   for (const { product, ownedCopy } of batch.entries) {
     if (!ownedCopy) context.telemetry.track(product.kind === 'set' ? 'set_added' : 'minifig_added');
   }
   await removeObsoleteNotices(context);
+  return additions;
+}
+
+/** Deletes the inserted items and restores the wishes. It does not revert moves. */
+export function undoBatchAdditions({ database }: AppContext, additions: BatchAdditions): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await deleteItemRows(transaction, additions.insertedIds);
+    await saveOwnedSets(transaction, additions.fulfilledWishes);
+  });
 }

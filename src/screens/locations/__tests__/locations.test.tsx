@@ -1,14 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { addLocation, addSet } from '../../../../test/factories';
 import { getSetLocationId, listLocationPaths } from '../../../../test/locationQueries';
 import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
+import { SAMPLE_CODES } from '../../../../test/sampleCodes';
+import { scanCode, submitSetNumber } from '../../../../test/scanning';
 import { TAB_ROLE } from '../../../components/accessibility';
 import type { OwnedSet } from '../../../domain/item';
 import { createLocationLink } from '../../../domain/locationLink';
 import { updateLocation } from '../../../services/locations/editLocations';
 
-const BONSAI_BARCODE = '5702016914719';
 const BLACKSMITH_BARCODE = '2000000213255';
 
 let context: TestContext;
@@ -28,11 +29,6 @@ async function pressControls(...labels: (string | RegExp)[]) {
 async function openLocationsTab(...labels: (string | RegExp)[]) {
   await renderApp(context.fakes);
   await pressControls('Locations', ...labels);
-}
-
-async function scanCode(code: string) {
-  await waitFor(() => expect(context.fakes.scanner.getProps()).not.toBeNull());
-  act(() => context.fakes.scanner.emitCode(code));
 }
 
 function findHeading(name: string) {
@@ -62,6 +58,15 @@ describe('browsing', () => {
 
     expect(await screen.findByText('Millennium Falcon')).toBeOnTheScreen();
     expect(screen.queryByText('Bonsai Tree')).toBeNull();
+  });
+
+  test('Unassigned is the first card', async () => {
+    await addSet(context, '75192-1');
+
+    await openLocationsTab();
+
+    const [firstCard] = await screen.findAllByLabelText(/^(Attic|Unassigned), 1 set$/);
+    expect(firstCard).toHaveAccessibleName('Unassigned, 1 set');
   });
 
   test('Find shows the full path of an item', async () => {
@@ -165,7 +170,7 @@ describe('labels', () => {
     await updateLocation(context, { id: binId, name: 'Red crate', icon: 'box' });
     await openLocationsTab('QR labels', 'Scan a label');
 
-    await scanCode(createLocationLink(binId));
+    await scanCode(context.fakes, createLocationLink(binId), 1);
 
     expect(await findHeading('Red crate')).toBeOnTheScreen();
   });
@@ -201,7 +206,7 @@ describe('checking a location', () => {
   test('a finished check shows its date on the location', async () => {
     await openAudit();
 
-    await scanCode(BONSAI_BARCODE);
+    await scanCode(context.fakes, SAMPLE_CODES.bonsaiTree);
     await screen.findByText('1 of 1 found');
     await pressControl('Finish check');
     await findHeading('Everything is in its place');
@@ -213,7 +218,7 @@ describe('checking a location', () => {
   test('one tap moves a set that is recorded elsewhere', async () => {
     const blacksmith = await addSet(context, '21325-1', { locationId: await addLocation(context, 'Cellar') });
     await openAudit();
-    await scanCode(BLACKSMITH_BARCODE);
+    await scanCode(context.fakes, BLACKSMITH_BARCODE);
     await screen.findByText('Recorded under Cellar');
 
     await pressControls(/^Bonsai Tree/, 'Finish check', 'Move here: Medieval Blacksmith');
@@ -233,8 +238,7 @@ describe('checking a location', () => {
 
   test('a typed number that nobody owns can be added', async () => {
     await openAudit();
-    await enterText('Set number', '21325');
-    fireEvent(screen.getByLabelText('Set number'), 'submitEditing');
+    await submitSetNumber('21325');
     await screen.findByText('Not in your collections yet');
 
     await pressControls('Finish check', 'Add: Medieval Blacksmith', 'Save');

@@ -28,10 +28,10 @@ export function AuditChecklist({ node, audit, expectedItems, onFinish }: AuditCh
   const { foundCount, missingItems, misplacedItems, unownedItems } = audit.report;
   const missingIds = new Set(missingItems.map(({ id }) => id));
   const expectedCount = expectedItems.length;
-  const surplusCount = misplacedItems.length + unownedItems.length;
+  const unexpectedCount = misplacedItems.length + unownedItems.length;
   const progress = joinDetails([
     t('locations.audit.progress', { foundCount, expectedCount }),
-    surplusCount > 0 && t('locations.audit.surplus', { count: surplusCount }),
+    unexpectedCount > 0 && t('locations.audit.unexpected', { count: unexpectedCount }),
   ]);
 
   return (
@@ -56,7 +56,7 @@ export function AuditChecklist({ node, audit, expectedItems, onFinish }: AuditCh
               title={t('locations.audit.expected')}
               action={
                 missingIds.size > 0
-                  ? { label: t('locations.audit.tickAll'), onPress: audit.markAllSeen }
+                  ? { label: t('locations.audit.markAllSeen'), onPress: audit.markAllSeen }
                   : undefined
               }
             />

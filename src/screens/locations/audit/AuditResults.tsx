@@ -65,7 +65,7 @@ export function AuditResults({ node, audit, onResume }: AuditResultsProps) {
           <EmptyState
             icon="check"
             iconColor="success"
-            title={t('locations.audit.allClear')}
+            title={t('locations.audit.noDifferences')}
             message={progress}
           />
         </ScrollBody>

@@ -1,13 +1,11 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useCardStyles } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
-
-/** Below this width, in units of the font size, the tiles form two columns. */
-const MIN_SINGLE_ROW_WIDTH = 350;
 
 interface TileAction {
   icon: IconName;
@@ -17,8 +15,7 @@ interface TileAction {
 
 export function ActionTiles({ actions }: { actions: readonly TileAction[] }) {
   const cardStyles = useCardStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <Row wraps align="stretch">
       {actions.map(({ icon, label, onPress }) => (

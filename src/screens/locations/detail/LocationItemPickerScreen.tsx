@@ -48,14 +48,11 @@ function ItemPicker({ node, hasUnassignedItems }: { node: LocationNode; hasUnass
               onPress={() => setIsUnassignedOnly(false)}
             />
           </Row>
-          {count > 0 ? (
-            <TextButton label={t('locations.selectNone')} onPress={selection.endSelection} />
-          ) : (
-            <TextButton
-              label={t('collection.selection.selectAll')}
-              onPress={() => selection.selectAll(filter)}
-            />
-          )}
+
+          <TextButton
+            label={t('collection.selection.selectAll')}
+            onPress={() => selection.selectAll(filter)}
+          />
         </Row>
       </Column>
       <ItemList
@@ -65,6 +62,7 @@ function ItemPicker({ node, hasUnassignedItems }: { node: LocationNode; hasUnass
         selection={{ ...selection, selectedIds }}
         selectionBar={
           <BottomBar>
+            {count > 0 && <TextButton label={t('locations.selectNone')} onPress={selection.endSelection} />}
             <Button
               label={
                 count > 0 ? t('locations.picker.confirm', { count }) : t('locations.picker.noneSelected')

@@ -30,7 +30,7 @@ export function LocationItems({
     <ItemList
       filter={{ locationId }}
       sort="location"
-      layout="grid"
+      layout={locationId === null ? 'list' : 'grid'}
       selection={selection}
       getCaption={(item) => getItemCaption(item, locationId)}
       emptyState={emptyState}

@@ -17,7 +17,7 @@ import { useLocationTree } from '../../../hooks/useLocations';
 import { describeItemCounts, joinDetails } from '../../../i18n/descriptions';
 import { NewLocationSheet } from '../edit/NewLocationSheet';
 import { useOpenLocation } from '../useOpenLocation';
-import { ShelfList } from './ShelfList';
+import { LocationCardList } from './LocationCardList';
 
 function NoLocations({ unassignedCounts, onAdd }: { unassignedCounts: ItemCounts; onAdd: () => void }) {
   const { t } = useTranslation();
@@ -88,7 +88,7 @@ function LocationsContent({ tree }: { tree: LocationTree }) {
   function renderBody() {
     if (!hasLocations)
       return <NoLocations unassignedCounts={tree.unassignedCounts} onAdd={promptNewLocation} />;
-    return query.trim() === '' ? <ShelfList tree={tree} /> : <FindResults query={query} />;
+    return query.trim() === '' ? <LocationCardList tree={tree} /> : <FindResults query={query} />;
   }
 
   return (

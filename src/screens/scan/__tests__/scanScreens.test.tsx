@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { addCollection, addLocation, addSet } from '../../../../test/factories';
-import { pressControl, renderApp } from '../../../../test/renderApp';
+import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
 import { SAMPLE_CODES } from '../../../../test/sampleCodes';
 import { advancePastRescanDelay, scanCode, submitSetNumber } from '../../../../test/scanning';
 import { listItems } from '../../../database/itemRepository';
@@ -72,6 +72,20 @@ describe('batch scan', () => {
     await pressControl('Skip');
 
     expect(await saveAndListItems('Save 1 item')).toEqual(['Bonsai Tree, Bin 3']);
+  });
+
+  test('the notice of an unlisted number is cleared once the set is added by hand', async () => {
+    await openBatchScan();
+    await submitSetNumber('99999');
+
+    await pressControl(/^99999 isn’t in the catalog/);
+    await enterText('Name', 'Lighthouse');
+    await pressControl('Save');
+    await screen.findByLabelText('Edit');
+    await pressControl('Back');
+
+    await screen.findByText('Nothing scanned yet');
+    expect(screen.queryByText('99999 isn’t in the catalog')).toBeNull();
   });
 
   test('a failed save keeps the list for a retry', async () => {
@@ -148,6 +162,18 @@ describe('shop check', () => {
     expect(await listOwnedSetsByNumber(context.database, '75192-1')).toMatchObject([
       { collectionId, buildState },
     ]);
+  });
+
+  test('Undo restores the wish that Add fulfilled', async () => {
+    const wish = await addSet(context, '75192-1', { buildState: 'wanted', isReserved: true });
+    await openShopCheck();
+    await scanCode(context.fakes, SAMPLE_CODES.millenniumFalcon);
+    await pressControl('Add');
+
+    await pressControl('Added to My Collection, Undo');
+
+    await screen.findByLabelText('Add');
+    expect(await listOwnedSetsByNumber(context.database, '75192-1')).toEqual([wish]);
   });
 
   test('adding the figure of a sealed box advances its series', async () => {

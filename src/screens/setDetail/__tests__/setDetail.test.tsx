@@ -65,7 +65,13 @@ describe('Set Detail', () => {
     );
   });
 
-  it('changes the build state in one tap, and its undo also removes the built date', async () => {
+  it('has no Instructions button for a custom set', async () => {
+    await openNewSet('10281-1', { isCustom: true });
+
+    expect(screen.queryByRole('button', { name: 'Instructions' })).toBeNull();
+  });
+
+  it('removes the automatic built date when a change of build state is undone', async () => {
     const { context, id } = await openNewSet('10281-1');
     await pressControl('Built');
     await screen.findByLabelText('Undo');

@@ -8,7 +8,7 @@ import { selectOwnedSets } from '../../../database/ownedSetRepository';
 import type { BatchEntry } from '../../../domain/batchScan';
 import type { OwnedSet } from '../../../domain/item';
 import { lookupSetNumber } from '../lookupSetNumber';
-import { saveBatch, type Batch } from '../saveBatch';
+import { saveBatch, undoBatchAdditions, type Batch } from '../saveBatch';
 
 async function buildEntry(context: TestContext, setNum: string, ownedSet?: OwnedSet): Promise<BatchEntry> {
   const result = await lookupSetNumber(context, setNum);
@@ -40,7 +40,7 @@ async function describeItems({ database }: TestContext): Promise<string[]> {
   return items.map(({ name, collectionName, locationName }) => `${name}, ${collectionName}, ${locationName}`);
 }
 
-const SAVED_ITEMS = [
+const EXPECTED_ITEMS = [
   'Bonsai Tree, Kid A, Bin 3',
   'Film Noir Detective, My Collection, Bin 3',
   'Medieval Blacksmith, My Collection, Bin 3',
@@ -51,7 +51,7 @@ test('a moved copy keeps its collection, and new items join the chosen one', asy
 
   await saveBatch(context, await prepareMixedBatch(context));
 
-  expect(await describeItems(context)).toEqual(SAVED_ITEMS);
+  expect(await describeItems(context)).toEqual(EXPECTED_ITEMS);
 });
 
 test('a new set gets its minifigure checklist', async () => {
@@ -70,7 +70,7 @@ test('saving a batch twice adds nothing the second time', async () => {
   await saveBatch(context, batch);
   await saveBatch(context, batch);
 
-  expect(await describeItems(context)).toEqual(SAVED_ITEMS);
+  expect(await describeItems(context)).toEqual(EXPECTED_ITEMS);
 });
 
 test('a wish of the chosen collection is fulfilled once, and other wishes stay', async () => {
@@ -92,11 +92,20 @@ test('a wish of the chosen collection is fulfilled once, and other wishes stay',
   ]);
 });
 
+test('an undo deletes the inserted items and keeps the moved copy', async () => {
+  const context = await createTestContext();
+  const additions = await saveBatch(context, await prepareMixedBatch(context));
+
+  await undoBatchAdditions(context, additions);
+
+  expect(await describeItems(context)).toEqual(['Bonsai Tree, Kid A, Bin 3']);
+});
+
 test.each(FAULT_MODES)('a fault (%s) saves the whole batch or none of it', async (mode) => {
   await injectEveryFault(mode, {
     prepare: prepareMixedBatch,
     perform: saveBatch,
     verify: async (context) =>
-      expect([['Bonsai Tree, Kid A, null'], SAVED_ITEMS]).toContainEqual(await describeItems(context)),
+      expect([['Bonsai Tree, Kid A, null'], EXPECTED_ITEMS]).toContainEqual(await describeItems(context)),
   });
 });

@@ -6,23 +6,23 @@ import { useOpenSheet } from '../../../components/sheets/SheetHost';
 import { countItems, type LocationTree } from '../../../domain/locationTree';
 import { spacing } from '../../../theme/tokens';
 import { ReorderSheet } from '../edit/ReorderSheet';
-import { ShelfCard, type ShelfLocation } from './ShelfCard';
+import { LocationCard, type LocationSummary } from './LocationCard';
 
 const MIN_CARD_WIDTH = 360;
 const CARD_MARGIN = spacing.md / 2;
 const LIST_PADDING = spacing.lg - CARD_MARGIN;
 
-/** Shows a card for each top-level location, and then one for the unassigned items. */
-export function ShelfList({ tree: { roots, unassignedCounts } }: { tree: LocationTree }) {
+/** Shows a card for the unassigned items, if any, and then one for each top-level location. */
+export function LocationCardList({ tree: { roots, unassignedCounts } }: { tree: LocationTree }) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const listWidth = useWindowDimensions().width - 2 * LIST_PADDING;
   const columnCount = Math.max(1, Math.floor(listWidth / MIN_CARD_WIDTH));
   const cardWidth = listWidth / columnCount - 2 * CARD_MARGIN;
 
-  const locations: ShelfLocation[] = [...roots];
+  const locations: LocationSummary[] = [...roots];
   if (countItems(unassignedCounts) > 0) {
-    locations.push({
+    locations.unshift({
       ...unassignedCounts,
       id: null,
       name: t('common.unassigned'),
@@ -38,7 +38,7 @@ export function ShelfList({ tree: { roots, unassignedCounts } }: { tree: Locatio
       keyExtractor={({ id }) => id ?? 'unassigned'}
       renderItem={({ item }) => (
         <View style={styles.cell}>
-          <ShelfCard location={item} width={cardWidth} />
+          <LocationCard location={item} width={cardWidth} />
         </View>
       )}
       ListFooterComponent={

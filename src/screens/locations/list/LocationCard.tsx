@@ -20,20 +20,20 @@ const PICTURE_SIZE = 58;
 const CARD_PADDING = 14;
 
 /** A top-level location, or "Unassigned" when `id` is null. */
-export interface ShelfLocation extends ItemCounts {
+export interface LocationSummary extends ItemCounts {
   id: string | null;
   name: string;
   icon: IconName;
   children: readonly LocationNode[];
 }
 
-interface ShelfCardProps {
-  location: ShelfLocation;
+interface LocationCardProps {
+  location: LocationSummary;
   width: number;
 }
 
 /** Shows the newest items. When they do not all fit, the last slot counts the others. */
-function ShelfPictures({ location, width }: ShelfCardProps) {
+function RecentItemPictures({ location, width }: LocationCardProps) {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const slotCount = Math.round((width - 2 * CARD_PADDING) / (PICTURE_SIZE + spacing.sm));
@@ -69,7 +69,7 @@ function ShelfPictures({ location, width }: ShelfCardProps) {
   );
 }
 
-export function ShelfCard({ location, width }: ShelfCardProps) {
+export function LocationCard({ location, width }: LocationCardProps) {
   const { t } = useTranslation();
   const cardStyles = useCardStyles();
   const styles = useStyles();
@@ -95,7 +95,7 @@ export function ShelfCard({ location, width }: ShelfCardProps) {
           </Column>
           <Icon name="chevron-right" size={12} color="textMuted" />
         </Row>
-        {countItems(location) > 0 && <ShelfPictures location={location} width={width} />}
+        {countItems(location) > 0 && <RecentItemPictures location={location} width={width} />}
       </Touchable>
       {children.length > 0 && (
         <View style={styles.chips}>
