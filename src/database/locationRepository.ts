@@ -27,18 +27,25 @@ export function saveLocations(executor: SqlExecutor, locations: readonly Locatio
   return insertRows(executor, 'locations', [...COLUMNS, 'nameKey', 'nameSortKey', 'searchText'], rows, 'id');
 }
 
-export async function loadLocationTree(executor: SqlExecutor): Promise<LocationTree> {
-  const locations = await listLocations(executor);
+/** Counts the items that are directly in each location. The null location holds the unassigned ones. */
+export function countItemsByLocation(
+  executor: SqlExecutor,
+  collectionId?: string,
+): Promise<LocationItemCounts[]> {
+  const condition = collectionId === undefined ? 'true' : 'collectionId = $collectionId';
   // Each table is counted on its own, because a covering index serves that and not the items view.
-  const itemCounts = await executor.getAll<LocationItemCounts>(
+  return executor.getAll(
     `SELECT locationId, sum(setCount) AS setCount, sum(minifigCount) AS minifigCount FROM (
-       SELECT locationId, count(*) AS setCount, 0 AS minifigCount FROM owned_sets
-       WHERE buildState <> 'wanted' GROUP BY locationId
+       SELECT locationId, count(*) AS setCount, 0 AS minifigCount FROM set_items WHERE ${condition} GROUP BY locationId
        UNION ALL
-       SELECT locationId, 0, count(*) FROM owned_minifigs GROUP BY locationId
+       SELECT locationId, 0, count(*) FROM owned_minifigs WHERE ${condition} GROUP BY locationId
      ) GROUP BY locationId`,
+    collectionId === undefined ? [] : { collectionId },
   );
-  return buildLocationTree(locations, itemCounts);
+}
+
+export async function loadLocationTree(executor: SqlExecutor): Promise<LocationTree> {
+  return buildLocationTree(await listLocations(executor), await countItemsByLocation(executor));
 }
 
 export async function hasLocation(executor: SqlExecutor, id: string): Promise<boolean> {

@@ -39,7 +39,7 @@ export async function getValueStats(
   const row = await getRequiredRow<ValueTotalsRow & Record<'monthsJson' | 'highlightsJson', string>>(
     executor,
     `WITH valued AS MATERIALIZED (
-       SELECT id, kind, year, numParts, paidCents, valueCents, isConverted, isOwnValue,
+       SELECT id, kind, year, numParts, pricePaidCents, paidCents, valueCents, isConverted, isOwnValue,
          substr(coalesce(purchaseDate, date(createdAt, ?)), 1, 7) AS month
        FROM ${valuedItems.sql}
      )
@@ -76,25 +76,16 @@ export async function countSetsByBuildState(
   return counts;
 }
 
-export async function countContainedMinifigs(executor: SqlExecutor, filter: ItemFilter): Promise<number> {
-  const { sql, parameters } = buildItemCondition(filter);
+export async function countContainedMinifigs(
+  executor: SqlExecutor,
+  collectionId: string | undefined,
+): Promise<number> {
+  // Listing the excluded sets is much faster than a join, because there are usually few of them.
   const { minifigCount } = await getRequiredRow<{ minifigCount: number }>(
     executor,
-    `SELECT total(presentCount) AS minifigCount FROM set_items i JOIN minifig_checks ON ownedSetId = i.id WHERE ${sql}`,
-    parameters,
+    `SELECT total(presentCount) AS minifigCount FROM minifig_checks
+     WHERE ownedSetId NOT IN (SELECT id FROM owned_sets WHERE buildState = 'wanted' OR collectionId <> ?)`,
+    [collectionId ?? null],
   );
   return minifigCount;
-}
-
-/** Counts only the items that are directly in a location, since a room would otherwise always win. */
-export function findFullestLocation(
-  executor: SqlExecutor,
-  filter: ItemFilter,
-): Promise<Stats['fullestLocation']> {
-  const { sql, parameters } = buildItemCondition(filter);
-  return executor.getFirst(
-    `SELECT locationId, count(*) AS itemCount FROM items i WHERE ${sql} AND locationId IS NOT NULL
-     GROUP BY locationId ORDER BY itemCount DESC LIMIT 1`,
-    parameters,
-  );
 }

@@ -12,35 +12,42 @@ export interface ValuationColumns {
   isOwnValue: number;
 }
 
+/** SQLite evaluates a subquery that refers to no item only once. */
+const TARGET_CURRENCY = '(SELECT currency FROM target)';
+
+const ESTIMATE_USD_CENTS = `(
+  SELECT iif(i.buildState = 'sealed', resaleSealedUsdCents, coalesce(resaleUsedUsdCents, resaleSealedUsdCents))
+  FROM catalog.sets INDEXED BY sets_with_resale
+  WHERE i.kind = 'set' AND setNum = i.number AND coalesce(resaleSealedUsdCents, resaleUsedUsdCents) NOT NULL
+)`;
+
+function selectRate(currency: string): string {
+  return `(SELECT unitsPerEur FROM catalog.exchange_rates WHERE currency = ${currency})`;
+}
+
+function convertAmount(cents: string, currency: string): string {
+  const factor = `${selectRate(TARGET_CURRENCY)} / ${selectRate(currency)}`;
+  return `iif(${currency} = ${TARGET_CURRENCY}, ${cents}, CAST(${cents} * (${factor}) + 0.5 AS INTEGER))`;
+}
+
 /**
  * The only implementation of the valuation rules. Returns a subquery of the items that match `filter`, with
  * their amounts in `currency`. The used resale estimate applies to every set that is not sealed.
  */
 export function buildValuedItemsQuery(filter: ItemFilter, currency: string): SqlCondition {
   const condition = buildItemCondition(filter);
-  const getFactor = (sourceCurrency: string) => `iif(${sourceCurrency} = target.currency, 1.0,
-    target.unitsPerEur / (SELECT unitsPerEur FROM catalog.exchange_rates WHERE currency = ${sourceCurrency}))`;
-  const convert = (cents: string, sourceCurrency: string) =>
-    `CAST(round(${cents} * ${getFactor(sourceCurrency)}) AS INTEGER)`;
-  const estimateUsdCents = `(
-    SELECT iif(i.buildState = 'sealed', resaleSealedUsdCents, coalesce(resaleUsedUsdCents, resaleSealedUsdCents))
-    FROM catalog.sets WHERE setNum = i.number AND i.kind = 'set'
+  const sql = `(
+    SELECT i.*, i.currency <> ${TARGET_CURRENCY} AS isConverted, i.ownValueCents IS NOT NULL AS isOwnValue,
+      ${convertAmount('i.pricePaidCents', 'i.currency')} AS paidCents,
+      ${convertAmount(ESTIMATE_USD_CENTS, "'USD'")} AS estimateCents,
+      iif(i.ownValueCents IS NULL, ${convertAmount(ESTIMATE_USD_CENTS, "'USD'")}, ${convertAmount('i.ownValueCents', 'i.currency')}) AS valueCents
+    FROM items i WHERE ${condition.sql}
+    -- LIMIT stops SQLite from flattening the subquery, which would recompute each amount at every use.
+    LIMIT -1 OFFSET 0
   )`;
   return {
-    sql: `(
-      SELECT i.*, i.currency <> target.currency AS isConverted, i.ownValueCents IS NOT NULL AS isOwnValue,
-        ${convert('i.pricePaidCents', 'i.currency')} AS paidCents,
-        ${convert(estimateUsdCents, "'USD'")} AS estimateCents,
-        CASE WHEN i.ownValueCents IS NOT NULL THEN ${convert('i.ownValueCents', 'i.currency')}
-          ELSE ${convert(estimateUsdCents, "'USD'")} END AS valueCents
-      FROM (
-        SELECT ? AS currency, (SELECT unitsPerEur FROM catalog.exchange_rates WHERE currency = ?) AS unitsPerEur
-      ) target CROSS JOIN items i
-      WHERE ${condition.sql}
-      -- LIMIT stops SQLite from flattening the subquery, which would recompute each amount at every use.
-      LIMIT -1 OFFSET 0
-    )`,
-    parameters: [currency, currency, ...condition.parameters],
+    sql: `(WITH target (currency) AS (SELECT ?) SELECT * FROM ${sql})`,
+    parameters: [currency, ...condition.parameters],
   };
 }
 
@@ -80,6 +87,7 @@ const TOTAL_EXPRESSIONS = {
   totalPaidCents: 'paidCents',
   totalValueCents: 'valueCents',
   unvaluedItemCount: 'valueCents IS NULL',
+  unconvertedPriceCount: 'paidCents IS NULL AND pricePaidCents IS NOT NULL',
   approximatePaidCount: 'paidCents IS NOT NULL AND isConverted',
   approximateValueCount: 'valueCents IS NOT NULL AND (isConverted OR NOT isOwnValue)',
   comparableCount: 'paidCents + valueCents IS NOT NULL',
@@ -113,6 +121,7 @@ export function toValueTotals(row: ValueTotalsRow, currency: string): ValueTotal
     value: toAmount(row.totalValueCents, row.approximateValueCount),
     gain: row.comparableCount > 0 ? gain : null,
     unvaluedItemCount: row.unvaluedItemCount,
+    unconvertedPriceCount: row.unconvertedPriceCount,
   };
 }
 

@@ -10,6 +10,18 @@ export type SetIdentity = Pick<
 
 const ITEM_DEFAULTS = { locationId: null, pricePaidCents: null, ownValueCents: null, notes: '' } as const;
 
+/** A set as it leaves the shop. */
+const SET_DEFAULTS = {
+  buildState: 'sealed',
+  builtAt: null,
+  condition: 'new',
+  hasInstructions: true,
+  hasBox: true,
+  purchaseDate: null,
+  isFavorite: false,
+  isReserved: false,
+} as const;
+
 export function getCatalogSetIdentity({
   setNum,
   name,
@@ -25,24 +37,12 @@ export function getCustomSetIdentity(setNum: string, name: string): SetIdentity 
   return { setNum, isCustom: true, name, year: null, themeId: null, numParts: null, imageUrl: null };
 }
 
-/** The defaults describe a set as it leaves the shop. */
 export function buildOwnedSet(
   identity: SetIdentity,
   fields: Pick<OwnedSet, RequiredFields> & Partial<OwnedSet>,
 ): OwnedSet {
-  return {
-    ...ITEM_DEFAULTS,
-    buildState: 'sealed',
-    builtAt: null,
-    condition: 'new',
-    hasInstructions: true,
-    hasBox: true,
-    purchaseDate: null,
-    isFavorite: false,
-    isReserved: false,
-    ...identity,
-    ...fields,
-  };
+  // Object.assign is faster than spreads here, which matters for a large import.
+  return Object.assign({ ...ITEM_DEFAULTS }, SET_DEFAULTS, identity, fields);
 }
 
 export function buildOwnedMinifig(

@@ -21,6 +21,8 @@ export type AccentHex = (typeof ACCENT_HEXES)[number];
 /** The key in `layoutByCollection` of the view that shows every collection. */
 export const ALL_COLLECTIONS_KEY = 'all';
 
+export const FALLBACK_CURRENCY = 'USD';
+
 export interface SettingsDefaults {
   language: Language;
   currency: string;

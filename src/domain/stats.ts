@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import type { OwnedBuildState } from './item';
 import type { ItemSummary } from './itemList';
+import { countItems, type LocationItemCounts } from './locationTree';
 import type { Valuation, ValueTotals } from './valuation';
 
 const MILESTONE_TARGETS = { sets: [10, 50, 100, 250, 500], pieces: [10_000, 50_000] } as const;
@@ -70,6 +71,17 @@ export function selectNextMilestone(milestones: readonly Milestone[]): Milestone
   return milestones
     .filter((milestone) => !isMilestoneReached(milestone))
     .sort((left, right) => right.current / right.target - left.current / left.target)[0];
+}
+
+/** `directCounts` exclude descendants, since a room would otherwise always win. */
+export function selectFullestLocation(directCounts: readonly LocationItemCounts[]): Stats['fullestLocation'] {
+  let fullest: Stats['fullestLocation'] = null;
+  for (const counts of directCounts) {
+    const itemCount = countItems(counts);
+    if (counts.locationId !== null && itemCount > (fullest?.itemCount ?? 0))
+      fullest = { locationId: counts.locationId, itemCount };
+  }
+  return fullest;
 }
 
 /** Turns ascending monthly sums into running totals, from 0 in the month before the first to `currentMonth`. */

@@ -28,6 +28,8 @@ export interface ValueTotals {
   /** Covers only the items that have both a price paid and a value; null when there is none. */
   gain: Gain | null;
   unvaluedItemCount: number;
+  /** The prices paid that `paid` omits because their currency has no exchange rate. */
+  unconvertedPriceCount: number;
 }
 
 export function calculateGain(paid: DisplayAmount | null, value: DisplayAmount | null): Gain | null {

@@ -5,7 +5,7 @@ import { loadStats } from '../services/stats/loadStats';
 import { useUserDataQuery } from './useDatabase';
 import { useSetting } from './useSettings';
 
-export function useStats(filter: ItemFilter) {
+export function useStats(filter: Pick<ItemFilter, 'collectionId'>) {
   const currency = useSetting('currency');
   return useUserDataQuery(['stats', filter, currency], (context) => loadStats(context, filter, currency), {
     subscribed: useIsFocused(),

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ItemCounts } from '../domain/locationTree';
 import { formatSetNumber } from '../domain/setNumber';
+import type { ValueTotals } from '../domain/valuation';
 
 /** Joins the parts that are present with the separator of a subtitle line. */
 export function joinDetails(parts: readonly (string | number | null | undefined | false)[]): string {
@@ -31,4 +32,16 @@ export function describeSet(t: TFunction, { setNum, themeName, year, numParts }:
     year,
     numParts && t('common.pieceCount', { count: numParts }),
   ]);
+}
+
+/** Says what the totals leave out. It is empty when they are complete. */
+export function describeOmissions(
+  t: TFunction,
+  { unvaluedItemCount, unconvertedPriceCount }: ValueTotals,
+): string {
+  const sentences = [
+    unvaluedItemCount > 0 && t('stats.unvalued', { count: unvaluedItemCount }),
+    unconvertedPriceCount > 0 && t('stats.unconverted', { count: unconvertedPriceCount }),
+  ];
+  return sentences.filter(Boolean).join(' ');
 }

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { parseSettings, selectLanguage, type Settings } from '../domain/settings';
+import { FALLBACK_CURRENCY, parseSettings, selectLanguage, type Settings } from '../domain/settings';
 import type { Services } from '../platform/Services';
 
 export const SETTINGS_STORAGE_KEY = 'settings';
@@ -27,7 +27,7 @@ export function createSettingsStore({
   settingsStorage,
 }: Pick<Services, 'device' | 'settingsStorage'>): SettingsStore {
   const { languageCodes, currencyCode } = device.getLocale();
-  const defaults = { language: selectLanguage(languageCodes), currency: currencyCode ?? 'USD' };
+  const defaults = { language: selectLanguage(languageCodes), currency: currencyCode ?? FALLBACK_CURRENCY };
   const { setState, ...store } = createStore<Settings>(() => parseSettings({}, defaults));
 
   return {

@@ -83,12 +83,14 @@ CREATE TABLE minifig_barcodes (
   PRIMARY KEY (barcode, figNum)
 ) STRICT, WITHOUT ROWID;
 
-CREATE TABLE exchange_rates (currency TEXT PRIMARY KEY, unitsPerEur REAL NOT NULL CHECK (unitsPerEur > 0)) STRICT`;
+CREATE TABLE exchange_rates (currency TEXT PRIMARY KEY, unitsPerEur REAL NOT NULL CHECK (unitsPerEur > 0)) STRICT, WITHOUT ROWID`;
 
 /** Created after the rows are complete, which is faster than maintaining them row by row. */
 export const CATALOG_INDEXES = `
 CREATE INDEX sets_by_search_name ON sets (searchName);
 CREATE INDEX sets_by_theme ON sets (themeId, year DESC, numberSortKey, numParts, setNum);
+CREATE INDEX sets_with_resale ON sets (setNum, resaleSealedUsdCents, resaleUsedUsdCents)
+  WHERE coalesce(resaleSealedUsdCents, resaleUsedUsdCents) NOT NULL;
 CREATE INDEX minifigs_by_search_name ON minifigs (searchName);
 CREATE INDEX set_minifigs_by_figure ON set_minifigs (figNum);
 CREATE INDEX theme_ancestors_by_theme ON theme_ancestors (themeId)`;

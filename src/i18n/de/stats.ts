@@ -14,8 +14,10 @@ export const stats: Translation<typeof english> = {
   approximateCollectionValue: 'Sammlungswert, ca.',
   paidAmount: 'Bezahlt {{amount}}',
   gainLabel: 'Gewinn oder Verlust: {{gain}}',
-  unvalued_one: '{{count, number}} Objekt hat keinen Wert.',
-  unvalued_other: '{{count, number}} Objekte haben keinen Wert.',
+  unvalued_one: '{{count, number}} Objekt ohne Wertangabe.',
+  unvalued_other: '{{count, number}} Objekte ohne Wertangabe.',
+  unconverted_one: 'Für {{count, number}} Preis fehlt der Wechselkurs.',
+  unconverted_other: 'Für {{count, number}} Preise fehlt der Wechselkurs.',
   noAmounts: 'Trage bei einem Set Preis oder eigenen Wert ein, um den Verlauf zu sehen.',
   valueChartLabel:
     'Diagramm: Von {{start}} bis {{end}} stieg der Wert auf {{value}} und der bezahlte Betrag auf {{paid}}.',

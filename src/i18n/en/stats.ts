@@ -11,8 +11,10 @@ export const stats = {
   approximateCollectionValue: 'Collection value, approx.',
   paidAmount: 'Paid {{amount}}',
   gainLabel: 'Gain or loss: {{gain}}',
-  unvalued_one: '{{count, number}} item has no value.',
-  unvalued_other: '{{count, number}} items have no value.',
+  unvalued_one: '{{count, number}} item has no known value.',
+  unvalued_other: '{{count, number}} items have no known value.',
+  unconverted_one: '{{count, number}} price has no exchange rate.',
+  unconverted_other: '{{count, number}} prices have no exchange rate.',
   noAmounts: 'Enter a price or your own value for a set to see the chart.',
   valueChartLabel:
     'Chart: from {{start}} to {{end}}, the value grew to {{value}} and the amount paid to {{paid}}.',

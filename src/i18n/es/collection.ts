@@ -19,7 +19,7 @@ export const collection: Translation<typeof english> = {
   sortTitle: 'Ordenar por',
   sortedBy: 'Ordenar por: {{sort}}',
   sorts: {
-    dateAdded: 'Fecha de alta',
+    dateAdded: 'Recientes',
     name: 'Nombre',
     number: 'Número',
     year: 'Año',
@@ -42,7 +42,7 @@ export const collection: Translation<typeof english> = {
     done: 'Colección eliminada',
   },
   find: {
-    placeholder: 'Busca un set, figura o lugar',
+    placeholder: 'Set, figura o lugar',
     shopCheck: 'Comprobar una caja en la tienda',
     locations: 'Lugares',
     items: 'En todas tus colecciones',

@@ -14,8 +14,10 @@ export const stats: Translation<typeof english> = {
   approximateCollectionValue: 'Valeur approx. de la collection',
   paidAmount: 'Payé {{amount}}',
   gainLabel: 'Gain ou perte : {{gain}}',
-  unvalued_one: '{{count, number}} article n’a pas de valeur.',
-  unvalued_other: '{{count, number}} articles n’ont pas de valeur.',
+  unvalued_one: '{{count, number}} article non évalué.',
+  unvalued_other: '{{count, number}} articles non évalués.',
+  unconverted_one: '{{count, number}} prix n’a pas de taux de change.',
+  unconverted_other: '{{count, number}} prix n’ont pas de taux de change.',
   noAmounts: 'Saisissez le prix ou votre valeur d’un set pour voir le graphique.',
   valueChartLabel:
     'Graphique : de {{start}} à {{end}}, la valeur a atteint {{value}} et le montant payé {{paid}}.',

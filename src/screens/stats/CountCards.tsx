@@ -6,6 +6,7 @@ import { IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { DonutChart } from '../../components/charts/DonutChart';
 import type { Stats } from '../../domain/stats';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useFormatters } from '../../hooks/useSettings';
 import { CHART_COLORS, radius, spacing } from '../../theme/tokens';
 
@@ -17,6 +18,7 @@ export function CountTiles({
 }: Pick<Stats, 'totals' | 'containedMinifigCount'>) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   const tiles = [
     { icon: 'cubes', color: 'accentText', label: t('stats.sets'), count: totals.setCount },
     { icon: 'puzzle-piece', color: 'info', label: t('stats.pieces'), count: totals.pieceCount },
@@ -38,7 +40,7 @@ export function CountTiles({
         >
           <IconTile name={icon} color={color} />
           <Column gap="none">
-            <AppText variant="heading">{formatNumber(count)}</AppText>
+            <AppText variant={isNarrow ? 'bodyStrong' : 'heading'}>{formatNumber(count)}</AppText>
             <AppText variant="caption" color="textMuted">
               {label}
             </AppText>
@@ -86,7 +88,7 @@ export function BuildStateCard({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '28%', gap: spacing.sm, padding: spacing.md },
+  tile: { flexGrow: 1, minWidth: 76, gap: spacing.sm, padding: spacing.md },
   chartCard: {
     flexDirection: 'row',
     flexWrap: 'wrap',

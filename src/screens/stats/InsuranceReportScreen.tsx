@@ -11,7 +11,7 @@ import { BottomBar, Screen, ScrollBody } from '../../components/Screen';
 import { useValueTotals } from '../../hooks/useItems';
 import { usePrintInventory, useScopeName } from '../../hooks/useReports';
 import { useFormatters } from '../../hooks/useSettings';
-import { describeItemCounts } from '../../i18n/descriptions';
+import { describeItemCounts, describeOmissions } from '../../i18n/descriptions';
 import type { ScreenProps } from '../../navigation/types';
 
 export function InsuranceReportScreen({ route: { params: filter } }: ScreenProps<'InsuranceReport'>) {
@@ -39,11 +39,7 @@ export function InsuranceReportScreen({ route: { params: filter } }: ScreenProps
               <ListRow
                 icon="coins"
                 title={t('stats.value')}
-                subtitle={
-                  totals.unvaluedItemCount > 0
-                    ? t('stats.unvalued', { count: totals.unvaluedItemCount })
-                    : undefined
-                }
+                subtitle={describeOmissions(t, totals)}
                 value={formatAmount(totals.value)}
               />
               <SwitchRow

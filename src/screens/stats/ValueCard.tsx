@@ -9,7 +9,7 @@ import { roundMoney } from '../../domain/money';
 import type { Stats } from '../../domain/stats';
 import type { Gain } from '../../domain/valuation';
 import { useFormatters } from '../../hooks/useSettings';
-import { joinDetails } from '../../i18n/descriptions';
+import { describeOmissions, joinDetails } from '../../i18n/descriptions';
 import { spacing } from '../../theme/tokens';
 
 type ValueCardProps = Pick<Stats, 'totals' | 'valueHistory'>;
@@ -60,7 +60,7 @@ function ValueHistory({ totals, valueHistory }: ValueCardProps) {
 }
 
 export function ValueCard(props: ValueCardProps) {
-  const { paid, value, gain, unvaluedItemCount } = props.totals;
+  const { paid, value, gain } = props.totals;
   const { t } = useTranslation();
   const { formatAmount, formatRoundedMoney } = useFormatters();
   const hasAmounts = paid.cents + value.cents > 0;
@@ -75,10 +75,10 @@ export function ValueCard(props: ValueCardProps) {
         </Row>
         <AppText variant="display">{formatRoundedMoney(value)}</AppText>
         <AppText variant="caption" color="textMuted">
-          {hasAmounts
+          {hasAmounts || props.totals.unconvertedPriceCount > 0
             ? joinDetails([
                 paid.cents > 0 && t('stats.paidAmount', { amount: formatAmount(roundMoney(paid)) }),
-                unvaluedItemCount > 0 && t('stats.unvalued', { count: unvaluedItemCount }),
+                describeOmissions(t, props.totals),
               ])
             : t('stats.noAmounts')}
         </AppText>

@@ -21,7 +21,7 @@ export function YearStory({ year, summary }: { year: number; summary: YearSummar
   const counts = [
     { count: addedSetCount, label: t('stats.year.setsAdded', { count: addedSetCount }) },
     { count: builtSetCount, label: t('stats.year.setsBuilt', { count: builtSetCount }) },
-  ];
+  ].filter(({ count }) => count > 0);
   const bars = addedSetCountByMonth.map((count, index) => ({
     count,
     label: formatMonth(toCalendarDate(new Date(year, index))),

@@ -1,18 +1,18 @@
 import { countSetsByRootTheme, listItems } from '../../database/itemRepository';
-import {
-  countContainedMinifigs,
-  countSetsByBuildState,
-  findFullestLocation,
-  getValueStats,
-} from '../../database/statsRepository';
+import { countItemsByLocation } from '../../database/locationRepository';
+import { countContainedMinifigs, countSetsByBuildState, getValueStats } from '../../database/statsRepository';
 import { getItemValuation } from '../../database/valuationRepository';
 import type { ItemFilter } from '../../domain/itemList';
-import { accumulateValues, type Stats } from '../../domain/stats';
+import { accumulateValues, selectFullestLocation, type Stats } from '../../domain/stats';
 import { getToday, type AppContext } from '../AppContext';
 
 const TOP_THEME_COUNT = 5;
 
-export function loadStats(context: AppContext, filter: ItemFilter, currency: string): Promise<Stats> {
+export function loadStats(
+  context: AppContext,
+  filter: Pick<ItemFilter, 'collectionId'>,
+  currency: string,
+): Promise<Stats> {
   const utcOffsetMinutes = -context.getCurrentTime().getTimezoneOffset();
   return context.database.runExclusive(async (executor) => {
     const { totals, monthlyValues, highlightReferences } = await getValueStats(
@@ -33,10 +33,10 @@ export function loadStats(context: AppContext, filter: ItemFilter, currency: str
       totals,
       highlights,
       valueHistory: accumulateValues(monthlyValues, getToday(context).slice(0, 7)),
-      containedMinifigCount: await countContainedMinifigs(executor, filter),
+      containedMinifigCount: await countContainedMinifigs(executor, filter.collectionId),
       setCountByBuildState: await countSetsByBuildState(executor, filter),
       topThemes: (await countSetsByRootTheme(executor, filter)).slice(0, TOP_THEME_COUNT),
-      fullestLocation: await findFullestLocation(executor, filter),
+      fullestLocation: selectFullestLocation(await countItemsByLocation(executor, filter.collectionId)),
     };
   });
 }

@@ -6,7 +6,7 @@ import type { DisplayAmount } from '../../../domain/money';
 import { formatSetNumber } from '../../../domain/setNumber';
 import type { ValueTotals } from '../../../domain/valuation';
 import { getTranslator } from '../../../i18n';
-import { describeItemCounts, joinDetails } from '../../../i18n/descriptions';
+import { describeItemCounts, describeOmissions, joinDetails } from '../../../i18n/descriptions';
 import { createFormatters } from '../../../i18n/formatters';
 import { getToday, type AppContext } from '../../AppContext';
 import type { Inventory } from './loadInventory';
@@ -103,7 +103,7 @@ export function renderInventory(
     </div>
     <p class="legend muted">
       ${t('reports.insurance.legend', { currency, catalogDate: formatLongDate(inventory.catalogUpdatedAt) })}
-      ${totals.unvaluedItemCount > 0 && t('stats.unvalued', { count: totals.unvaluedItemCount })}
+      ${describeOmissions(t, totals)}
     </p>`;
 
   const tableHeader = html`<thead>

@@ -63,6 +63,21 @@ describe('stats', () => {
     });
   });
 
+  test('a price without an exchange rate is counted and left out of the total', async () => {
+    await addSet(context, 'A-1', { pricePaidCents: 10_000, currency: 'AED' });
+
+    expect((await loadAllStats()).totals).toMatchObject({ paid: { cents: 0 }, unconvertedPriceCount: 1 });
+  });
+
+  test('the fullest location is the one with the most items directly in it', async () => {
+    const locationId = await addLocation(context, 'Attic > Bin 3');
+    await addSet(context, 'A-1', { locationId });
+    await addMinifig(context, 'Pilot', { locationId });
+    await addSet(context, 'B-1', { locationId: await addLocation(context, 'Attic') });
+
+    expect((await loadAllStats()).fullestLocation).toEqual({ locationId, itemCount: 2 });
+  });
+
   test('the value history accumulates by purchase date, or else by date added', async () => {
     await addSet(context, 'A-1', { purchaseDate: '2026-03-15', pricePaidCents: 100, ownValueCents: 300 });
     await addSet(context, 'B-1', { createdAt: '2026-07-15T12:00:00.000Z', pricePaidCents: 50 });
