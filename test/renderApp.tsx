@@ -33,9 +33,13 @@ function expectLabelledControls(): void {
   expect(unlabelledControls.map(({ props }) => Object.keys(props).join())).toEqual([]);
 }
 
-/** Waits for the one visible control with this accessibility label, and presses it. */
+/** Waits for the one visible, enabled control with this accessibility label, and presses it. */
 export async function pressControl(label: string | RegExp): Promise<void> {
-  const control = await screen.findByLabelText(label);
+  const control = await waitFor(() => {
+    const element = screen.getByLabelText(label);
+    expect(element).toBeEnabled();
+    return element;
+  });
   expectLabelledControls();
   fireEvent.press(control);
 }

@@ -1,4 +1,5 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { createThemedStyles, useTheme } from '../theme/ThemeContext';
 import type { ColorName } from '../theme/palettes';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
@@ -33,6 +34,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -40,7 +42,13 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={isBusy ? undefined : () => onPress()}
-      style={[styles.button, styles[variant], fills && styles.filling, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        fills && styles.filling,
+        isNarrow && styles.contentSized,
+        style,
+      ]}
     >
       {isBusy ? <ActivityIndicator color={colors[color]} /> : icon && <Icon name={icon} color={color} />}
       <AppText variant="bodyStrong" color={color} isCentered style={styles.label}>
@@ -119,6 +127,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.button,
   },
   filling: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  // The Row then wraps before a long word overflows.
+  contentSized: { flexBasis: 'auto' },
   label: { fontSize: 16 },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.buttonBorder },

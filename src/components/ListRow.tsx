@@ -55,7 +55,11 @@ function RowContent({
           )}
         </View>
         {!!value && (
-          <AppText variant="label" color="textMuted" numberOfLines={2}>
+          <AppText
+            variant={subtitle ? 'labelStrong' : 'label'}
+            color={subtitle ? 'text' : 'textMuted'}
+            numberOfLines={2}
+          >
             {value}
           </AppText>
         )}

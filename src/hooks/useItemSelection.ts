@@ -24,6 +24,9 @@ export function useItemSelection(): ItemSelection {
     startSelection: () => setSelectedIds(new Set()),
     endSelection: useCallback(() => setSelectedIds(null), []),
     toggleItem,
-    selectAll: (filter) => loadIds.run(filter, (ids) => setSelectedIds(new Set(ids))),
+    selectAll: (filter) =>
+      loadIds.run(filter, (ids) =>
+        setSelectedIds((previousIds) => new Set([...(previousIds ?? []), ...ids])),
+      ),
   };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { countSetsByRootTheme, listItems } from '../database/itemRepository';
 import { getValueTotals } from '../database/valuationRepository';
 import type { ItemFilter, ItemSort } from '../domain/itemList';
@@ -13,8 +14,10 @@ export function usePagedItems(filter: ItemFilter, sort: ItemSort) {
 
 /** For a short list, such as the copies of one set or the pictures on a card. */
 export function useItems(filter: ItemFilter, sort: ItemSort, limit = -1, offset = 0) {
-  return useUserDataQuery(['items', filter, sort, limit, offset], ({ database }) =>
-    listItems(database, filter, sort, { offset, limit }),
+  return useUserDataQuery(
+    ['items', filter, sort, limit, offset],
+    ({ database }) => listItems(database, filter, sort, { offset, limit }),
+    { subscribed: useIsFocused() },
   );
 }
 
@@ -26,7 +29,9 @@ export function useRootThemeCounts(filter: ItemFilter) {
 
 export function useValueTotals(filter: ItemFilter) {
   const currency = useSetting('currency');
-  return useUserDataQuery(['valueTotals', filter, currency], ({ database }) =>
-    getValueTotals(database, filter, currency),
+  return useUserDataQuery(
+    ['valueTotals', filter, currency],
+    ({ database }) => getValueTotals(database, filter, currency),
+    { subscribed: useIsFocused() },
   );
 }

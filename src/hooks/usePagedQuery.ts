@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import type { PageRange } from '../database/itemRepository';
 import { ITEM_PAGE_SIZE } from '../domain/itemList';
@@ -24,5 +25,7 @@ export function usePagedQuery<Row>(
       page.length < limit ? undefined : { offset: offset + limit, limit: limit * 2 },
     select: flattenPages<Row>,
     placeholderData: keepPreviousData,
+    // A hidden list refetches when it returns, so that a write does not wait for it.
+    subscribed: useIsFocused(),
   });
 }

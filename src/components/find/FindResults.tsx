@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ItemSummary } from '../../domain/itemList';
 import { searchLocations } from '../../domain/locationTree';
@@ -28,6 +28,10 @@ export function FindResults({ query }: { query: string }) {
   const { data: collections = [] } = useCollections();
   const locations = searchLocations(tree?.nodes ?? [], searchQuery, MAX_LOCATION_RESULT_COUNT);
 
+  // An action must never apply to selected items that the new query hides.
+  const { endSelection } = selection;
+  useEffect(endSelection, [endSelection, searchQuery]);
+
   function getCaption({ locationId, collectionName }: ItemSummary) {
     const path = locationId === null ? t('common.unassigned') : tree?.nodesById.get(locationId)?.path;
     return {
@@ -36,24 +40,25 @@ export function FindResults({ query }: { query: string }) {
     };
   }
 
-  const header = (
+  const locationResults = locations.length > 0 && (
+    <Column style={{ paddingBottom: spacing.md }}>
+      <SectionHeader title={t('collection.find.locations')} />
+      <RowGroup>
+        {locations.map((location) => (
+          <ListRow
+            key={location.id}
+            icon={location.icon}
+            title={location.path}
+            subtitle={describeItemCounts(t, location)}
+            onPress={() => navigation.navigate('LocationDetail', { locationId: location.id })}
+          />
+        ))}
+      </RowGroup>
+    </Column>
+  );
+
+  const itemsHeader = (
     <Column style={{ paddingBottom: spacing.xs }}>
-      {locations.length > 0 && (
-        <>
-          <SectionHeader title={t('collection.find.locations')} />
-          <RowGroup>
-            {locations.map((location) => (
-              <ListRow
-                key={location.id}
-                icon={location.icon}
-                title={location.path}
-                subtitle={describeItemCounts(t, location)}
-                onPress={() => navigation.navigate('LocationDetail', { locationId: location.id })}
-              />
-            ))}
-          </RowGroup>
-        </>
-      )}
       <SectionHeader
         title={t('collection.find.items')}
         action={{ label: t('common.select'), onPress: selection.startSelection }}
@@ -67,7 +72,8 @@ export function FindResults({ query }: { query: string }) {
       sort="name"
       layout="list"
       selection={selection}
-      header={header}
+      header={locationResults}
+      itemsHeader={itemsHeader}
       getCaption={getCaption}
       emptyState={
         <EmptyState

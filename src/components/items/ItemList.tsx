@@ -33,6 +33,8 @@ interface ItemListProps {
   /** Replaces the default actions of selection mode. */
   selectionBar?: ReactNode;
   header?: ReactNode;
+  /** Follows `header`, and only when there are items. */
+  itemsHeader?: ReactNode;
   emptyState: ReactNode;
   /** The default caption is the name of the item's location. */
   getCaption?: (item: ItemSummary) => ItemCaption;
@@ -40,7 +42,8 @@ interface ItemListProps {
 
 /** The one list of owned sets and loose minifigures: paged, as a grid or as rows, with multi-select. */
 export function ItemList(props: ItemListProps) {
-  const { filter, sort, layout, selection, selectionBar, header, emptyState, getCaption } = props;
+  const { filter, sort, layout, selection, selectionBar, header, itemsHeader, emptyState, getCaption } =
+    props;
   const { t } = useTranslation();
   const { haptics } = useAppContext();
   const { width } = useWindowDimensions();
@@ -92,7 +95,12 @@ export function ItemList(props: ItemListProps) {
         keyExtractor={({ id }) => id}
         getItemType={() => layout}
         renderItem={renderItem}
-        ListHeaderComponent={<View style={styles.inset}>{header}</View>}
+        ListHeaderComponent={
+          <View style={styles.inset}>
+            {header}
+            {items.length > 0 && itemsHeader}
+          </View>
+        }
         ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
         onEndReached={() => {
           if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -16,20 +17,14 @@ import {
   type ItemViewProps,
 } from './itemPresentation';
 
-/** Below this width, in units of the font size, the badge shows only its icon. */
-const MIN_WIDTH_FOR_BADGE_LABEL = 360;
-
 /** A longer caption, such as a full path, takes the room of the badge's label. */
 const MAX_SHORT_CAPTION_LENGTH = 20;
 
 export const ItemRow = memo(function ItemRow(props: ItemViewProps) {
   const { item, caption, captionIcon, isSelected } = props;
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isBadgeCompact =
-    isSelected !== undefined ||
-    caption.length > MAX_SHORT_CAPTION_LENGTH ||
-    width / fontScale < MIN_WIDTH_FOR_BADGE_LABEL;
+  const isNarrow = useIsNarrowScreen();
+  const isBadgeCompact = isSelected !== undefined || caption.length > MAX_SHORT_CAPTION_LENGTH || isNarrow;
   return (
     <Touchable {...getItemTouchableProps(t, props)} style={styles.row}>
       {isSelected !== undefined && <CheckIndicator isChecked={isSelected} />}

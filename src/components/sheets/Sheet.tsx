@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -12,6 +12,7 @@ import { AppText } from '../AppText';
 import { useSheetControls } from './SheetHost';
 
 const TIMING = { duration: 220 };
+const DOUBLE_TAP_INTERVAL_MS = 300;
 const DISMISS_DISTANCE = 80;
 
 interface SheetProps {
@@ -40,12 +41,20 @@ export function Sheet({
   const { isClosing, isTopmost, closeSheet, removeSheet } = useSheetControls();
   const offset = useSharedValue(height);
 
+  const [isOpening, setIsOpening] = useState(true);
+
   function dismissSheet() {
     closeSheet();
     onDismiss?.();
   }
 
   useBackButton(isTopmost ? dismissSheet : null);
+
+  // The backdrop is disabled at first, or the second tap of a double tap would close the sheet again.
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsOpening(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, []);
 
   // A sheet that another one covers slides away, and returns when that one closes.
   useEffect(() => offset.set(withTiming(isTopmost ? 0 : height, TIMING)), [isTopmost, height, offset]);
@@ -75,6 +84,7 @@ export function Sheet({
         <Pressable
           role="button"
           accessibilityLabel={t('common.close')}
+          disabled={isOpening}
           onPress={dismissSheet}
           style={styles.backdrop}
         />

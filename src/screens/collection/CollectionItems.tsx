@@ -31,10 +31,16 @@ export function CollectionItems({ collectionId, itemCount }: CollectionItemsProp
   const layoutKey = collectionId ?? ALL_COLLECTIONS_KEY;
   const layout = layoutByCollection[layoutKey] ?? getDefaultLayout(itemCount);
 
+  function changeFilter(filter: ItemFilter) {
+    // An action must never apply to selected items that the filter hides.
+    selection.endSelection();
+    setChipFilter(filter);
+  }
+
   const header = (
     <>
       <BackupReminder />
-      <FilterChips collectionId={collectionId} filter={chipFilter} onChange={setChipFilter} />
+      <FilterChips collectionId={collectionId} filter={chipFilter} onChange={changeFilter} />
       <CollectionToolbar
         sort={sort}
         layout={layout}
@@ -64,7 +70,7 @@ export function CollectionItems({ collectionId, itemCount }: CollectionItemsProp
             <Button
               variant="secondary"
               label={t('collection.clearFilters')}
-              onPress={() => setChipFilter({})}
+              onPress={() => changeFilter({})}
             />
           </EmptyState>
         }

@@ -114,6 +114,16 @@ describe('multi-select', () => {
     await waitFor(() => expect(screen.getAllByLabelText(/, Crate 1, /)).toHaveLength(2));
   });
 
+  test('changing the filter ends the selection', async () => {
+    await renderApp(context.fakes);
+    fireEvent(await screen.findByLabelText(/^Bonsai Tree/), 'longPress');
+    await screen.findByText('1 selected');
+
+    await pressControl('Sealed');
+
+    await waitUntilHidden('1 selected');
+  });
+
   test('a deletion that began with a long press can be undone', async () => {
     await renderApp(context.fakes);
     fireEvent(await screen.findByLabelText(/^Bonsai Tree/), 'longPress');

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildCatalogBundle,
   buildSetRecord,
@@ -61,7 +61,7 @@ it('checks a recent catalog only on "Check now", with progress and a result', as
   expect(fetchManifest).not.toHaveBeenCalled();
 
   await pressControl('Check now');
-  await pressControl('Check now');
+  fireEvent.press(screen.getByLabelText('Check now'));
   expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
   await finishDownload();
 
