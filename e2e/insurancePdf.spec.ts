@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { extractText } from 'unpdf';
 import { AppDriver, matchPrefix } from './support/AppDriver';
+import { chooseFile } from './support/fileTransfers';
 import { openPreview } from './support/openPreview';
 import { printDownloadedDocument } from './support/printDownloadedDocument';
 
@@ -27,8 +28,11 @@ test('the PDF of two sets has their rows and totals, and markup in a name stays 
   await openPreview(page);
   await app.press('Import or restore');
   await app.press(matchPrefix('Import a list'));
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), app.press('Choose a file')]);
-  await fileChooser.setFiles({ name: 'sets.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  await chooseFile(app, 'Choose a file', {
+    name: 'sets.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(csv),
+  });
   await app.press(/^Import 2/);
   await app.getText(/Undo/).waitFor();
   await openPreview(page);

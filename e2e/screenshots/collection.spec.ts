@@ -5,7 +5,7 @@ defineTour('first run', {}, async ({ app, t, capture }) => {
   await capture('onboarding');
   await app.press(t('onboarding.importOrRestore'));
   await capture('onboarding-import-or-restore');
-  await app.page.mouse.click(10, 10);
+  await app.getControl(t('common.close')).click({ position: { x: 10, y: 10 } });
   await app.press(t('onboarding.skip'));
   await capture('collection-empty');
 });

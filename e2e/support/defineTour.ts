@@ -28,6 +28,14 @@ const VARIANTS = (['light', 'dark'] as const)
   )
   .filter(({ name }) => new RegExp(process.env.SCREENSHOT_VARIANTS ?? 'en-390').test(name));
 
+/** The screenshots that the README shows. They are also written to docs/screenshots. */
+const README_SCREENSHOTS = [
+  'dark-en-390/collection-grid',
+  'dark-en-390/locations',
+  'light-en-390/set-detail',
+  'light-en-390/stats',
+];
+
 interface Tour {
   app: AppDriver;
   page: Page;
@@ -56,6 +64,8 @@ export function defineTour(
             .every(({ complete }) => complete),
         );
         await page.screenshot({ path: `build/screenshots/${variantName}/${name}.png` });
+        if (README_SCREENSHOTS.includes(`${variantName}/${name}`))
+          await page.screenshot({ path: `docs/screenshots/${name}.png` });
         expect
           .soft(await page.locator('body').innerText(), `Unresolved text in ${name}`)
           .not.toMatch(/{{|\bundefined\b|\bNaN\b/);
