@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { AppDriver } from './support/AppDriver';
+import { chooseFile, downloadFile } from './support/fileTransfers';
 import { openPreview } from './support/openPreview';
 
 /** The offsets of the width and the height in a PNG file's IHDR chunk. */
@@ -20,9 +21,7 @@ async function importWishlist(app: AppDriver, setCount: number): Promise<void> {
 
   await app.press('Import or restore');
   await app.press(/^Import a list/);
-  const pendingChooser = app.page.waitForEvent('filechooser');
-  await app.press('Choose a file');
-  await (await pendingChooser).setFiles({ name: 'wishlist.xml', mimeType: 'text/xml', buffer });
+  await chooseFile(app, 'Choose a file', { name: 'wishlist.xml', mimeType: 'text/xml', buffer });
   await app.press(/^Import \d+ items?$/);
   await app.getControl(/^Undo/).waitFor();
 }
@@ -31,7 +30,7 @@ for (const { setCount, shareLabel } of [
   { setCount: 1, shareLabel: 'Share picture' },
   { setCount: 60, shareLabel: 'Share picture 1 of 6' },
 ]) {
-  test(`shares a legible picture of a gift list of ${setCount}, offline`, async ({ page }, testInfo) => {
+  test(`shares a legible picture of a gift list of ${setCount}, offline`, async ({ page }) => {
     const app = new AppDriver(page);
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await openPreview(page, { offline: true });
@@ -41,12 +40,8 @@ for (const { setCount, shareLabel } of [
     await app.press('Wishlist');
     await app.press('Share gift list');
     await app.press('Preview');
-    const pendingDownload = page.waitForEvent('download');
-    await app.press(shareLabel);
-    const picturePath = testInfo.outputPath('gift-list.png');
-    await (await pendingDownload).saveAs(picturePath);
+    const picture = fs.readFileSync(await downloadFile(app, shareLabel));
 
-    const picture = fs.readFileSync(picturePath);
     const width = picture.readUInt32BE(PNG_WIDTH_OFFSET);
     expect(width).toBeGreaterThanOrEqual(340);
     expect(picture.readUInt32BE(PNG_HEIGHT_OFFSET) / width).toBeLessThan(MAX_ASPECT_RATIO);

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { buildWorkbook } from '../../test/importFixtures';
 import { matchPrefix, type AppDriver } from '../support/AppDriver';
 import { defineTour } from '../support/defineTour';
+import { chooseFile } from '../support/fileTransfers';
 
 const WORKBOOK = buildWorkbook({
   Sets: [
@@ -29,18 +30,14 @@ async function openImport(app: AppDriver, t: TFunction): Promise<void> {
   await app.press(matchPrefix(t('onboarding.import')));
 }
 
-async function pickFile(app: AppDriver, label: string, name: string, content: string | Uint8Array) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.press(label);
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+function createFile(name: string, content: string | Uint8Array) {
+  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
 }
 
 defineTour('import', {}, async ({ app, page, t, capture }) => {
   await openImport(app, t);
   await capture('import-start');
-  await pickFile(app, t('importExport.import.chooseFile'), 'My bricks.xlsx', WORKBOOK);
+  await chooseFile(app, t('importExport.import.chooseFile'), createFile('My bricks.xlsx', WORKBOOK));
   await app.getControl(t('importExport.import.answerFirst')).waitFor();
   await capture('import-question');
   await page.getByRole('radio').first().click();
@@ -59,6 +56,9 @@ defineTour('import', {}, async ({ app, page, t, capture }) => {
   await app.press(t('importExport.import.confirm', { count: 9 }));
   await app.getText(t('importExport.import.report.title')).waitFor();
   await capture('import-report');
+  await app.press(t('importExport.import.report.undo'));
+  await capture('import-undo');
+  await app.press(t('importExport.import.report.keep'));
   await app.press(t('importExport.import.report.view'));
   await app.getText('Bonsai Tree').waitFor();
 });
@@ -66,16 +66,19 @@ defineTour('import', {}, async ({ app, page, t, capture }) => {
 defineTour('import of other files', {}, async ({ app, t, capture }) => {
   const chooseAnotherLabel = t('importExport.import.chooseAnotherFile');
   await openImport(app, t);
-  await pickFile(
+  await chooseFile(
     app,
     t('importExport.import.chooseFile'),
-    'sets.csv',
-    Buffer.from('Set;Ort\n10281;Küche', 'latin1'),
+    createFile('sets.csv', Buffer.from('Set;Ort\n10281;Küche', 'latin1')),
   );
   await capture('import-refused');
-  await pickFile(app, chooseAnotherLabel, 'lijst.csv', 'Naam,Doosnummer\nBonsai,10281\nSmid,21325');
+  await chooseFile(
+    app,
+    chooseAnotherLabel,
+    createFile('lijst.csv', 'Naam,Doosnummer\nBonsai,10281\nSmid,21325'),
+  );
   await capture('import-no-number-column');
-  await pickFile(app, chooseAnotherLabel, 'Wanted.xml', WANT_LIST);
+  await chooseFile(app, chooseAnotherLabel, createFile('Wanted.xml', WANT_LIST));
   await capture('import-want-list');
 });
 

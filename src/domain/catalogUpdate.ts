@@ -5,9 +5,6 @@ export const MAX_UNCOMPRESSED_BUNDLE_BYTES = 300_000_000;
 
 const UPDATE_INTERVAL_MS = 7 * 24 * 60 * 60 * 1_000;
 
-/** Receives the completed fraction, from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
-
 export type CatalogFailureReason =
   'offline' | 'unreachable' | 'timeout' | 'serverError' | 'corrupt' | 'tooLarge' | 'storage';
 

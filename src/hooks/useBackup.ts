@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAppState } from '../database/appStateRepository';
 import { getUserDataCounts } from '../database/userDataRepository';
+import type { ProgressListener } from '../domain/progress';
 import type { AppContext } from '../services/AppContext';
 import { createBackup, type BackupRequest } from '../services/backup/createBackup';
 import {
@@ -11,7 +12,6 @@ import {
   type StagedRestore,
 } from '../services/backup/restoreBackup';
 import { UNDO_FILE_KEY } from '../services/backup/restoreRecovery';
-import type { ProgressListener } from '../services/backup/writeBackupFile';
 import { useUserDataMutation, useUserDataQuery } from './useDatabase';
 import { useFormatters, useSetting } from './useSettings';
 

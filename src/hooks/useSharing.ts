@@ -21,7 +21,7 @@ export function useShareText(createText: TextFactory) {
   const shareText = useAsyncAction(async (context) => context.sharing.shareText(await createText(context)));
   const copyText = useAsyncAction(async (context) => {
     await context.sharing.copyText(await createText(context));
-    showToast({ message: t('explore.sharing.copied') });
+    showToast({ message: t('sharing.copied') });
   });
   return { shareText, copyText };
 }

@@ -1,10 +1,10 @@
 import type { CatalogManifest } from '../api/types';
+import type { ProgressListener } from '../domain/progress';
 import type { TelemetryEventName, TelemetryProperties } from '../domain/telemetry';
 
 export interface CatalogClient {
   fetchManifest: () => Promise<CatalogManifest>;
-  /** `onProgress` receives the downloaded fraction, from 0 to 1. */
-  downloadBundle: (url: string, onProgress: (fraction: number) => void) => Promise<Uint8Array>;
+  downloadBundle: (url: string, onProgress: ProgressListener) => Promise<Uint8Array>;
 }
 
 export interface Telemetry {

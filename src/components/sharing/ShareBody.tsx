@@ -1,5 +1,6 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useSharePicture, useShareText, type TextFactory } from '../../hooks/useSharing';
 import { AppText } from '../AppText';
 import { Button, IconButton } from '../Button';
@@ -19,16 +20,16 @@ function Pager({ pageIndex, pageCount, onChange }: PagerProps) {
     <Row justify="center" gap="lg">
       <IconButton
         icon="chevron-left"
-        accessibilityLabel={t('explore.sharing.previousPage')}
+        accessibilityLabel={t('sharing.previousPage')}
         isDisabled={pageIndex === 0}
         onPress={() => onChange(pageIndex - 1)}
       />
       <AppText variant="bodyStrong" accessibilityLiveRegion="polite">
-        {t('explore.sharing.page', { pageNumber: pageIndex + 1, pageCount })}
+        {t('sharing.page', { pageNumber: pageIndex + 1, pageCount })}
       </AppText>
       <IconButton
         icon="chevron-right"
-        accessibilityLabel={t('explore.sharing.nextPage')}
+        accessibilityLabel={t('sharing.nextPage')}
         isDisabled={pageIndex === pageCount - 1}
         onPress={() => onChange(pageIndex + 1)}
       />
@@ -38,22 +39,23 @@ function Pager({ pageIndex, pageCount, onChange }: PagerProps) {
 
 function TextActions({ createText }: { createText: TextFactory }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const { shareText, copyText } = useShareText(createText);
   return (
     <Row wraps align="stretch">
       <Button
         fills
         variant="secondary"
-        icon="comment-alt"
-        label={t('explore.sharing.shareText')}
+        icon={isNarrow ? undefined : 'comment-alt'}
+        label={t('sharing.shareText')}
         isBusy={shareText.isPending}
         onPress={() => shareText.run()}
       />
       <Button
         fills
         variant="secondary"
-        icon="copy"
-        label={t('explore.sharing.copyText')}
+        icon={isNarrow ? undefined : 'copy'}
+        label={t('sharing.copyText')}
         onPress={() => copyText.run()}
       />
     </Row>
@@ -92,8 +94,8 @@ export function ShareBody({
           icon="share-alt"
           label={
             hasPages
-              ? t('explore.sharing.sharePage', { pageNumber: pageIndex + 1, pageCount })
-              : t('explore.sharing.sharePicture')
+              ? t('sharing.sharePage', { pageNumber: pageIndex + 1, pageCount })
+              : t('sharing.sharePicture')
           }
           isBusy={sharePicture.isPending}
           // The system's share sheet takes one file, so each share advances to the next page.

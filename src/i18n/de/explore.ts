@@ -2,23 +2,13 @@ import type { explore as english } from '../en/explore';
 import type { Translation } from '../types';
 
 export const explore: Translation<typeof english> = {
-  sharing: {
-    sharePicture: 'Bild teilen',
-    sharePage: 'Bild {{pageNumber}} von {{pageCount}} teilen',
-    shareText: 'Text teilen',
-    copyText: 'Kopieren',
-    copied: 'Kopiert',
-    page: 'Bild {{pageNumber}} von {{pageCount}}',
-    previousPage: 'Vorheriges Bild',
-    nextPage: 'Nächstes Bild',
-  },
   subtitle: 'Alle Themen, auch offline',
   search: {
     placeholder: 'Im Katalog suchen',
     sets: 'Sets',
     noResultTitle: 'Nicht im Katalog',
     noResultMessage: 'Kein Set passt zu „{{query}}“. Versuche es mit der Nummer oder weniger Wörtern.',
-    addByHand: 'Von Hand hinzufügen',
+    addCustomSet: 'Von Hand hinzufügen',
     truncated: 'Das sind die besten {{resultCount}} Treffer. Ein weiteres Wort grenzt sie ein.',
   },
   themes: {
@@ -48,8 +38,8 @@ export const explore: Translation<typeof english> = {
   },
   queue: {
     title: 'Bauliste',
-    waiting_one: '{{count, number}} Set wartet',
-    waiting_other: '{{count, number}} Sets warten',
+    setCount_one: '{{count, number}} Set wartet',
+    setCount_other: '{{count, number}} Sets warten',
     emptyTitle: 'Nichts zu bauen',
     emptyMessage: 'Versiegelte und zerlegte Sets reihen sich hier ein.',
     pick: 'Wähl eins für mich',

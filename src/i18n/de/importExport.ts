@@ -21,11 +21,6 @@ export const importExport: Translation<typeof english> = {
     confirm_other: '{{count, number}} Objekte importieren',
     nothingToImport: 'Nichts zu importieren',
     answerFirst: 'Beantworte erst die Frage',
-    counts: {
-      ownedSetCount: 'Sets',
-      wishlistSetCount: 'Wünsche',
-      minifigCount: 'Minifiguren',
-    },
     entries: 'Ansehen, was dazukommt',
     entriesTitle: 'Das kommt dazu',
     newCollections: 'Neue Sammlungen: {{names}}',

@@ -9,6 +9,7 @@ import { locations } from './locations';
 import { onboarding } from './onboarding';
 import { reports } from './reports';
 import { settings } from './settings';
+import { sharing } from './sharing';
 import { stats } from './stats';
 import { wishlist } from './wishlist';
 
@@ -24,6 +25,7 @@ export const de = {
   onboarding,
   reports,
   settings,
+  sharing,
   stats,
   wishlist,
 };

@@ -2,7 +2,7 @@ import type { onboarding as english } from '../en/onboarding';
 import type { Translation } from '../types';
 
 export const onboarding: Translation<typeof english> = {
-  tagline: 'Wisse, was du hast und wo es steht.',
+  tagline: 'Sieh, was du hast und wo es steht.',
   privacy: 'Kein Konto. Alles bleibt auf deinem Handy.',
   addFirstSet: 'Erstes Set hinzufügen',
   importOrRestore: 'Import oder Backup',

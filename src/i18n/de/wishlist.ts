@@ -30,7 +30,7 @@ export const wishlist: Translation<typeof english> = {
   favorite: 'Favorit',
   favoriteHint: 'Steht auf der Geschenkliste ganz oben',
   reserved: 'Das kauft schon jemand',
-  reservedHint: 'Bleibt von der Geschenkliste weg',
+  reservedHint: 'Erscheint nicht auf der Geschenkliste',
   alreadyOwned: 'Schon vorhanden',
   ownedIn: 'Schon in {{name}}',
   remove: 'Von der Wunschliste nehmen',

@@ -1,21 +1,11 @@
 export const explore = {
-  sharing: {
-    sharePicture: 'Share picture',
-    sharePage: 'Share picture {{pageNumber}} of {{pageCount}}',
-    shareText: 'Share text',
-    copyText: 'Copy text',
-    copied: 'Copied',
-    page: 'Picture {{pageNumber}} of {{pageCount}}',
-    previousPage: 'Previous picture',
-    nextPage: 'Next picture',
-  },
   subtitle: 'Every theme, offline',
   search: {
     placeholder: 'Search the catalog',
     sets: 'Sets',
     noResultTitle: 'Not in the catalog',
     noResultMessage: 'No set matches “{{query}}”. Try its number or fewer words.',
-    addByHand: 'Add by hand',
+    addCustomSet: 'Add by hand',
     truncated: 'These are the best {{resultCount}} matches. Add a word to narrow them down.',
   },
   themes: {
@@ -45,8 +35,8 @@ export const explore = {
   },
   queue: {
     title: 'Build queue',
-    waiting_one: '{{count, number}} set waiting',
-    waiting_other: '{{count, number}} sets waiting',
+    setCount_one: '{{count, number}} set waiting',
+    setCount_other: '{{count, number}} sets waiting',
     emptyTitle: 'Nothing waiting',
     emptyMessage: 'Sealed and disassembled sets line up here.',
     pick: 'Pick one for me',

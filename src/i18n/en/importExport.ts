@@ -18,11 +18,6 @@ export const importExport = {
     confirm_other: 'Import {{count, number}} items',
     nothingToImport: 'Nothing to import',
     answerFirst: 'Answer the question first',
-    counts: {
-      ownedSetCount: 'Sets',
-      wishlistSetCount: 'Wishlist',
-      minifigCount: 'Minifigures',
-    },
     entries: 'See what will be added',
     entriesTitle: 'Will be added',
     newCollections: 'New collections: {{names}}',

@@ -2,23 +2,13 @@ import type { explore as english } from '../en/explore';
 import type { Translation } from '../types';
 
 export const explore: Translation<typeof english> = {
-  sharing: {
-    sharePicture: 'Compartir imagen',
-    sharePage: 'Compartir imagen {{pageNumber}} de {{pageCount}}',
-    shareText: 'Enviar texto',
-    copyText: 'Copiar',
-    copied: 'Copiado',
-    page: 'Imagen {{pageNumber}} de {{pageCount}}',
-    previousPage: 'Imagen anterior',
-    nextPage: 'Imagen siguiente',
-  },
   subtitle: 'Todos los temas, sin conexión',
   search: {
     placeholder: 'Buscar en el catálogo',
     sets: 'Sets',
     noResultTitle: 'No está en el catálogo',
     noResultMessage: 'Ningún set coincide con «{{query}}». Prueba con su número o con menos palabras.',
-    addByHand: 'Añadir a mano',
+    addCustomSet: 'Añadir a mano',
     truncated: 'Estos son los {{resultCount}} mejores resultados. Añade una palabra para afinar.',
   },
   themes: {
@@ -48,8 +38,8 @@ export const explore: Translation<typeof english> = {
   },
   queue: {
     title: 'Por montar',
-    waiting_one: '{{count, number}} set en espera',
-    waiting_other: '{{count, number}} sets en espera',
+    setCount_one: '{{count, number}} set en espera',
+    setCount_other: '{{count, number}} sets en espera',
     emptyTitle: 'Nada en espera',
     emptyMessage: 'Aquí aparecen los sets sellados y desmontados.',
     pick: 'Elige por mí',

@@ -2,8 +2,8 @@ import type { onboarding as english } from '../en/onboarding';
 import type { Translation } from '../types';
 
 export const onboarding: Translation<typeof english> = {
-  tagline: 'Qué tienes y dónde está, de un vistazo.',
-  privacy: 'Sin cuenta. Todo se queda en tu móvil.',
+  tagline: 'Qué tienes y dónde está.',
+  privacy: 'Sin cuenta. Todo en tu móvil.',
   addFirstSet: 'Añade tu primer set',
   importOrRestore: 'Importar o restaurar',
   import: 'Importar una lista',

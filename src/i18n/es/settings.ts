@@ -16,7 +16,7 @@ export const settings: Translation<typeof english> = {
   import: 'Importar',
   export: 'Exportar',
   catalogAndPrivacy: 'Catálogo y privacidad',
-  analytics: 'Compartir uso anónimo',
+  analytics: 'Enviar datos de uso anónimos',
   analyticsHint: 'Funciones usadas y tipos de error. Nunca tu colección.',
   catalog: {
     title: 'Catálogo',
@@ -47,7 +47,7 @@ export const settings: Translation<typeof english> = {
     version: 'Versión {{version}}',
     privacyTitle: 'Tu colección se queda en este dispositivo',
     privacyMessage:
-      'Sin cuenta y sin subir nada. La app solo se conecta para el catálogo, las imágenes y, si lo permites, el uso anónimo.',
+      'Sin cuenta y sin subir nada. La app solo se conecta para el catálogo, las imágenes y, si lo permites, los datos de uso anónimos.',
     credits: 'Créditos',
     catalogCredit: 'Sets, minifiguras e imágenes',
     centralBank: 'Banco Central Europeo',

@@ -2,23 +2,13 @@ import type { explore as english } from '../en/explore';
 import type { Translation } from '../types';
 
 export const explore: Translation<typeof english> = {
-  sharing: {
-    sharePicture: 'Partager l’image',
-    sharePage: 'Partager l’image {{pageNumber}} sur {{pageCount}}',
-    shareText: 'En texte',
-    copyText: 'Copier',
-    copied: 'Copié',
-    page: 'Image {{pageNumber}} sur {{pageCount}}',
-    previousPage: 'Image précédente',
-    nextPage: 'Image suivante',
-  },
   subtitle: 'Tous les thèmes, hors ligne',
   search: {
     placeholder: 'Chercher dans le catalogue',
     sets: 'Sets',
     noResultTitle: 'Absent du catalogue',
     noResultMessage: 'Aucun set ne correspond à « {{query}} ». Essayez son numéro ou moins de mots.',
-    addByHand: 'Ajouter à la main',
+    addCustomSet: 'Ajouter à la main',
     truncated: 'Voici les {{resultCount}} meilleurs résultats. Ajoutez un mot pour affiner.',
   },
   themes: {
@@ -48,8 +38,8 @@ export const explore: Translation<typeof english> = {
   },
   queue: {
     title: 'À monter',
-    waiting_one: '{{count, number}} set en attente',
-    waiting_other: '{{count, number}} sets en attente',
+    setCount_one: '{{count, number}} set en attente',
+    setCount_other: '{{count, number}} sets en attente',
     emptyTitle: 'Rien en attente',
     emptyMessage: 'Les sets scellés et démontés apparaissent ici.',
     pick: 'Choisir pour moi',

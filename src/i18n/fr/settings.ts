@@ -16,7 +16,7 @@ export const settings: Translation<typeof english> = {
   import: 'Importer',
   export: 'Exporter',
   catalogAndPrivacy: 'Catalogue et confidentialité',
-  analytics: 'Partager l’usage anonyme',
+  analytics: 'Statistiques d’usage anonymes',
   analyticsHint: 'Fonctions utilisées et types d’erreur. Jamais votre collection.',
   catalog: {
     title: 'Catalogue',
@@ -47,7 +47,7 @@ export const settings: Translation<typeof english> = {
     version: 'Version {{version}}',
     privacyTitle: 'Votre collection reste sur cet appareil',
     privacyMessage:
-      'Ni compte ni envoi. L’app ne se connecte que pour le catalogue, les images et, si vous l’acceptez, l’usage anonyme.',
+      'Ni compte ni envoi. L’app ne se connecte que pour le catalogue, les images et, si vous l’acceptez, des statistiques anonymes.',
     credits: 'Crédits',
     catalogCredit: 'Sets, figurines et images',
     centralBank: 'Banque centrale européenne',

@@ -58,7 +58,7 @@ export const wishlist: Translation<typeof english> = {
     defaultTitleFor: 'Idées de cadeaux pour {{name}}',
     showPrices: 'Afficher les prix en magasin',
     selection: 'Sélection : {{selectedCount, number}} sur {{setCount, number}}',
-    selectAll: 'Tout choisir',
+    selectAll: 'Tout cocher',
     selectNone: 'Tout décocher',
     reserved_one: '{{count, number}} set est omis, car quelqu’un l’achète',
     reserved_other: '{{count, number}} sets sont omis, car quelqu’un les achète',

@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button, TextButton } from '../../components/Button';
+import { HeroCard } from '../../components/Card';
+import { CountGrid } from '../../components/CountGrid';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/Headers';
+import { ProgressState } from '../../components/ProgressState';
 import { QueryView } from '../../components/QueryView';
 import { BottomBar, Screen, ScrollBody } from '../../components/Screen';
 import { useCreateBackup, useLastBackupText, useUserDataCounts } from '../../hooks/useBackup';
@@ -11,8 +14,6 @@ import { useSetting } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/types';
 import type { BackupRequest, BackupResult } from '../../services/backup/createBackup';
 import { BackupProblem } from './BackupProblem';
-import { BackupProgress } from './BackupProgress';
-import { UserDataSummary } from './UserDataSummary';
 
 function BackupPreview({ onStart }: { onStart: (destination: BackupRequest['destination']) => void }) {
   const { t } = useTranslation();
@@ -30,7 +31,9 @@ function BackupPreview({ onStart }: { onStart: (destination: BackupRequest['dest
               title={t('backup.introTitle')}
               message={t('backup.introMessage')}
             />
-            <UserDataSummary counts={counts} />
+            <HeroCard>
+              <CountGrid counts={counts} />
+            </HeroCard>
             <Banner
               icon="history"
               color={hasBackup ? 'success' : 'warning'}
@@ -55,7 +58,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
 
   function renderBody() {
     if (createBackup.isPending)
-      return <BackupProgress title={t('backup.writing')} fraction={createBackup.fraction} />;
+      return <ProgressState title={t('backup.writing')} fraction={createBackup.fraction} />;
     switch (outcome.status) {
       case 'idle':
       case 'cancelled':

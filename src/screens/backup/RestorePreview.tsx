@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button, TextButton } from '../../components/Button';
+import { HeroCard } from '../../components/Card';
+import { CountGrid } from '../../components/CountGrid';
 import { EmptyState } from '../../components/EmptyState';
 import { BottomBar, ScrollBody } from '../../components/Screen';
 import { countAllItems, countUserData } from '../../domain/backupFormat';
 import { useUserDataCounts } from '../../hooks/useBackup';
 import { useFormatters } from '../../hooks/useSettings';
 import type { StagedRestore } from '../../services/backup/restoreBackup';
-import { UserDataSummary } from './UserDataSummary';
 
 interface RestorePreviewProps {
   staged: StagedRestore;
@@ -33,7 +34,9 @@ export function RestorePreview({ staged: { backup, isUndo }, onConfirm, onCancel
           }
           message={t(isUndo ? 'backup.restore.undoMessage' : 'backup.restore.previewMessage')}
         />
-        <UserDataSummary counts={countUserData(backup.data)} />
+        <HeroCard>
+          <CountGrid counts={countUserData(backup.data)} />
+        </HeroCard>
         {currentItemCount > 0 && (
           <Banner
             icon="exclamation-triangle"

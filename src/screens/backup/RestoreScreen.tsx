@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, TextButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/Headers';
+import { ProgressState } from '../../components/ProgressState';
 import { BottomBar, Screen, ScrollBody } from '../../components/Screen';
 import { useCanUndoRestore, useRestoreBackup, useStageRestore } from '../../hooks/useBackup';
 import type { ScreenProps } from '../../navigation/types';
 import type { RestoreResult, StagedRestore, StagingResult } from '../../services/backup/restoreBackup';
 import { showToast } from '../../store/toastStore';
 import { BackupProblem } from './BackupProblem';
-import { BackupProgress } from './BackupProgress';
 import { RestorePreview } from './RestorePreview';
 
 type Outcome = StagingResult | RestoreResult | { status: 'idle' | 'cancelled' | 'failed' };
@@ -38,9 +38,9 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
 
   function renderBody() {
     if (stageRestore.isPending)
-      return <BackupProgress title={t('backup.restore.checking')} fraction={stageRestore.fraction} />;
+      return <ProgressState title={t('backup.restore.checking')} fraction={stageRestore.fraction} />;
     if (restoreBackup.isPending)
-      return <BackupProgress title={t('backup.restore.restoring')} fraction={restoreBackup.fraction} />;
+      return <ProgressState title={t('backup.restore.restoring')} fraction={restoreBackup.fraction} />;
     switch (outcome.status) {
       case 'idle':
       case 'cancelled':

@@ -19,7 +19,7 @@ export function BuildQueueCard({ setCount }: { setCount: number }) {
   const openSheet = useOpenSheet();
   const isNarrow = useIsNarrowScreen();
   const status =
-    setCount > 0 ? t('explore.queue.waiting', { count: setCount }) : t('explore.queue.emptyTitle');
+    setCount > 0 ? t('explore.queue.setCount', { count: setCount }) : t('explore.queue.emptyTitle');
   const openQueue = () => navigation.navigate('BuildQueue');
 
   return (
@@ -61,7 +61,7 @@ export function BuildQueueCard({ setCount }: { setCount: number }) {
   );
 }
 
-// The card's touch target lies behind its content, because a screen reader cannot reach a nested button.
+// The card's touch target is a sibling below its content, because a screen reader cannot reach a nested button.
 const styles = StyleSheet.create({
   passThrough: { pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none', maxWidth: '100%' },

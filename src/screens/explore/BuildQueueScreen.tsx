@@ -57,7 +57,7 @@ export function BuildQueueScreen({ navigation }: ScreenProps<'BuildQueue'>) {
       <CollectionChips collectionId={collectionId} onChange={setCollectionId} />
       {setCount > 0 && (
         <SectionHeader
-          title={t('explore.queue.waiting', { count: setCount })}
+          title={t('explore.queue.setCount', { count: setCount })}
           trailing={
             <AppText variant="label" color="textMuted">
               {t('common.pieceCount', { count: pieceCount })}

@@ -29,7 +29,7 @@ function NoResults({ query }: { query: string }) {
       <Button
         variant="secondary"
         icon="pen"
-        label={t('explore.search.addByHand')}
+        label={t('explore.search.addCustomSet')}
         onPress={() => navigation.navigate('ItemEditor', { mode: 'custom', ...initialFields })}
       />
     </EmptyState>

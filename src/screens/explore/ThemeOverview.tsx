@@ -56,5 +56,5 @@ export function ThemeOverview({ themes, queuedSetCount }: ThemeOverviewProps) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs },
-  sectionHeader: { paddingTop: 10, paddingBottom: 10 },
+  sectionHeader: { paddingVertical: 10 },
 });

@@ -5,7 +5,7 @@ import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../theme/ThemeContext';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 
-/** The app's icon font is solid only, and the outline tells the two states apart without color. */
+/** The app's icon font is solid only, and the outline distinguishes the two states without color. */
 const HEART_PATH = 'M12 20.5 4.2 12.7A5.1 5.1 0 0 1 11.4 5.5L12 6.1 12.6 5.5A5.1 5.1 0 0 1 19.8 12.7Z';
 
 interface WishlistButtonProps {

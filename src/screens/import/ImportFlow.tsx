@@ -1,8 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { ProgressBar } from '../../components/ProgressBar';
+import { ProgressState } from '../../components/ProgressState';
 import { LoadingIndicator } from '../../components/QueryView';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import { useAppContext } from '../../hooks/useAppContext';
@@ -16,7 +15,7 @@ interface ImportFlowProps {
   onPickFile: () => void;
 }
 
-/** Leads one file from its preview to its report. A failure or an undo returns to the preview, with its options. */
+/** Shows a file's preview, progress and report. A failure or an undo returns to the preview, with its options. */
 export function ImportFlow({ openedFile, isPicking, onPickFile }: ImportFlowProps) {
   const { t } = useTranslation();
   const { haptics } = useAppContext();
@@ -24,9 +23,6 @@ export function ImportFlow({ openedFile, isPicking, onPickFile }: ImportFlowProp
   const [progressFraction, setProgressFraction] = useState(0);
   const [completedImport, setCompletedImport] = useState<CompletedImport | null>(null);
   const commitImport = useCommitImport();
-
-  // Leaving would not stop the transaction, and would lose the report and its undo.
-  usePreventRemove(commitImport.isPending, () => haptics.playFeedback('warning'));
 
   function handleConfirm(plan: ImportPlan) {
     const { collectionId } = options;
@@ -42,15 +38,12 @@ export function ImportFlow({ openedFile, isPicking, onPickFile }: ImportFlowProp
       <ImportReport {...completedImport} openedFile={openedFile} onUndone={() => setCompletedImport(null)} />
     );
   }
-  if (commitImport.isPending || isPicking) {
-    const title = t(isPicking ? 'importExport.import.reading' : 'importExport.import.importing');
+  if (commitImport.isPending)
+    return <ProgressState title={t('importExport.import.importing')} fraction={progressFraction} />;
+  if (isPicking) {
     return (
-      <EmptyState icon="file-import" title={title} message={isPicking ? undefined : openedFile.fileName}>
-        {isPicking ? (
-          <LoadingIndicator />
-        ) : (
-          <ProgressBar fraction={progressFraction} accessibilityLabel={title} />
-        )}
+      <EmptyState icon="file-import" title={t('importExport.import.reading')}>
+        <LoadingIndicator />
       </EmptyState>
     );
   }

@@ -55,7 +55,7 @@ interface ImportStartProps {
   onPickFile: () => void;
 }
 
-/** Asks for a file, at first or after one was refused. */
+/** Prompts for a file. It shows the reason of `refusal` instead of the introduction when that is not null. */
 export function ImportStart({ refusal, isPicking, onPickFile }: ImportStartProps) {
   const { t } = useTranslation();
   const idleLabel = t(refusal ? 'importExport.import.chooseAnotherFile' : 'importExport.import.chooseFile');

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { HeroCard } from '../../components/Card';
+import { CountGrid } from '../../components/CountGrid';
 import { IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import type { IgnoredItemCounts } from '../../domain/import/importFile';
 import type { ImportCounts } from '../../domain/import/importPlan';
 import type { OpenedFile } from '../../hooks/useImport';
-import { useFormatters } from '../../hooks/useSettings';
 import { joinDetails } from '../../i18n/descriptions';
-
-const COUNT_KEYS = ['ownedSetCount', 'wishlistSetCount', 'minifigCount'] as const;
 
 const FORMAT_ICONS = { csv: 'file-csv', xlsx: 'file-excel', wantList: 'file-code' } as const;
 
@@ -33,15 +30,13 @@ function IgnoredItemsBanner({ minifigCount, partCount, otherCount }: IgnoredItem
   );
 }
 
-export function ImportSummary({
-  openedFile: { file, fileName },
-  counts,
-}: {
+interface ImportSummaryProps {
   openedFile: OpenedFile;
   counts: ImportCounts;
-}) {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+}
+
+export function ImportSummary({ openedFile: { file, fileName }, counts }: ImportSummaryProps) {
+  const { ownedSetCount, minifigCount, wishlistSetCount } = counts;
   return (
     <>
       <HeroCard>
@@ -52,27 +47,10 @@ export function ImportSummary({
               {fileName}
             </AppText>
           </Row>
-          <Row gap="md" wraps>
-            {COUNT_KEYS.map((key) => {
-              const label = t(`importExport.import.counts.${key}`);
-              const count = formatNumber(counts[key]);
-              return (
-                <View key={key} accessible accessibilityLabel={`${label}: ${count}`} style={styles.count}>
-                  <AppText variant="title" color={counts[key] > 0 ? 'text' : 'textMuted'}>
-                    {count}
-                  </AppText>
-                  <AppText variant="label" color="textMuted">
-                    {label}
-                  </AppText>
-                </View>
-              );
-            })}
-          </Row>
+          <CountGrid counts={{ setCount: ownedSetCount, minifigCount, wishlistSetCount }} />
         </Column>
       </HeroCard>
       {file.format === 'wantList' && <IgnoredItemsBanner {...file.ignoredItemCounts} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ count: { flexGrow: 1, minWidth: '27%' } });

@@ -5,7 +5,7 @@ import { joinDetails } from '../../i18n/descriptions';
 import { abbreviateText, describeIssue } from '../../services/import/importMessages';
 import { RowListSection } from './RowList';
 
-/** These rows are skipped by design, so they follow the rows that have a fault. */
+/** These rows are skipped by design, so they follow the rows that have an error. */
 function isExpectedSkip({ reason }: RowIssue): boolean {
   return reason === 'alreadyInCollection' || reason === 'notOwned';
 }

@@ -14,7 +14,7 @@ interface QuestionSectionProps {
   onChange: (changes: Partial<ImportOptions>) => void;
 }
 
-/** Offers both readings of an ambiguous date or amount. */
+/** Offers both interpretations of an ambiguous date or amount. */
 export function QuestionSection({ question, options, onChange }: QuestionSectionProps) {
   const { t } = useTranslation();
   const { formatLongDate } = useFormatters();

@@ -28,7 +28,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const updateSettings = useUpdateSettings();
   const completeOnboarding = useCompleteOnboarding();
 
-  function enterApp(firstScreen?: 'Add' | 'Import' | 'Restore') {
+  function finishOnboarding(firstScreen?: 'Add' | 'Import' | 'Restore') {
     const routes = firstScreen
       ? [{ name: 'Tabs' as const }, { name: firstScreen }]
       : [{ name: 'Tabs' as const }];
@@ -44,13 +44,13 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
             icon: 'file-import',
             title: t('onboarding.import'),
             subtitle: t('onboarding.importHint'),
-            onPress: () => enterApp('Import'),
+            onPress: () => finishOnboarding('Import'),
           },
           {
             icon: 'history',
             title: t('onboarding.restore'),
             subtitle: t('onboarding.restoreHint'),
-            onPress: () => enterApp('Restore'),
+            onPress: () => finishOnboarding('Restore'),
           },
         ]}
       />,
@@ -90,14 +90,14 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
           ))}
         </Row>
         <Column gap="sm" justify="flex-end" style={styles.actions}>
-          <Button icon="plus" label={t('onboarding.addFirstSet')} onPress={() => enterApp('Add')} />
+          <Button icon="plus" label={t('onboarding.addFirstSet')} onPress={() => finishOnboarding('Add')} />
           <Row justify="space-between" wraps>
             <TextButton
               color="textMuted"
               label={t('onboarding.importOrRestore')}
               onPress={promptImportOrRestore}
             />
-            <TextButton color="textMuted" label={t('onboarding.skip')} onPress={enterApp} />
+            <TextButton color="textMuted" label={t('onboarding.skip')} onPress={finishOnboarding} />
           </Row>
         </Column>
       </ScrollBody>

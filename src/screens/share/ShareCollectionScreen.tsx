@@ -19,10 +19,10 @@ import { createCollectionText } from '../../services/reports/shareText';
 
 const ITEMS_PER_PAGE = 16;
 
-/** Four fit across a PictureFrame. */
+/** In points. A row of a PictureFrame holds four cells. */
 const CELL_SIZE = 71;
 
-/** It shows no photo of the user's, which could reveal a location. */
+/** Omits the user's photos, which could reveal a location. */
 function ItemGrid({ filter, pageIndex }: { filter: ItemFilter; pageIndex: number }) {
   const { data: items = [] } = useItems(filter, 'name', ITEMS_PER_PAGE, pageIndex * ITEMS_PER_PAGE);
   return (

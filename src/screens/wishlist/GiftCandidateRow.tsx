@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: 10,
+    paddingVertical: 10,
     paddingHorizontal: spacing.md,
   },
 });

@@ -13,6 +13,7 @@ import { TextField } from '../../components/TextField';
 import { useDiscardGuard } from '../../components/sheets/useDiscardGuard';
 import { hasSeveralRecipients } from '../../domain/giftList';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { toggleMember } from '../../domain/toggleMember';
 import type { WishlistEntry } from '../../domain/wishlist';
 import { spacing } from '../../theme/tokens';
 import { GiftCandidateRow } from './GiftCandidateRow';
@@ -33,12 +34,6 @@ export function GiftListForm({ candidates, reservedCount, defaultTitle }: GiftLi
   const entries = candidates.filter(({ id }) => !excludedIds.has(id));
   const isAllSelected = entries.length === candidates.length;
   const showsCollection = hasSeveralRecipients(candidates);
-
-  function toggleEntry(id: string) {
-    const ids = new Set(excludedIds);
-    if (!ids.delete(id)) ids.add(id);
-    setExcludedIds(ids);
-  }
 
   function openPreview() {
     allowLeaving();
@@ -93,7 +88,7 @@ export function GiftListForm({ candidates, reservedCount, defaultTitle }: GiftLi
               entry={item}
               showsCollection={showsCollection}
               isChecked={!excludedIds.has(item.id)}
-              onToggle={() => toggleEntry(item.id)}
+              onToggle={() => setExcludedIds(toggleMember(excludedIds, item.id))}
             />
           </GroupedRow>
         )}

@@ -21,7 +21,7 @@ interface EntryProps {
   pictureSize: number | null;
 }
 
-/** It shows no photo of the user's, which could reveal a location. */
+/** Omits the user's photo, which could reveal a location. */
 function GiftEntry({ giftList, entry, pictureSize }: EntryProps) {
   const { details, recipient, retirement } = describeGiftEntry(useAppContext(), giftList, entry);
   const image = { seed: entry.setNum, imageUrl: entry.imageUrl };

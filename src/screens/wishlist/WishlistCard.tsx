@@ -43,52 +43,57 @@ export function WishlistCard({ entry, showsCollection, onMarkOwned, onOpenAction
       } as const),
   ].filter((badge) => !!badge);
 
+  const badgeRow = (!!retirementHint || badges.length > 0) && (
+    <Row aria-hidden wraps gap="xs" style={isNarrow ? styles.fullWidthBadges : styles.badges}>
+      <RetirementBadge retireDate={entry.retireDate} />
+      {badges.map((badge) => (
+        <Badge key={badge.icon} {...badge} />
+      ))}
+    </Row>
+  );
+
   return (
     <View style={[cardStyles.card, styles.card]}>
-      <Touchable
-        accessibilityLabel={[name, details, retirementHint?.label, ...badges.map(({ label }) => label)]
-          .filter(Boolean)
-          .join(', ')}
-        onPress={() => navigation.navigate('SetDetail', { id })}
-        style={styles.target}
-      >
-        <ItemImage seed={setNum} imageUrl={imageUrl} photoPath={photoPath} size={isNarrow ? 52 : 76} />
-        <Column fills gap="xs">
-          <AppText variant="bodyStrong" numberOfLines={3}>
-            {name}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {details}
-          </AppText>
-          {(!!retirementHint || badges.length > 0) && (
-            <Row wraps gap="xs" style={styles.badges}>
-              <RetirementBadge retireDate={entry.retireDate} />
-              {badges.map((badge) => (
-                <Badge key={badge.icon} {...badge} />
-              ))}
-            </Row>
-          )}
+      <Row gap="none" align="stretch">
+        <Touchable
+          accessibilityLabel={[name, details, retirementHint?.label, ...badges.map(({ label }) => label)]
+            .filter(Boolean)
+            .join(', ')}
+          onPress={() => navigation.navigate('SetDetail', { id })}
+          style={styles.target}
+        >
+          <ItemImage seed={setNum} imageUrl={imageUrl} photoPath={photoPath} size={isNarrow ? 52 : 76} />
+          <Column fills gap="xs">
+            <AppText variant="bodyStrong" numberOfLines={3}>
+              {name}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {details}
+            </AppText>
+            {!isNarrow && badgeRow}
+          </Column>
+        </Touchable>
+        <Column gap="none" align="flex-end" justify="space-between" style={styles.actions}>
+          <TextButton
+            label={t('wishlist.markOwned')}
+            accessibilityLabel={t('wishlist.markOwnedNamed', { name })}
+            onPress={onMarkOwned}
+          />
+          <IconButton
+            isPlain
+            icon="ellipsis-h"
+            accessibilityLabel={t('wishlist.moreActions', { name })}
+            onPress={onOpenActions}
+          />
         </Column>
-      </Touchable>
-      <Column gap="none" align="flex-end" justify="space-between" style={styles.actions}>
-        <TextButton
-          label={t('wishlist.markOwned')}
-          accessibilityLabel={t('wishlist.markOwnedNamed', { name })}
-          onPress={onMarkOwned}
-        />
-        <IconButton
-          isPlain
-          icon="ellipsis-h"
-          accessibilityLabel={t('wishlist.moreActions', { name })}
-          onPress={onOpenActions}
-        />
-      </Column>
+      </Row>
+      {isNarrow && badgeRow}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', marginBottom: spacing.md },
+  card: { marginBottom: spacing.md },
   target: {
     flex: 1,
     flexDirection: 'row',
@@ -98,5 +103,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   badges: { marginTop: spacing.xs },
-  actions: { paddingVertical: 2, paddingLeft: spacing.xs, paddingRight: 10 },
+  fullWidthBadges: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  actions: { paddingVertical: 2, paddingLeft: spacing.sm, paddingRight: 10 },
 });

@@ -14,7 +14,7 @@ export function WishlistSwitcherSheet({ selectedId, onSelect }: WishlistSwitcher
   const { t } = useTranslation();
   const { data: collections = [] } = useCollections();
   const { data: entries = [] } = useWishlist(null);
-  const toOption = (id: string | null, title: string) => ({
+  const createOption = (id: string | null, title: string) => ({
     title,
     subtitle: t('common.setCount', {
       count: entries.filter(({ collectionId }) => id === null || collectionId === id).length,
@@ -26,9 +26,9 @@ export function WishlistSwitcherSheet({ selectedId, onSelect }: WishlistSwitcher
     <OptionSheet
       title={t('wishlist.title')}
       options={[
-        { ...toOption(null, t('common.allCollections')), icon: 'layer-group', iconColor: 'textMuted' },
+        { ...createOption(null, t('common.allCollections')), icon: 'layer-group', iconColor: 'textMuted' },
         ...collections.map(({ id, name, colorHex }) => ({
-          ...toOption(id, name),
+          ...createOption(id, name),
           leading: <CollectionSwatch colorHex={colorHex} />,
         })),
       ]}

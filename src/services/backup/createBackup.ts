@@ -1,8 +1,9 @@
 import { clearChangedItems } from '../../database/userDataRepository';
 import { BACKUP_MIME_TYPE } from '../../domain/backupFormat';
+import type { ProgressListener } from '../../domain/progress';
 import { getToday, type AppContext } from '../AppContext';
 import { getWorkDirectoryUri } from './backupPaths';
-import { writeBackupFile, type ProgressListener } from './writeBackupFile';
+import { writeBackupFile } from './writeBackupFile';
 
 export interface BackupRequest {
   destination: 'directory' | 'shareSheet';

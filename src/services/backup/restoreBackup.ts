@@ -4,6 +4,7 @@ import { listRetireNotices } from '../../database/retireNoticeRepository';
 import { clearChangedItems, getUserDataCounts, replaceUserData } from '../../database/userDataRepository';
 import { countAllItems, type Backup } from '../../domain/backupFormat';
 import type { Photo } from '../../domain/item';
+import type { ProgressListener } from '../../domain/progress';
 import { parseSettings, type Settings } from '../../domain/settings';
 import type { AppContext } from '../AppContext';
 import { publishNoticeChanges } from '../notices/retireNoticeService';
@@ -16,7 +17,7 @@ import {
   removeBackupLeftovers,
   UNDO_FILE_KEY,
 } from './restoreRecovery';
-import { writeBackupFile, type ProgressListener } from './writeBackupFile';
+import { writeBackupFile } from './writeBackupFile';
 
 /** A validated backup whose photos are in the staging directory. */
 export interface StagedRestore {

@@ -6,13 +6,11 @@ import {
   type Backup,
 } from '../../domain/backupFormat';
 import type { Photo } from '../../domain/item';
+import type { ProgressListener } from '../../domain/progress';
 import { getTimestamp, type AppContext } from '../AppContext';
 import { getPhotoUri } from '../photos/photoFiles';
 import { getWorkDirectoryUri } from './backupPaths';
 import { extractBackup } from './extractBackup';
-
-/** Receives the completed fraction, from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
 
 export type WriteResult = { status: 'written'; backup: Backup } | { status: 'diskFull' | 'tooLarge' };
 

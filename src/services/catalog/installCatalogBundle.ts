@@ -10,8 +10,8 @@ import {
   CatalogUpdateError,
   MAX_BUNDLE_BYTES,
   MAX_UNCOMPRESSED_BUNDLE_BYTES,
-  type ProgressListener,
 } from '../../domain/catalogUpdate';
+import type { ProgressListener } from '../../domain/progress';
 import type { SqlExecutor, SqliteDriver } from '../../platform/sqlite';
 
 /** Decompression blocks the JS thread, which is free again while SQLite stores each slice's output. */

@@ -1,10 +1,7 @@
 import { getCatalogFileNames, isAttachedCatalogIntact } from '../../database/catalog/catalogFiles';
 import { getCatalogInfo } from '../../database/catalog/catalogReferenceRepository';
-import {
-  CatalogUpdateError,
-  type CatalogUpdateResult,
-  type ProgressListener,
-} from '../../domain/catalogUpdate';
+import { CatalogUpdateError, type CatalogUpdateResult } from '../../domain/catalogUpdate';
+import type { ProgressListener } from '../../domain/progress';
 import { getTimestamp, type AppContext } from '../AppContext';
 import { activateStandbyCatalog, removeStandbyCatalog } from './activateCatalog';
 import { installCatalogBundle } from './installCatalogBundle';

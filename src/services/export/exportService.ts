@@ -24,7 +24,7 @@ export type ExportDestination = 'directory' | 'share' | 'clipboard';
 export interface ExportPreview {
   fileName: string;
   copyCount: number;
-  /** The sets that the receiving site knows under another ID, or not at all. */
+  /** The sets that have a different ID, or none, on the receiving site. */
   omittedSets: SetCopyCount[];
 }
 

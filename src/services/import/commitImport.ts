@@ -12,6 +12,7 @@ import {
 } from '../../domain/import/importPlan';
 import type { OwnedMinifig, OwnedSet } from '../../domain/item';
 import { buildOwnedMinifig, buildOwnedSet } from '../../domain/ownedItemFactory';
+import type { ProgressListener } from '../../domain/progress';
 import { createNameKey } from '../../domain/text';
 import type { SqlExecutor } from '../../platform/sqlite';
 import { getTimestamp, getToday, type AppContext } from '../AppContext';
@@ -29,7 +30,7 @@ interface ImportRequest {
   /** Receives the entries that name no collection. */
   collectionId: string;
   /** `fraction` is the share of the copies that are written. */
-  onProgress?: (fraction: number) => void;
+  onProgress?: ProgressListener;
 }
 
 async function createCollections(context: AppContext, transaction: SqlExecutor, entries: ImportEntry[]) {

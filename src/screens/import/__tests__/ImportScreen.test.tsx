@@ -23,7 +23,7 @@ async function confirmImport(label: string): Promise<void> {
 
 it('previews a file without writing, and names each skipped row', async () => {
   const { database } = await openFile('set_number,quantity\n10281,2\n9999991,1');
-  expect(await screen.findByLabelText('Sets: 2')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('2 Sets')).toBeOnTheScreen();
   expect(screen.getByText('Row 3 · 9999991')).toBeOnTheScreen();
   expect(screen.getByText('9999991 isn’t in the catalog')).toBeOnTheScreen();
   expect(await selectOwnedSets(database)).toEqual([]);
@@ -54,7 +54,7 @@ it('keeps an import whose undo is not confirmed', async () => {
   expect(await selectOwnedSets(database)).toHaveLength(2);
 });
 
-it('imports an ambiguous date only after the user chooses its reading', async () => {
+it('imports an ambiguous date only after the user selects the date order', async () => {
   const { database } = await openFile('Number,Date\n10281,03/07/2025');
   expect(await screen.findByLabelText('Answer the question first')).toBeDisabled();
   await pressControl('July 3, 2025');
@@ -66,7 +66,7 @@ it('lets the user assign the number column', async () => {
   await openFile('Name,Doosnummer\nBonsai Tree,10281');
   await pressControl(/^Doosnummer/);
   await pressControl('Set number');
-  expect(await screen.findByLabelText('Sets: 1')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('1 Set')).toBeOnTheScreen();
 });
 
 it('explains why a file is refused', async () => {
