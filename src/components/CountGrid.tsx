@@ -19,7 +19,7 @@ export function CountGrid({ counts }: { counts: Partial<Record<(typeof COUNT_NAM
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   return (
-    <Row wraps style={styles.grid}>
+    <Row wraps gap="none" style={styles.grid}>
       {COUNT_NAMES.map((name) => {
         const count = counts[name];
         if (count === undefined) return null;
@@ -46,4 +46,7 @@ export function CountGrid({ counts }: { counts: Partial<Record<(typeof COUNT_NAM
   );
 }
 
-const styles = StyleSheet.create({ grid: { rowGap: spacing.lg }, cell: { flexGrow: 1, minWidth: '30%' } });
+const styles = StyleSheet.create({
+  grid: { rowGap: spacing.lg },
+  cell: { flexGrow: 1, minWidth: '29%', paddingHorizontal: 2 },
+});

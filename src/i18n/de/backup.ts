@@ -27,7 +27,7 @@ export const backup: Translation<typeof english> = {
     photoCount_other: 'Fotos',
   },
   writing: 'Backup wird erstellt und geprüft',
-  keepOpen: 'Lass Studshelf geöffnet, bis das fertig ist.',
+  keepOpen: 'Lass Studshelf geöffnet, bis alles fertig ist.',
   saved: {
     title: 'Backup gespeichert',
     message:
@@ -48,8 +48,8 @@ export const backup: Translation<typeof english> = {
     title: 'Wiederherstellen',
     introTitle: 'Backup wiederherstellen',
     introMessage: 'Wähle eine Backup-Datei von Studshelf. Du siehst ihren Inhalt, bevor sich etwas ändert.',
-    chooseFile: 'Datei auswählen',
-    chooseAnother: 'Andere Datei auswählen',
+    chooseFile: 'Datei wählen',
+    chooseAnother: 'Andere Datei wählen',
     undo: 'Wiederherstellung zurücknehmen',
     checking: 'Backup wird geprüft',
     restoring: 'Sammlung wird wiederhergestellt',

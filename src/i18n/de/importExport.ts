@@ -146,7 +146,7 @@ export const importExport: Translation<typeof english> = {
       viewWishlist: 'Wunschliste ansehen',
       undo: 'Import rückgängig machen',
       undoTitle: 'Import rückgängig machen?',
-      undoMessage: 'Alles, was er hinzugefügt hat, wird wieder entfernt. Deine Datei bleibt unverändert.',
+      undoMessage: 'Alles Importierte wird wieder entfernt. Deine Datei bleibt unverändert.',
       keep: 'Import behalten',
       undone: 'Import rückgängig gemacht',
     },

@@ -21,7 +21,7 @@ export const settings: Translation<typeof english> = {
   catalog: {
     title: 'Katalog',
     status: '{{sets}}\nStand: {{date}}',
-    checkNow: 'Jetzt prüfen',
+    checkNow: 'Prüfen',
     checking: 'Suche nach neuem Katalog…',
     updating: 'Wird aktualisiert… Du kannst die App weiter nutzen.',
     updated: 'Katalog aktualisiert',

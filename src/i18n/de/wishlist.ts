@@ -9,7 +9,7 @@ export const wishlist: Translation<typeof english> = {
     available: 'Voraussichtlich bis {{month}}',
     retired: 'Ausgelaufen',
   },
-  title: 'Wunschliste',
+  title: 'Wünsche',
   switch: 'Wunschliste wechseln: {{name}}',
   retailTotal: '{{amount}} UVP',
   addWish: 'Wunsch hinzufügen',

@@ -34,9 +34,6 @@ export function RestorePreview({ staged: { backup, isUndo }, onConfirm, onCancel
           }
           message={t(isUndo ? 'backup.restore.undoMessage' : 'backup.restore.previewMessage')}
         />
-        <HeroCard>
-          <CountGrid counts={countUserData(backup.data)} />
-        </HeroCard>
         {currentItemCount > 0 && (
           <Banner
             icon="exclamation-triangle"
@@ -45,6 +42,9 @@ export function RestorePreview({ staged: { backup, isUndo }, onConfirm, onCancel
             message={t('backup.restore.warningMessage', { count: currentItemCount })}
           />
         )}
+        <HeroCard>
+          <CountGrid counts={countUserData(backup.data)} />
+        </HeroCard>
       </ScrollBody>
       <BottomBar>
         <Button

@@ -59,9 +59,11 @@ export function BuildQueueScreen({ navigation }: ScreenProps<'BuildQueue'>) {
         <SectionHeader
           title={t('explore.queue.setCount', { count: setCount })}
           trailing={
-            <AppText variant="label" color="textMuted">
-              {t('common.pieceCount', { count: pieceCount })}
-            </AppText>
+            pieceCount > 0 && (
+              <AppText variant="label" color="textMuted">
+                {t('common.pieceCount', { count: pieceCount })}
+              </AppText>
+            )
           }
         />
       )}

@@ -32,7 +32,7 @@ function SetDescription({ item }: { item: ItemSummary }) {
         </AppText>
         {item.buildState && <BuildStateBadge buildState={item.buildState} />}
       </Row>
-      <AppText variant="bodyStrong" color="accentText" isCentered>
+      <AppText variant="bodyStrong" color="accentText" isCentered numberOfLines={3}>
         <Icon name="map-marker-alt" size={14} color="accentText" />
         {`\u00a0\u00a0${joinDetails([locationPath, collections.length > 1 && item.collectionName])}`}
       </AppText>

@@ -43,9 +43,11 @@ export function ImportSummary({ openedFile: { file, fileName }, counts }: Import
         <Column gap="lg">
           <Row gap="md">
             <IconTile name={FORMAT_ICONS[file.format]} />
-            <AppText variant="bodyStrong" numberOfLines={2}>
-              {fileName}
-            </AppText>
+            <Column fills>
+              <AppText variant="bodyStrong" numberOfLines={2}>
+                {fileName}
+              </AppText>
+            </Column>
           </Row>
           <CountGrid counts={{ setCount: ownedSetCount, minifigCount, wishlistSetCount }} />
         </Column>

@@ -12,6 +12,7 @@ import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { LANGUAGES } from '../../domain/settings';
 import { useCompleteOnboarding } from '../../hooks/useCollections';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { LANGUAGE_NAMES } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -23,6 +24,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const styles = useStyles();
   const cardStyles = useCardStyles();
   const { width, height } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   const openSheet = useOpenSheet();
   const selectedLanguage = useSetting('language');
   const updateSettings = useUpdateSettings();
@@ -91,7 +93,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
         </Row>
         <Column gap="sm" justify="flex-end" style={styles.actions}>
           <Button icon="plus" label={t('onboarding.addFirstSet')} onPress={() => finishOnboarding('Add')} />
-          <Row justify="space-between" wraps>
+          <Row justify={isNarrow ? 'space-around' : 'space-between'} wraps>
             <TextButton
               color="textMuted"
               label={t('onboarding.importOrRestore')}

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { ItemImage } from '../../components/items/ItemImage';
 import { getItemImageProps } from '../../components/items/itemPresentation';
-import { PictureFrame, PictureText } from '../../components/sharing/PictureFrame';
+import { PictureFrame, PictureText, PictureTitle } from '../../components/sharing/PictureFrame';
 import { ShareBody } from '../../components/sharing/ShareBody';
 import type { ItemFilter } from '../../domain/itemList';
 import { countItems } from '../../domain/locationTree';
@@ -58,7 +58,7 @@ export function ShareCollectionScreen({ route }: ScreenProps<'ShareCollection'>)
         renderPage={(pageIndex) => (
           <PictureFrame footnote={pageCount > 1 ? `${pageIndex + 1} / ${pageCount}` : undefined}>
             <Column gap="xs">
-              <PictureText variant="title">{title}</PictureText>
+              <PictureTitle text={title} />
               <PictureText variant="label" color="textMuted">
                 {counts}
               </PictureText>

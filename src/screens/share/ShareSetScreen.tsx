@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { BuildStateBadge } from '../../components/items/BuildStateBadge';
 import { ItemImage } from '../../components/items/ItemImage';
-import { PictureFrame, PictureText } from '../../components/sharing/PictureFrame';
+import { PictureFrame, PictureText, PictureTitle } from '../../components/sharing/PictureFrame';
 import { ShareBody } from '../../components/sharing/ShareBody';
 import type { OwnedSet } from '../../domain/item';
 import { useSetDetails } from '../../hooks/useItemDetails';
@@ -29,7 +29,7 @@ function SetShareBody({ ownedSet }: { ownedSet: OwnedSet }) {
         <PictureFrame>
           <ItemImage seed={setNum} imageUrl={imageUrl} isLarge style={styles.picture} />
           <Column gap="sm" align="flex-start">
-            <PictureText variant="title">{name}</PictureText>
+            <PictureTitle text={name} />
             <PictureText variant="label" color="textMuted">
               {details}
             </PictureText>

@@ -32,7 +32,7 @@ export function GiftCandidateRow({ entry, showsCollection, isChecked, onToggle }
         <AppText variant="bodyStrong" numberOfLines={2}>
           {entry.name}
         </AppText>
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" numberOfLines={2}>
           {details}
         </AppText>
       </Column>

@@ -10,6 +10,7 @@ import { useAppContext } from '../../hooks/useAppContext';
 import { useWishlist } from '../../hooks/useWishlist';
 import type { ScreenProps } from '../../navigation/types';
 import { getToday } from '../../services/AppContext';
+import { abbreviateText } from '../../services/import/importMessages';
 import { GiftListForm } from './GiftListForm';
 
 export function GiftListEditorScreen({ route, navigation }: ScreenProps<'GiftListEditor'>) {
@@ -37,7 +38,7 @@ export function GiftListEditorScreen({ route, navigation }: ScreenProps<'GiftLis
       );
     }
     const defaultTitle = collectionId
-      ? t('wishlist.gift.defaultTitleFor', { name: candidates[0].collectionName })
+      ? t('wishlist.gift.defaultTitleFor', { name: abbreviateText(candidates[0].collectionName) })
       : t('wishlist.gift.defaultTitle');
     return <GiftListForm candidates={candidates} reservedCount={reservedCount} defaultTitle={defaultTitle} />;
   }

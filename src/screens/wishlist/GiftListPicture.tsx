@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { ItemImage } from '../../components/items/ItemImage';
-import { PictureFrame, PictureText } from '../../components/sharing/PictureFrame';
+import { PictureFrame, PictureText, PictureTitle } from '../../components/sharing/PictureFrame';
 import type { GiftList } from '../../domain/giftList';
 import type { WishlistEntry } from '../../domain/wishlist';
 import { useAppContext } from '../../hooks/useAppContext';
@@ -78,7 +78,7 @@ export function GiftListPicture({ giftList, pages, pageIndex }: GiftListPictureP
     <PictureFrame footnote={joinDetails(footnote)}>
       <Row gap="md">
         <Column fills style={styles.text}>
-          <PictureText variant="title">{giftList.title}</PictureText>
+          <PictureTitle text={giftList.title} />
           <PictureText variant="label">
             {t('common.setCount', { count: giftList.entries.length })}
           </PictureText>

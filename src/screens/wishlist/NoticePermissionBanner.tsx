@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { CONTENT_STYLE } from '../../components/Screen';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { usePermission } from '../../hooks/usePermission';
+import { useOpenSystemSettings, usePermission } from '../../hooks/usePermission';
 import { spacing } from '../../theme/tokens';
 
 export function NoticePermissionBanner() {
   const { t } = useTranslation();
   const status = usePermission('notifications', { promptsOnMount: false });
-  const openSettings = useAsyncAction(({ permissions }) => permissions.openSystemSettings());
+  const openSettings = useOpenSystemSettings();
   if (status !== 'denied') return null;
   return (
     <View style={[CONTENT_STYLE, { paddingBottom: spacing.md }]}>

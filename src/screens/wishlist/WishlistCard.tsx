@@ -11,6 +11,7 @@ import { ItemImage } from '../../components/items/ItemImage';
 import { RetirementBadge, useRetirementHint } from '../../components/items/RetirementBadge';
 import type { WishlistEntry } from '../../domain/wishlist';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { abbreviateText } from '../../services/import/importMessages';
 import { spacing } from '../../theme/tokens';
 import { useEntryDetails } from './useEntryDetails';
 
@@ -39,7 +40,7 @@ export function WishlistCard({ entry, showsCollection, onMarkOwned, onOpenAction
         label:
           owningCollection.id === entry.collectionId
             ? t('wishlist.alreadyOwned')
-            : t('wishlist.ownedIn', { name: owningCollection.name }),
+            : t('wishlist.ownedIn', { name: abbreviateText(owningCollection.name) }),
       } as const),
   ].filter((badge) => !!badge);
 
@@ -67,7 +68,7 @@ export function WishlistCard({ entry, showsCollection, onMarkOwned, onOpenAction
             <AppText variant="bodyStrong" numberOfLines={3}>
               {name}
             </AppText>
-            <AppText variant="caption" color="textMuted">
+            <AppText variant="caption" color="textMuted" numberOfLines={3}>
               {details}
             </AppText>
             {!isNarrow && badgeRow}

@@ -5,7 +5,7 @@ import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
 import { findOwnedSet } from '../../../database/ownedSetRepository';
 import { listWishlistEntries } from '../../../database/wishlistRepository';
 
-it('opens a sub-theme and filters its sets by ownership', async () => {
+it('filters the sets of a sub-theme by ownership', async () => {
   const context = await createTestContext();
   await addSet(context, '76139-1');
   await renderApp(context.fakes);
@@ -37,23 +37,32 @@ it('adds a set from a theme', async () => {
   expect(await screen.findByText('1 of 3 owned')).toBeOnTheScreen();
 });
 
-it('wishlists a search result, asks for notifications only then, and removes it again', async () => {
-  const context = await createTestContext();
-  const { permissions } = await renderApp(context.fakes);
+it('requests the notifications permission only when a set is wishlisted', async () => {
+  const { permissions } = await renderApp((await createTestContext()).fakes);
   await pressControl('Explore');
   await enterText('Search the catalog', 'bonsai');
   expect(permissions.requestedKinds).toEqual([]);
 
   await pressControl('Add Bonsai Tree to the wishlist');
+
   await screen.findByLabelText('Bonsai Tree is on the wishlist');
   expect(permissions.requestedKinds).toEqual(['notifications']);
+});
+
+it('removes a search result from the wishlist', async () => {
+  const context = await createTestContext();
+  await addSet(context, '10281-1', { buildState: 'wanted' });
+  await renderApp(context.fakes);
+  await pressControl('Explore');
+  await enterText('Search the catalog', 'bonsai');
 
   await pressControl('Bonsai Tree is on the wishlist');
+
   await screen.findByLabelText('Add Bonsai Tree to the wishlist');
   expect(await listWishlistEntries(context.database, null, 'USD')).toEqual([]);
 });
 
-it('asks whose wishlist when there are several collections', async () => {
+it('prompts for the collection of a wish when there are several', async () => {
   const context = await createTestContext();
   await addCollection(context, 'Kid A');
   await renderApp(context.fakes);
@@ -69,18 +78,27 @@ it('asks whose wishlist when there are several collections', async () => {
   ]);
 });
 
-it('shows where the picked set is, and marks it as built today', async () => {
+async function openRandomSet() {
   const context = await createTestContext();
   const { id } = await addSet(context, '10281-1', {
     locationId: await addLocation(context, 'Attic > Bin 3'),
   });
-  const { haptics } = await renderApp(context.fakes);
+  await renderApp(context.fakes);
   await pressControl('Explore');
-
   await pressControl('Pick one for me');
-  const card = await screen.findByLabelText(/^Your next build: Bonsai Tree/);
+  return { context, id, card: await screen.findByLabelText(/^Your next build: Bonsai Tree/) };
+}
+
+it("reveals the random set's location with haptic feedback", async () => {
+  const { context, card } = await openRandomSet();
+
   expect(await within(card).findByText(/Attic › Bin 3/)).toBeOnTheScreen();
-  expect(haptics.playedKinds).toContain('success');
+  await waitFor(() => expect(context.fakes.haptics.playedKinds).toContain('success'));
+});
+
+it('marks the random set as built today', async () => {
+  const { context, id } = await openRandomSet();
+
   await pressControl('Mark as built');
 
   expect(await screen.findByLabelText('Build queue, Nothing waiting')).toBeOnTheScreen();

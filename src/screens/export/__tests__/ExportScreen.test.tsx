@@ -23,13 +23,23 @@ it('saves the collection as a dated CSV file', async () => {
   expect(savedTexts).toEqual([expect.stringContaining('10281-1,Bonsai Tree')]);
 });
 
-it('copies the want list and names the set that it omits', async () => {
+async function openWantListExport(): Promise<TestContext> {
   const context = await createTestContext();
   await addSet(context, '10281-1', { buildState: 'wanted' });
   await addSet(context, '71045-9', { buildState: 'wanted' });
   await openExport(context);
   await pressControl(/^BrickLink wanted list/);
-  await screen.findByText('71045-9 · BrickLink uses another number');
+  return context;
+}
+
+it('names a set that the want list omits', async () => {
+  await openWantListExport();
+  expect(await screen.findByText('71045-9 · BrickLink uses another number')).toBeOnTheScreen();
+});
+
+it('copies the want list', async () => {
+  const context = await openWantListExport();
+  await screen.findByText('studshelf-wanted-list-2027-01-10.xml');
   await pressControl('Copy XML');
   await screen.findByText('Copied');
   expect(context.fakes.sharing.copiedTexts).toEqual([expect.stringContaining('<ITEMID>10281-1</ITEMID>')]);

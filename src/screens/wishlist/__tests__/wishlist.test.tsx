@@ -14,16 +14,22 @@ async function openWishlist(context: TestContext, setNums: readonly string[] = [
 }
 
 describe('the list', () => {
-  it("shows retirement hints, and switches to one child's wishlist", async () => {
+  it('shows the retirement status of each wish', async () => {
+    await openWishlist(await createTestContext(), ['21318-1', '10297-1', '21325-1']);
+
+    for (const text of ['Retiring soon · Mar 2027', 'Expected until Jul 2027', 'Retired']) {
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  it("switches to one collection's wishlist", async () => {
     const context = await createTestContext();
     await addSet(context, '21318-1', {
       buildState: 'wanted',
       collectionId: await addCollection(context, 'Kid A'),
     });
     await openWishlist(context, ['10297-1', '21325-1']);
-    for (const text of ['Retiring soon · Mar 2027', 'Expected until Jul 2027', 'Retired']) {
-      expect(await screen.findByText(text)).toBeOnTheScreen();
-    }
+    await screen.findByText('Boutique Hotel');
 
     await pressControl('Switch wishlist: All collections');
     await pressControl('Kid A, 1 set');
@@ -32,7 +38,7 @@ describe('the list', () => {
     expect(screen.queryByText('Boutique Hotel')).toBeNull();
   });
 
-  it('adds a wish to the wishlist that is showing', async () => {
+  it('adds a wish to the selected wishlist', async () => {
     const context = await createTestContext();
     const collectionId = await addCollection(context, 'Kid A');
     await openWishlist(context);
