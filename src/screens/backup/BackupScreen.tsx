@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/Headers';
 import { ProgressState } from '../../components/ProgressState';
 import { QueryView } from '../../components/QueryView';
 import { BottomBar, Screen, ScrollBody } from '../../components/Screen';
+import { SummaryBody } from '../../components/SummaryBody';
 import { useCreateBackup, useLastBackupText, useUserDataCounts } from '../../hooks/useBackup';
 import { useSetting } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/types';
@@ -24,13 +25,12 @@ function BackupPreview({ onStart }: { onStart: (destination: BackupRequest['dest
     <QueryView query={countsQuery}>
       {(counts) => (
         <>
-          <ScrollBody>
-            <EmptyState
-              icon="shield-alt"
-              iconColor="success"
-              title={t('backup.introTitle')}
-              message={t('backup.introMessage')}
-            />
+          <SummaryBody
+            icon="shield-alt"
+            iconColor="success"
+            title={t('backup.introTitle')}
+            message={t('backup.introMessage')}
+          >
             <HeroCard>
               <CountGrid counts={counts} />
             </HeroCard>
@@ -40,7 +40,7 @@ function BackupPreview({ onStart }: { onStart: (destination: BackupRequest['dest
               title={lastBackupText}
               message={hasBackup ? t('backup.changes', { count: counts.changedItemCount }) : undefined}
             />
-          </ScrollBody>
+          </SummaryBody>
           <BottomBar>
             <Button icon="download" label={t('backup.backUpNow')} onPress={() => onStart('directory')} />
             <TextButton label={t('backup.shareFile')} onPress={() => onStart('shareSheet')} />

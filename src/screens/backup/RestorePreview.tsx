@@ -3,8 +3,8 @@ import { Banner } from '../../components/Banner';
 import { Button, TextButton } from '../../components/Button';
 import { HeroCard } from '../../components/Card';
 import { CountGrid } from '../../components/CountGrid';
-import { EmptyState } from '../../components/EmptyState';
-import { BottomBar, ScrollBody } from '../../components/Screen';
+import { BottomBar } from '../../components/Screen';
+import { SummaryBody } from '../../components/SummaryBody';
 import { countAllItems, countUserData } from '../../domain/backupFormat';
 import { useUserDataCounts } from '../../hooks/useBackup';
 import { useFormatters } from '../../hooks/useSettings';
@@ -23,17 +23,16 @@ export function RestorePreview({ staged: { backup, isUndo }, onConfirm, onCancel
   const currentItemCount = currentCounts ? countAllItems(currentCounts) : 0;
   return (
     <>
-      <ScrollBody>
-        <EmptyState
-          icon={isUndo ? 'undo' : 'file-archive'}
-          iconColor="success"
-          title={
-            isUndo
-              ? t('backup.restore.undoTitle')
-              : t('backup.restore.previewTitle', { date: formatLongDate(backup.createdAt) })
-          }
-          message={t(isUndo ? 'backup.restore.undoMessage' : 'backup.restore.previewMessage')}
-        />
+      <SummaryBody
+        icon={isUndo ? 'undo' : 'file-archive'}
+        iconColor="success"
+        title={
+          isUndo
+            ? t('backup.restore.undoTitle')
+            : t('backup.restore.previewTitle', { date: formatLongDate(backup.createdAt) })
+        }
+        message={t(isUndo ? 'backup.restore.undoMessage' : 'backup.restore.previewMessage')}
+      >
         {currentItemCount > 0 && (
           <Banner
             icon="exclamation-triangle"
@@ -45,7 +44,7 @@ export function RestorePreview({ staged: { backup, isUndo }, onConfirm, onCancel
         <HeroCard>
           <CountGrid counts={countUserData(backup.data)} />
         </HeroCard>
-      </ScrollBody>
+      </SummaryBody>
       <BottomBar>
         <Button
           variant={currentItemCount > 0 ? 'danger' : 'primary'}

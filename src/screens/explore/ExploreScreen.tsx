@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { TabHeader } from '../../components/Headers';
 import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { CONTENT_STYLE, Screen } from '../../components/Screen';
 import { FindField } from '../../components/find/FindField';
 import type { ThemeProgress } from '../../domain/themeProgress';
 import { useBuildQueueTotals } from '../../hooks/useBuildQueue';
@@ -28,7 +29,9 @@ export function ExploreScreen() {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.explore')} subtitle={t('explore.subtitle')} />
-      <FindField label={t('explore.search.placeholder')} query={query} onChangeQuery={setQuery} />
+      <View style={[CONTENT_STYLE, { paddingHorizontal: 0 }]}>
+        <FindField label={t('explore.search.placeholder')} query={query} onChangeQuery={setQuery} />
+      </View>
       <QueryView query={themesQuery}>{renderBody}</QueryView>
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { BottomBar, ScrollBody } from '../../components/Screen';
+import { BottomBar } from '../../components/Screen';
+import { SummaryBody } from '../../components/SummaryBody';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { countCopies, type ImportedIds, type ImportPlan } from '../../domain/import/importPlan';
@@ -59,8 +59,7 @@ export function ImportReport({ plan, collectionId, importedIds, openedFile, onUn
 
   return (
     <>
-      <ScrollBody>
-        <EmptyState icon="check" iconColor="success" title={t('importExport.import.report.title')} />
+      <SummaryBody icon="check" iconColor="success" title={t('importExport.import.report.title')}>
         <ImportSummary openedFile={openedFile} counts={plan} />
         <IssueSections plan={plan} />
         <Button
@@ -70,7 +69,7 @@ export function ImportReport({ plan, collectionId, importedIds, openedFile, onUn
           isBusy={undoImport.isPending}
           onPress={confirmUndo}
         />
-      </ScrollBody>
+      </SummaryBody>
       {/* The second tap of a double tap on the preview's import button hits this bar, so it holds no undo. */}
       <BottomBar>
         <Button

@@ -44,8 +44,9 @@ export function WishlistCard({ entry, showsCollection, onMarkOwned, onOpenAction
       } as const),
   ].filter((badge) => !!badge);
 
+  // On a narrow screen the row is outside the Touchable, whose label already includes each badge.
   const badgeRow = (!!retirementHint || badges.length > 0) && (
-    <Row aria-hidden wraps gap="xs" style={isNarrow ? styles.fullWidthBadges : styles.badges}>
+    <Row aria-hidden={isNarrow} wraps gap="xs" style={isNarrow ? styles.fullWidthBadges : styles.badges}>
       <RetirementBadge retireDate={entry.retireDate} />
       {badges.map((badge) => (
         <Badge key={badge.icon} {...badge} />
