@@ -3,6 +3,7 @@ import path from 'node:path';
 import { expect, test } from '@playwright/test';
 import { SAMPLE_CODES } from '../test/sampleCodes';
 import { AppDriver, matchPrefix } from './support/AppDriver';
+import { chooseFile } from './support/fileTransfers';
 import { openPreview } from './support/openPreview';
 
 const SET_DETAILS_PATH = path.join(__dirname, '../dev/catalog-sample/set_details.csv');
@@ -55,10 +56,8 @@ test('15 unassigned sets reach a bin with one confirmation and no duplicate', as
   await openPreview(page);
   await app.press('Import or restore');
   await app.press(matchPrefix('Import a list'));
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.press('Choose a file');
   const buffer = Buffer.from(['set_number', ...sampleSets.map(({ setNum }) => setNum)].join('\n'));
-  await (await fileChooser).setFiles({ name: 'sets.csv', mimeType: 'text/csv', buffer });
+  await chooseFile(app, 'Choose a file', { name: 'sets.csv', mimeType: 'text/csv', buffer });
   await app.press('Import 15 items');
   await app.press('View collection');
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { matchPrefix } from '../support/AppDriver';
 import { defineTour } from '../support/defineTour';
+import { chooseFile } from '../support/fileTransfers';
 
 const PHOTO_PATHS = ['illustration-shelf', 'illustration-stack'].map((name) => `assets/images/${name}.png`);
 
@@ -15,12 +16,15 @@ defineTour('set detail', { demo: true, offline: true }, async ({ app, page, t, c
   await capture('set-detail');
   await app.press(t('items.instructions'));
   await capture('set-detail-offline');
+  await app.press(t('common.edit'));
+  await app.press(t('common.buildState.wanted'));
+  await capture('item-editor-wish-confirmation');
+  await app.press(t('common.cancel'));
+  await app.press(t('common.close'));
 
   await app.press(t('items.photos.add'));
   await capture('photo-source');
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.press(t('items.photos.sources.photoLibrary'));
-  await (await fileChooser).setFiles(PHOTO_PATHS);
+  await chooseFile(app, t('items.photos.sources.photoLibrary'), PHOTO_PATHS);
   await app.getControl(t('items.photos.open', { number: 2 })).waitFor();
   await app.press(t('common.buildState.storage'));
   await scrollBy(page, 2_000);
@@ -73,9 +77,7 @@ defineTour('item editor', { camera: 'denied' }, async ({ app, page, t, capture }
   await app.press(t('items.photos.add'));
   await app.press(t('items.photos.sources.camera'));
   await capture('photo-permission-denied');
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.press(t('items.photos.sources.photoLibrary'));
-  await (await fileChooser).setFiles(PHOTO_PATHS);
+  await chooseFile(app, t('items.photos.sources.photoLibrary'), PHOTO_PATHS);
   await app.getControl(t('items.photos.remove', { number: 2 })).scrollIntoViewIfNeeded();
   await capture('item-editor-photos');
 

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { SAMPLE_CODES } from '../../test/sampleCodes';
 import { matchPrefix } from '../support/AppDriver';
 import { defineTour } from '../support/defineTour';
@@ -32,6 +33,8 @@ defineTour('first locations', {}, async ({ app, t, capture }) => {
 
 defineTour('locations', { demo: true }, async ({ app, t, capture }) => {
   await app.press(t('common.tabs.locations'));
+  await app.getControl(matchPrefix('Attic,')).waitFor();
+  await expect(app.page.getByTestId('picture-skeleton')).toHaveCount(0);
   await capture('locations');
   await app.press(t('locations.reorder.title'));
   await capture('locations-reorder');

@@ -1,5 +1,5 @@
 import { useState, type ComponentProps, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { getPlaceholderBackground, selectPlaceholder } from '../../theme/placeholders';
@@ -9,9 +9,11 @@ import { ScreenHeader } from '../Headers';
 import { BottomBar, CONTENT_STYLE, Screen } from '../Screen';
 import { Column, Row } from '../Stack';
 import { ItemImage } from '../items/ItemImage';
+import { NameHeading } from './NameHeading';
 
 const HEADER_HEIGHT = 60;
-const PICTURE_HEIGHT = 210;
+const MIN_PICTURE_HEIGHT = 210;
+const MAX_PICTURE_HEIGHT = 360;
 const PLACEHOLDER_OVERLAP = 48;
 
 interface DetailLayoutProps {
@@ -31,6 +33,10 @@ export function DetailLayout(props: PropsWithChildren<DetailLayoutProps>) {
   const insets = useSafeAreaInsets();
   const [isPastPicture, setIsPastPicture] = useState(false);
   const hasPicture = !!(image.imageUrl ?? image.photoPath);
+  const { width, height } = useWindowDimensions();
+  const pictureHeight = Math.max(MIN_PICTURE_HEIGHT, Math.min(MAX_PICTURE_HEIGHT, width / 2, height / 3));
+  // A placeholder has no panel, so it can extend between the header's buttons.
+  const overlap = hasPicture ? 0 : PLACEHOLDER_OVERLAP;
   const heroStyle = {
     paddingTop: insets.top + HEADER_HEIGHT,
     backgroundColor: getPlaceholderBackground(selectPlaceholder(image.seed)),
@@ -42,7 +48,7 @@ export function DetailLayout(props: PropsWithChildren<DetailLayoutProps>) {
       </View>
       <ScrollView
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setIsPastPicture(nativeEvent.contentOffset.y > PICTURE_HEIGHT)}
+        onScroll={({ nativeEvent }) => setIsPastPicture(nativeEvent.contentOffset.y > pictureHeight)}
         contentContainerStyle={{ paddingBottom: (footer ? 0 : insets.bottom) + spacing.xl }}
       >
         <View style={heroStyle}>
@@ -51,7 +57,7 @@ export function DetailLayout(props: PropsWithChildren<DetailLayoutProps>) {
               {...image}
               isLarge
               isUntinted
-              style={[styles.picture, !hasPicture && styles.placeholder]}
+              style={[styles.picture, { height: pictureHeight + overlap, marginTop: -overlap }]}
             />
           </View>
         </View>
@@ -60,9 +66,7 @@ export function DetailLayout(props: PropsWithChildren<DetailLayoutProps>) {
             <AppText variant="label" color="textMuted">
               {description}
             </AppText>
-            <AppText role="heading" variant="title">
-              {name}
-            </AppText>
+            <NameHeading name={name} />
           </Column>
           {badges && (
             <Row wraps style={styles.badges}>
@@ -86,9 +90,7 @@ export function DetailLayout(props: PropsWithChildren<DetailLayoutProps>) {
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   opaqueHeader: { backgroundColor: colors.background, borderBottomWidth: 1, borderColor: colors.border },
-  picture: { height: PICTURE_HEIGHT, marginBottom: spacing.lg, borderRadius: radius.hero },
-  // A placeholder has no panel, so it can extend between the header's buttons.
-  placeholder: { height: PICTURE_HEIGHT + PLACEHOLDER_OVERLAP, marginTop: -PLACEHOLDER_OVERLAP },
+  picture: { marginBottom: spacing.lg, borderRadius: radius.hero },
   content: { ...CONTENT_STYLE, paddingTop: spacing.lg },
   badges: { gap: 6, marginTop: -spacing.xs },
 }));

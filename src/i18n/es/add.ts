@@ -15,7 +15,7 @@ export const add: Translation<typeof english> = {
   scanner: {
     hint: 'Apunta al código de barras de la caja',
     torch: 'Linterna',
-    deniedTitle: 'La cámara no tiene permiso',
+    deniedTitle: 'Sin acceso a la cámara',
     deniedMessage: 'Permite la cámara en Ajustes para escanear códigos. No se graba nada.',
     errorTitle: 'La cámara no se ha iniciado',
     errorMessage: 'Puede que otra app la esté usando.',

@@ -53,7 +53,7 @@ export const items: Translation<typeof english> = {
     pieceCountInvalid: 'Escribe un número entero hasta 999.999.',
   },
   detail: {
-    addNext: 'Añadir otro',
+    addNext: 'Otro más',
     addCopy: 'Añadir otro ejemplar',
     deleteTitle: '¿Eliminar «{{name}}»?',
     noBox: 'Sin caja',

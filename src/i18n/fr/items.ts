@@ -54,7 +54,7 @@ export const items: Translation<typeof english> = {
     pieceCountInvalid: 'Saisissez un nombre entier jusqu’à 999 999.',
   },
   detail: {
-    addNext: 'Autre ajout',
+    addNext: 'Un autre',
     addCopy: 'Ajouter un exemplaire',
     deleteTitle: 'Supprimer « {{name}} » ?',
     noBox: 'Sans boîte',

@@ -148,6 +148,18 @@ describe('editing', () => {
     await screen.findByText('Moved to Bin 3');
     expect(await getSetLocationId(context, falcon)).toBe(binId);
   });
+
+  test("the picker's Select all adds the matches of a second search", async () => {
+    for (const setNum of ['75192-1', '21325-1', '21318-1']) await addSet(context, setNum);
+    await openLocationsTab('Bin 3, 1 set', 'Move', /^Move items here/, /^Millennium Falcon/);
+
+    await enterText('Find a set or figure', 'blacksmith');
+    await waitFor(() => expect(screen.queryByText('Tree House')).toBeNull());
+    await pressControls('Select all', 'Move 2 items here');
+
+    expect(await screen.findByLabelText(/^Medieval Blacksmith, 21325, My Collection/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Millennium Falcon, 75192, My Collection/)).toBeOnTheScreen();
+  });
 });
 
 describe('labels', () => {

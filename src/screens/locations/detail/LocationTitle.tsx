@@ -4,12 +4,11 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
+import { NameHeading } from '../../../components/detail/NameHeading';
 import type { Location } from '../../../domain/location';
 import { useFormatters } from '../../../hooks/useSettings';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/tokens';
 import { useOpenLocation } from '../useOpenLocation';
-
-const MAX_LARGE_TITLE_LENGTH = 40;
 
 export function LocationTitle({
   location,
@@ -42,9 +41,7 @@ export function LocationTitle({
         </Row>
       )}
       <View style={styles.name}>
-        <AppText role="heading" variant={location.name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}>
-          {location.name}
-        </AppText>
+        <NameHeading name={location.name} />
       </View>
       {location.lastCheckedAt !== null && (
         <Row gap="xs" style={styles.lastCheck}>

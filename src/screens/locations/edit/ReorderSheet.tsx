@@ -9,6 +9,7 @@ import { Sheet } from '../../../components/sheets/Sheet';
 import { useSheetControls } from '../../../components/sheets/SheetHost';
 import type { Location } from '../../../domain/location';
 import { useAppContext } from '../../../hooks/useAppContext';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useReorderLocations } from '../../../hooks/useLocations';
 
 interface ReorderSheetProps {
@@ -21,6 +22,7 @@ export function ReorderSheet({ parentId, locations }: ReorderSheetProps) {
   const { t } = useTranslation();
   const { haptics } = useAppContext();
   const { closeSheet } = useSheetControls();
+  const isNarrow = useIsNarrowScreen();
   const reorderLocations = useReorderLocations();
   const [orderedLocations, setOrderedLocations] = useState(locations);
   const lastIndex = orderedLocations.length - 1;
@@ -76,7 +78,7 @@ export function ReorderSheet({ parentId, locations }: ReorderSheetProps) {
         renderItem={({ item, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === lastIndex}>
             <ListRow
-              icon={item.icon}
+              icon={isNarrow ? undefined : item.icon}
               title={item.name}
               action={<Row gap="none">{renderButtons(item, index)}</Row>}
             />

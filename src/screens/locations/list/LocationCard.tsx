@@ -48,7 +48,7 @@ function RecentItemPictures({ location, width }: LocationCardProps) {
           return item ? (
             <ItemImage key={index} {...getItemImageProps(item)} style={styles.picture} />
           ) : (
-            <View key={index} style={[styles.picture, styles.skeleton]} />
+            <View key={index} testID="picture-skeleton" style={[styles.picture, styles.skeleton]} />
           );
         })}
         {itemCount > pictureCount && (
@@ -64,7 +64,7 @@ function RecentItemPictures({ location, width }: LocationCardProps) {
           </AppText>
         )}
       </Row>
-      <View style={styles.board} />
+      <View style={styles.baseline} />
     </View>
   );
 }
@@ -77,7 +77,7 @@ export function LocationCard({ location, width }: LocationCardProps) {
   const { id, name, icon, children } = location;
   const description = describeItemCounts(t, location);
   return (
-    <View style={cardStyles.card}>
+    <View style={[cardStyles.card, styles.card]}>
       <Touchable
         accessibilityLabel={`${name}, ${description}`}
         onPress={() => openLocation(id)}
@@ -107,6 +107,7 @@ export function LocationCard({ location, width }: LocationCardProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flexGrow: 1 },
   summary: { gap: spacing.md, padding: CARD_PADDING },
   // A picture replaces its skeleton on load, which would cancel a press that started on the skeleton.
   pictures: { height: PICTURE_SIZE, paddingLeft: spacing.xs, pointerEvents: 'none' },
@@ -119,7 +120,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   skeleton: { backgroundColor: colors.track },
   remainder: { flexGrow: 1, flexShrink: 0, fontSize: 14 },
-  board: { height: 5, borderRadius: radius.pill, backgroundColor: colors.switchTrack },
+  baseline: { height: 5, borderRadius: radius.pill, backgroundColor: colors.switchTrack },
   // Each chip's touch target is taller than the chip, and supplies part of the spacing.
-  chips: { marginTop: -spacing.sm, paddingHorizontal: CARD_PADDING, paddingBottom: spacing.sm },
+  chips: { marginTop: -6, paddingHorizontal: CARD_PADDING, paddingBottom: 10 },
 }));

@@ -59,5 +59,5 @@ export function LocationCardList({ tree: { roots, unassignedCounts } }: { tree: 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: LIST_PADDING, paddingBottom: spacing.lg },
-  cell: { padding: CARD_MARGIN },
+  cell: { flexGrow: 1, padding: CARD_MARGIN },
 });

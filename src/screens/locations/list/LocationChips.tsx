@@ -11,6 +11,9 @@ import { useOpenLocation } from '../useOpenLocation';
 
 const MAX_CHIP_COUNT = 6;
 
+/** Between rows, this gap is the part of a touch target that its chip leaves empty. */
+const CHIP_GAP = spacing.sm;
+
 interface CountChipProps {
   label: string;
   itemCount?: number;
@@ -68,10 +71,10 @@ export function LocationChips({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: CHIP_GAP },
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   chip: {
-    minHeight: 32,
+    minHeight: MIN_TOUCH_SIZE - CHIP_GAP,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
