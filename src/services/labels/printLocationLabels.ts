@@ -1,4 +1,5 @@
 import { loadLocationTree } from '../../database/locationRepository';
+import type { ProgressListener } from '../../domain/progress';
 import { getTranslator } from '../../i18n';
 import type { AppContext } from '../AppContext';
 import { printDocument, type PdfDestination } from '../reports/printDocument';
@@ -10,8 +11,7 @@ const MARGIN_POINTS = 24;
 interface LabelRequest {
   locationIds: ReadonlySet<string>;
   destination: PdfDestination;
-  /** Receives the fraction of the labels that are ready, from 0 to 1. */
-  onProgress?: (fraction: number) => void;
+  onProgress?: ProgressListener;
 }
 
 /** The labels follow the display order of the locations. */
