@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { OwnedMinifig, OwnedSet, Photo } from '../../domain/item';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useCollectionName } from '../../hooks/useCollectionName';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useLocationPath } from '../../hooks/useLocations';
 import { useAddItemPhotos } from '../../hooks/usePhotos';
 import type { RootParamList } from '../../navigation/types';
@@ -27,7 +28,9 @@ export function PlacementCard({ item }: ItemProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { promptLocation } = useItemActions([item.id]);
+  const isNarrow = useIsNarrowScreen();
   const { locationId } = item;
+  const moveItem = () => promptLocation(locationId);
   return (
     <RowGroup>
       <ListRow
@@ -35,7 +38,19 @@ export function PlacementCard({ item }: ItemProps) {
         icon="map-marker-alt"
         title={useLocationPath(locationId)}
         subtitle={useCollectionName(item.collectionId)}
-        action={<TextButton label={t('common.move')} onPress={() => promptLocation(locationId)} />}
+        action={
+          isNarrow ? (
+            <IconButton
+              isPlain
+              icon="arrows-alt"
+              color="accentText"
+              accessibilityLabel={t('common.move')}
+              onPress={moveItem}
+            />
+          ) : (
+            <TextButton label={t('common.move')} onPress={moveItem} />
+          )
+        }
         onPress={() => navigation.navigate('LocationDetail', { locationId })}
       />
     </RowGroup>

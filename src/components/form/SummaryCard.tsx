@@ -16,7 +16,9 @@ export function SummaryCard({ image, name, description, children }: PropsWithChi
       <Row gap="md">
         {image}
         <Column fills gap="xs">
-          <AppText variant="bodyStrong">{name}</AppText>
+          <AppText variant="bodyStrong" numberOfLines={3}>
+            {name}
+          </AppText>
           <AppText variant="caption" color="textMuted">
             {description}
           </AppText>

@@ -7,7 +7,7 @@ export const add: Translation<typeof english> = {
   tabs: {
     number: 'Nummer',
   },
-  byHand: 'Von Hand hinzufügen',
+  byHand: 'Selbst anlegen',
   byHandHint: 'Für ein Set, das nicht im Katalog steht',
   addMinifig: 'Minifigur hinzufügen',
   addMinifigHint: 'Eine lose oder eigene Figur',
@@ -22,7 +22,7 @@ export const add: Translation<typeof english> = {
     errorMessage: 'Vielleicht nutzt sie eine andere App.',
   },
   notice: {
-    boxCodeTitle: 'Diesen Schachtelcode kennen wir noch nicht',
+    boxCodeTitle: 'Diesen Code kennen wir noch nicht',
     boxCodeMessage: 'Scanne den Barcode der Schachtel und wähle dann die Figur.',
     otherTitle: 'Das ist kein Barcode eines Sets',
     otherMessage: 'Suche den Strichcode an der Seite oder Unterseite der Schachtel.',

@@ -121,7 +121,7 @@ export const items: Translation<typeof english> = {
     condition: 'Zustand',
     findInCatalog: 'Im Katalog suchen',
     findHint: 'Nach Name oder Figurennummer',
-    namePlaceholder: 'Oder benenne deine eigene Figur',
+    namePlaceholder: 'Oder eigene Figur',
     clear: 'Andere Figur wählen',
     searchLabel: 'Name oder Figurennummer',
     searchTitle: 'Welche Figur ist es?',

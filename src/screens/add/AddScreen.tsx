@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ScreenHeader } from '../../components/Headers';
 import { CONTENT_STYLE, Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/tokens';
 import { NumberTab } from './NumberTab';
@@ -12,6 +13,7 @@ import { SearchTab } from './SearchTab';
 
 export function AddScreen({ route, navigation }: ScreenProps<'Add'>) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const { tab = 'scan', query: initialQuery = '', ...options } = route.params ?? {};
   // The typed texts outlive their tabs.
   const [numberInput, setNumberInput] = useState('');
@@ -26,9 +28,9 @@ export function AddScreen({ route, navigation }: ScreenProps<'Add'>) {
           value={tab}
           onChange={(newTab) => navigation.setParams({ tab: newTab })}
           options={[
-            { value: 'scan', icon: 'barcode', label: t('common.scan') },
-            { value: 'number', icon: 'hashtag', label: t('add.tabs.number') },
-            { value: 'search', icon: 'search', label: t('common.search') },
+            { value: 'scan', icon: isNarrow ? undefined : 'barcode', label: t('common.scan') },
+            { value: 'number', icon: isNarrow ? undefined : 'hashtag', label: t('add.tabs.number') },
+            { value: 'search', icon: isNarrow ? undefined : 'search', label: t('common.search') },
           ]}
         />
       </View>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { Button, TextButton } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/Stack';
 import { getProductSummary, type ScannedProduct } from '../../domain/batchScan';
@@ -31,13 +31,13 @@ export function QuickAddActions({ product, newItemId }: { product: ScannedProduc
   if (!collection || !wishes) return null;
   if (additions) {
     return (
-      <Banner
-        icon="check"
-        color="success"
-        title={t('items.editor.added', { name: collection.name })}
-        actionLabel={t('common.undo')}
-        onPress={() => undoAdditions.run(additions, () => setAdditions(null))}
-      />
+      <Column gap="none">
+        <Banner icon="check" color="success" title={t('items.editor.added', { name: collection.name })} />
+        <TextButton
+          label={t('common.undo')}
+          onPress={() => undoAdditions.run(additions, () => setAdditions(null))}
+        />
+      </Column>
     );
   }
 

@@ -12,6 +12,7 @@ import { ScreenList } from '../../../components/ScreenList';
 import { Row } from '../../../components/Stack';
 import { ItemImage } from '../../../components/items/ItemImage';
 import type { LocationNode } from '../../../domain/locationTree';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import type { LocationAudit } from '../../../hooks/useLocationAudit';
 import { spacing } from '../../../theme/tokens';
 import { useAuditFindings, type Finding, type FindingGroup } from './useAuditFindings';
@@ -19,6 +20,7 @@ import { useAuditFindings, type Finding, type FindingGroup } from './useAuditFin
 function FindingRow({ group, finding }: { group: FindingGroup; finding: Finding }) {
   const { findings, title, fixAll } = group;
   const { name, details, image, fix, onPress } = finding;
+  const isNarrow = useIsNarrowScreen();
   const isFirst = finding === findings[0];
   return (
     <>
@@ -30,7 +32,7 @@ function FindingRow({ group, finding }: { group: FindingGroup; finding: Finding 
       <GroupedRow isFirst={isFirst} isLast={finding === findings.at(-1)}>
         <ListRow
           isTitleStrong
-          leading={<ItemImage {...image} size={48} />}
+          leading={!isNarrow && <ItemImage {...image} size={48} />}
           title={name}
           subtitle={details}
           onPress={onPress}

@@ -170,7 +170,7 @@ describe('shop check', () => {
     await scanCode(context.fakes, SAMPLE_CODES.millenniumFalcon);
     await pressControl('Add');
 
-    await pressControl('Added to My Collection, Undo');
+    await pressControl('Undo');
 
     await screen.findByLabelText('Add');
     expect(await listOwnedSetsByNumber(context.database, '75192-1')).toEqual([wish]);
