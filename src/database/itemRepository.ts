@@ -36,7 +36,8 @@ export function listItems(
 ): Promise<ItemSummary[]> {
   const condition = buildItemCondition(filter);
   const isLocationSort = sort === 'location';
-  const order = `isIndirectMatch, ${SORT_ORDERS[sort]}`;
+  const searchText = normalizeSearchText(filter.searchQuery ?? '');
+  const order = searchText ? `isIndirectMatch, ${SORT_ORDERS[sort]}` : SORT_ORDERS[sort];
   // The inner query selects the page, so that the names and the photo are read for its rows only.
   return executor.getAll(
     `${isLocationSort ? LOCATION_PATHS : ''}
@@ -53,7 +54,7 @@ export function listItems(
        ORDER BY ${order}, i.id LIMIT ? OFFSET ?
      ) page
      ORDER BY ${order}, id`,
-    [normalizeSearchText(filter.searchQuery ?? ''), ...condition.parameters, limit, offset],
+    [searchText, ...condition.parameters, limit, offset],
   );
 }
 

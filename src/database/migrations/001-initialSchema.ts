@@ -48,6 +48,7 @@ CREATE TABLE owned_sets (
 ) STRICT;
 CREATE INDEX owned_sets_by_number ON owned_sets (setNum, buildState);
 CREATE INDEX owned_sets_by_collection ON owned_sets (collectionId, buildState, themeId);
+CREATE INDEX owned_sets_by_date_added ON owned_sets (collectionId, createdAt);
 CREATE INDEX owned_sets_by_location ON owned_sets (locationId, buildState);
 
 CREATE TABLE minifig_checks (
