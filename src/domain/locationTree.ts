@@ -97,6 +97,15 @@ export function listAncestors({ nodesById }: LocationTree, location: Location): 
   return ancestors.reverse();
 }
 
+/** Normalizing every path on each keystroke would cost more than the rest of a search. */
+const searchTextCache = new WeakMap<LocationNode, string>();
+
+function getSearchText(node: LocationNode): string {
+  const searchText = searchTextCache.get(node) ?? normalizeSearchText(node.path);
+  searchTextCache.set(node, searchText);
+  return searchText;
+}
+
 /** Returns the locations whose path contains every word of `query`. */
 export function searchLocations(
   nodes: readonly LocationNode[],
@@ -104,7 +113,7 @@ export function searchLocations(
   limit = Infinity,
 ): LocationNode[] {
   const terms = parseSearchTerms(query);
-  return nodes.filter(({ path }) => matchesSearchTerms(normalizeSearchText(path), terms)).slice(0, limit);
+  return nodes.filter((node) => matchesSearchTerms(getSearchText(node), terms)).slice(0, limit);
 }
 
 export function sumItemCounts(allCounts: readonly ItemCounts[]): ItemCounts {

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ItemSummary } from '../../domain/itemList';
 import { searchLocations } from '../../domain/locationTree';
 import { useCollections } from '../../hooks/useCollections';
 import { useItemSelection } from '../../hooks/useItemSelection';
+import { usePagedItems } from '../../hooks/useItems';
 import { useLocationTree } from '../../hooks/useLocations';
 import { describeItemCounts, joinDetails } from '../../i18n/descriptions';
 import { spacing } from '../../theme/tokens';
@@ -18,12 +19,12 @@ import { ItemList } from '../items/ItemList';
 
 const MAX_LOCATION_RESULT_COUNT = 3;
 
-/** Lists the locations and the items, from every collection, that match `query`. */
-export function FindResults({ query }: { query: string }) {
+const SORT = 'name';
+
+const MatchList = memo(function MatchList({ searchQuery }: { searchQuery: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const selection = useItemSelection();
-  const searchQuery = useDeferredValue(query.trim());
   const { data: tree } = useLocationTree();
   const { data: collections = [] } = useCollections();
   const locations = searchLocations(tree?.nodes ?? [], searchQuery, MAX_LOCATION_RESULT_COUNT);
@@ -69,7 +70,7 @@ export function FindResults({ query }: { query: string }) {
   return (
     <ItemList
       filter={{ searchQuery }}
-      sort="name"
+      sort={SORT}
       layout="list"
       selection={selection}
       header={locationResults}
@@ -90,4 +91,14 @@ export function FindResults({ query }: { query: string }) {
       }
     />
   );
+});
+
+/** Lists the locations and the items, from every collection, that match `query`. */
+export function FindResults({ query }: { query: string }) {
+  const searchQuery = query.trim();
+  const { isPlaceholderData } = usePagedItems({ searchQuery }, SORT);
+  // The list receives a query only when its rows have loaded, so that a keystroke renders it once.
+  const [loadedQuery, setLoadedQuery] = useState(searchQuery);
+  if (!isPlaceholderData && loadedQuery !== searchQuery) setLoadedQuery(searchQuery);
+  return <MatchList searchQuery={loadedQuery} />;
 }

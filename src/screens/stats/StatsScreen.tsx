@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -20,7 +20,13 @@ import { MilestoneGrid, NextMilestoneCard } from './Milestones';
 import { TopThemes } from './TopThemes';
 import { ValueCard } from './ValueCard';
 
-function StatsBody({ stats, collectionId }: { stats: Stats; collectionId: string | undefined }) {
+const StatsBody = memo(function StatsBody({
+  stats,
+  collectionId,
+}: {
+  stats: Stats;
+  collectionId: string | undefined;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const milestones = listMilestones(stats.totals);
@@ -61,7 +67,7 @@ function StatsBody({ stats, collectionId }: { stats: Stats; collectionId: string
       <MilestoneGrid milestones={milestones} />
     </>
   );
-}
+});
 
 export function StatsScreen() {
   const { t } = useTranslation();

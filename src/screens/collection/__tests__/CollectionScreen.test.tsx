@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { addCollection, addLocation, addMinifig, addSet } from '../../../../test/factories';
 import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
+import * as placeholders from '../../../theme/placeholders';
 
 let context: TestContext;
 
@@ -50,6 +51,21 @@ describe('views', () => {
     await renderApp(context.fakes);
 
     expect(await screen.findByLabelText('Grid')).toBeChecked();
+  });
+
+  test('an edit renders only the affected row again', async () => {
+    await renderApp(context.fakes);
+    await screen.findByText('Millennium Falcon');
+    // Every render of a row selects its placeholder.
+    const selectPlaceholder = jest.spyOn(placeholders, 'selectPlaceholder');
+
+    await pressControl(/^Bonsai Tree/);
+    await pressControl('In storage');
+    await screen.findByLabelText('Undo');
+    await pressControl('Back');
+
+    await screen.findByLabelText(/^Bonsai Tree.*In storage$/);
+    expect(new Set(selectPlaceholder.mock.calls.flat())).toEqual(new Set(['10281-1']));
   });
 
   test('Find shows the full path of a set in another collection', async () => {
