@@ -2,12 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton, TextButton } from './Button';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
+
+/** A title shares its row with buttons, and would break inside a word at a larger scale. */
+const MAX_TITLE_SCALE = 1.1;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -28,7 +32,13 @@ export function ScreenHeader({ title, isModal, actions }: ScreenHeaderProps) {
       />
       <Column fills>
         {!!title && (
-          <AppText role="heading" variant="section" isCentered numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="section"
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            isCentered
+            numberOfLines={2}
+          >
             {title}
           </AppText>
         )}
@@ -49,10 +59,16 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, subtitle, titleAction, actions }: TabHeaderProps) {
+  const isNarrow = useIsNarrowScreen();
   const titles = (
     <>
       <Row>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'heading' : 'title'}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         {titleAction && <Icon name="chevron-down" size={13} color="textMuted" />}

@@ -51,7 +51,7 @@ export function CollectionToolbar({
         style={styles.sort}
       >
         <Icon name="sort-amount-down" size={13} color="textMuted" />
-        <AppText variant="label" color="textMuted">
+        <AppText variant="label" color="textMuted" numberOfLines={1}>
           {sortLabel}
         </AppText>
       </Touchable>

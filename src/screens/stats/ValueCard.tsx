@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -28,6 +29,11 @@ function GainBadge({ gain }: { gain: Gain }) {
   );
 }
 
+/** Like the chart, it keeps its size. The chart's label gives the same facts to a screen reader. */
+function AxisText(props: ComponentProps<typeof AppText>) {
+  return <AppText variant="caption" color="textMuted" allowFontScaling={false} {...props} />;
+}
+
 function ValueHistory({ totals, valueHistory }: ValueCardProps) {
   const { t } = useTranslation();
   const { formatMonthYear, formatAmount } = useFormatters();
@@ -42,18 +48,12 @@ function ValueHistory({ totals, valueHistory }: ValueCardProps) {
         accessibilityLabel={t('stats.valueChartLabel', { start, end, ...amounts })}
       />
       <Row aria-hidden justify="space-between" gap="xs">
-        <AppText variant="caption" color="textMuted">
-          {start}
-        </AppText>
-        <AppText variant="caption" color="textMuted" isCentered>
-          <AppText variant="captionStrong" color="accentText">
-            —
-          </AppText>
+        <AxisText>{start}</AxisText>
+        <AxisText>
+          <AxisText color="accentText">—</AxisText>
           {`\u00a0${t('stats.value')}   - -\u00a0${t('stats.paid')}`}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {end}
-        </AppText>
+        </AxisText>
+        <AxisText>{end}</AxisText>
       </Row>
     </>
   );
