@@ -185,7 +185,7 @@ describe('the Item Editor', () => {
 
   it.each([
     ['Move to wishlist', { buildState: 'wanted', locationId: null }],
-    ['Cancel', { buildState: 'built', locationId: expect.any(String) }],
+    ['Cancel', { buildState: 'built', locationId: expect.any(String) as string }],
   ])('asks before an owned set becomes a wish, and follows the answer %s', async (answer, expectedFields) => {
     const context = await createTestContext();
     await addSet(context, '10281-1', {
