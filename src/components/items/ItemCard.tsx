@@ -12,6 +12,7 @@ import { Touchable } from '../Touchable';
 import { BuildStateBadge } from './BuildStateBadge';
 import { ItemImage } from './ItemImage';
 import {
+  areItemPropsEqual,
   describeItem,
   getItemImageProps,
   getItemTouchableProps,
@@ -51,7 +52,7 @@ export const ItemCard = memo(function ItemCard(props: ItemViewProps) {
       )}
     </Touchable>
   );
-});
+}, areItemPropsEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { margin: spacing.md / 2 },

@@ -11,6 +11,7 @@ import { Touchable } from '../Touchable';
 import { BuildStateBadge } from './BuildStateBadge';
 import { ItemImage } from './ItemImage';
 import {
+  areItemPropsEqual,
   describeItem,
   getItemImageProps,
   getItemTouchableProps,
@@ -46,7 +47,7 @@ export const ItemRow = memo(function ItemRow(props: ItemViewProps) {
       {item.buildState && <BuildStateBadge buildState={item.buildState} isCompact={isBadgeCompact} />}
     </Touchable>
   );
-});
+}, areItemPropsEqual);
 
 const styles = StyleSheet.create({
   text: { gap: 2 },

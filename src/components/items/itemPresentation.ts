@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { shallow } from 'zustand/shallow';
 import type { ItemSummary } from '../../domain/itemList';
 import { formatSetNumber } from '../../domain/setNumber';
 import { joinDetails } from '../../i18n/descriptions';
@@ -14,6 +15,14 @@ export interface ItemViewProps {
   isSelected?: boolean;
   onPress: (item: ItemSummary) => void;
   onLongPress?: (item: ItemSummary) => void;
+}
+
+/** Compares the item by value, because each query returns new objects for the rows that did not change. */
+export function areItemPropsEqual(
+  { item, ...props }: ItemViewProps,
+  { item: nextItem, ...nextProps }: ItemViewProps,
+): boolean {
+  return shallow(item, nextItem) && shallow(props, nextProps);
 }
 
 function describeItemNumber(t: TFunction, { kind, number }: ItemSummary): string {
