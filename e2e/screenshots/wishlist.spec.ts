@@ -19,6 +19,7 @@ defineTour('wishlist', { demo: true }, async ({ app, page, t, capture }) => {
   await page.mouse.click(10, 10);
   await app.press(t('wishlist.moreActions', { name: 'Hogwarts Castle' }));
   await app.press(t('wishlist.reserved'));
+  await capture('wishlist-reserved');
   await page.mouse.click(10, 10);
   await capture('wishlist-gift-flags');
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../hooks/useSettings';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 
 const COUNT_NAMES = [
   'setCount',
@@ -19,7 +19,7 @@ export function CountGrid({ counts }: { counts: Partial<Record<(typeof COUNT_NAM
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   return (
-    <Row wraps gap="none" style={styles.grid}>
+    <View style={styles.grid}>
       {COUNT_NAMES.map((name) => {
         const count = counts[name];
         if (count === undefined) return null;
@@ -36,17 +36,17 @@ export function CountGrid({ counts }: { counts: Partial<Record<(typeof COUNT_NAM
             <AppText variant="heading" color={count > 0 ? 'text' : 'textMuted'}>
               {formatNumber(count)}
             </AppText>
-            <AppText variant="caption" color="textMuted">
+            <AppText variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
               {label}
             </AppText>
           </Column>
         );
       })}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.lg },
-  cell: { flexGrow: 1, minWidth: '29%', paddingHorizontal: 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
+  cell: { width: '33.3%' },
 });
