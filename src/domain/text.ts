@@ -1,5 +1,6 @@
 const ASCII_PATTERN = /^[ -~]*$/;
 const NUMBER_WIDTH = 12;
+const MAX_QUOTED_LENGTH = 60;
 
 /** Lowercases `text` and removes its accents. */
 export function foldText(text: string): string {
@@ -43,4 +44,10 @@ export function hashText(text: string): number {
   for (let index = 0; index < text.length; index += 1)
     hash = (hash * 31 + text.charCodeAt(index)) % 1_000_003;
   return hash;
+}
+
+/** Shortens `text` to one line, for quoting it inside a message. */
+export function abbreviateText(text: string): string {
+  const line = text.slice(0, MAX_QUOTED_LENGTH).replace(/\s+/g, ' ');
+  return text.length > MAX_QUOTED_LENGTH ? `${line}…` : line;
 }

@@ -15,7 +15,7 @@ import {
 } from '../../domain/import/importFields';
 import type { ImportSheet } from '../../domain/import/importFile';
 import { sampleColumn } from '../../domain/import/suggestMapping';
-import { abbreviateText } from '../../services/import/importMessages';
+import { abbreviateText } from '../../domain/text';
 
 const FIELD_ICONS: Record<ImportField, IconName> = {
   setNum: 'hashtag',

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { ListRowProps } from '../../components/ListRow';
 import type { ImportPlan, RowIssue } from '../../domain/import/importPlan';
+import { abbreviateText } from '../../domain/text';
 import { joinDetails } from '../../i18n/descriptions';
-import { abbreviateText, describeIssue } from '../../services/import/importMessages';
+import { describeIssue } from '../../services/import/importMessages';
 import { RowListSection } from './RowList';
 
 /** These rows are skipped by design, so they follow the rows that have an error. */

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/Headers';
 import { ListRow, SwitchRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
-import { BottomBar, Screen, ScrollBody } from '../../components/Screen';
+import { BottomBar, Screen } from '../../components/Screen';
+import { SummaryBody } from '../../components/SummaryBody';
 import { useValueTotals } from '../../hooks/useItems';
 import { usePrintInventory, useScopeName } from '../../hooks/useReports';
 import { useFormatters } from '../../hooks/useSettings';
@@ -26,12 +26,11 @@ export function InsuranceReportScreen({ route: { params: filter } }: ScreenProps
   return (
     <Screen>
       <ScreenHeader title={t('reports.insurance.title')} />
-      <ScrollBody>
-        <EmptyState
-          icon="file-pdf"
-          title={t('reports.insurance.documentTitle')}
-          message={t('reports.insurance.hint')}
-        />
+      <SummaryBody
+        icon="file-pdf"
+        title={t('reports.insurance.documentTitle')}
+        message={t('reports.insurance.hint')}
+      >
         <QueryView query={totalsQuery}>
           {(totals) => (
             <RowGroup>
@@ -58,7 +57,7 @@ export function InsuranceReportScreen({ route: { params: filter } }: ScreenProps
           title={t('reports.insurance.privacyTitle')}
           message={t('reports.insurance.privacyMessage')}
         />
-      </ScrollBody>
+      </SummaryBody>
       <BottomBar>
         <Button
           icon="share-alt"

@@ -5,12 +5,12 @@ import { ScreenHeader } from '../../components/Headers';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { listGiftCandidates } from '../../domain/giftList';
+import { abbreviateText } from '../../domain/text';
 import { sortWishlist, type WishlistEntry } from '../../domain/wishlist';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useWishlist } from '../../hooks/useWishlist';
 import type { ScreenProps } from '../../navigation/types';
 import { getToday } from '../../services/AppContext';
-import { abbreviateText } from '../../services/import/importMessages';
 import { GiftListForm } from './GiftListForm';
 
 export function GiftListEditorScreen({ route, navigation }: ScreenProps<'GiftListEditor'>) {

@@ -9,9 +9,9 @@ import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { ItemImage } from '../../components/items/ItemImage';
 import { RetirementBadge, useRetirementHint } from '../../components/items/RetirementBadge';
+import { abbreviateText } from '../../domain/text';
 import type { WishlistEntry } from '../../domain/wishlist';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { abbreviateText } from '../../services/import/importMessages';
 import { spacing } from '../../theme/tokens';
 import { useEntryDetails } from './useEntryDetails';
 

@@ -9,8 +9,7 @@ import {
 } from '../../domain/import/importLimits';
 import type { ImportQuestion, RowIssue } from '../../domain/import/importPlan';
 import { MAX_AMOUNT_CENTS, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../domain/limits';
-
-const MAX_QUOTED_LENGTH = 60;
+import { abbreviateText } from '../../domain/text';
 
 const LIMITS = {
   maxFileMegabytes: MAX_IMPORT_FILE_MEGABYTES,
@@ -22,12 +21,6 @@ const LIMITS = {
   maxNameLength: MAX_NAME_LENGTH,
   maxNotesLength: MAX_NOTES_LENGTH,
 };
-
-/** Shortens a file's text to one line. */
-export function abbreviateText(text: string): string {
-  const line = text.slice(0, MAX_QUOTED_LENGTH).replace(/\s+/g, ' ');
-  return text.length > MAX_QUOTED_LENGTH ? `${line}…` : line;
-}
 
 export function describeRefusal(t: TFunction, refusal: ImportRefusal): string {
   return t(`importExport.import.refusals.${refusal.reason}`, { ...LIMITS, ...refusal });
