@@ -36,7 +36,7 @@ export function CountTiles({
           key={icon}
           accessible
           accessibilityLabel={`${label}: ${formatNumber(count)}`}
-          style={styles.tile}
+          style={[styles.tile, !isNarrow && styles.evenTile]}
         >
           <IconTile name={icon} color={color} />
           <Column gap="none">
@@ -89,6 +89,7 @@ export function BuildStateCard({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, minWidth: 76, gap: spacing.sm, padding: spacing.md },
+  evenTile: { minWidth: 108 },
   chartCard: {
     flexDirection: 'row',
     flexWrap: 'wrap',
