@@ -6,6 +6,9 @@ import type { AppContext } from '../services/AppContext';
 import { runLaunchTasks, startApp } from '../services/startApp';
 import type { SettingsStore } from '../store/settingsStore';
 
+/** The library types its icon set as `any`. */
+const { font: ICON_FONTS } = FontAwesome5 as { font: Record<string, FontSource> };
+
 type Startup =
   { status: 'starting' } | { status: 'ready'; context: AppContext } | { status: 'failed'; error: unknown };
 
@@ -16,7 +19,7 @@ export function useStartup(services: Services, settings: SettingsStore) {
   useEffect(() => {
     const pendingContext = startApp(services, settings);
     // Without this, each icon of the first screen appears late. An icon retries a font that fails here.
-    const pendingFont = loadAsync(FontAwesome5.font as Record<string, FontSource>).catch(() => undefined);
+    const pendingFont = loadAsync(ICON_FONTS).catch(() => undefined);
     Promise.all([pendingContext, pendingFont])
       .then(([context]) => {
         setStartup({ status: 'ready', context });
