@@ -46,8 +46,9 @@ export async function selectOwnedSets(
   condition = 'true',
   parameters: SqlParameters = [],
 ): Promise<OwnedSet[]> {
+  // The plus sign stops SQLite from scanning a whole collection's date index only to avoid the sort.
   const rows = await executor.getAll<SqlRow<OwnedSet>>(
-    `SELECT ${COLUMNS.join(', ')} FROM owned_sets WHERE ${condition} ORDER BY createdAt, rowid`,
+    `SELECT ${COLUMNS.join(', ')} FROM owned_sets WHERE ${condition} ORDER BY +createdAt, rowid`,
     parameters,
   );
   return rows.map(toOwnedSet);

@@ -16,6 +16,8 @@ export function toLocalDate(date: CalendarDate): Date {
 }
 
 export function isCalendarDate(text: string): boolean {
-  // dayjs rolls an overflowing day into the next month, which the round trip detects.
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && toCalendarDate(toLocalDate(text)) === text;
+  if (!/^[1-9]\d{3}-\d{2}-\d{2}$/.test(text)) return false;
+  const month = Number(text.slice(5, 7));
+  // An impossible day or month rolls over into another month.
+  return new Date(Number(text.slice(0, 4)), month - 1, Number(text.slice(8))).getMonth() === month - 1;
 }
