@@ -32,7 +32,8 @@ export function countItemsByLocation(
   executor: SqlExecutor,
   collectionId?: string,
 ): Promise<LocationItemCounts[]> {
-  const condition = collectionId === undefined ? 'true' : 'collectionId = $collectionId';
+  // The plus sign keeps SQLite on the location index, which needs no sort.
+  const condition = collectionId === undefined ? 'true' : '+collectionId = $collectionId';
   // Each table is counted on its own, because a covering index serves that and not the items view.
   return executor.getAll(
     `SELECT locationId, sum(setCount) AS setCount, sum(minifigCount) AS minifigCount FROM (

@@ -39,7 +39,7 @@ export async function getValueStats(
   const row = await getRequiredRow<ValueTotalsRow & Record<'monthsJson' | 'highlightsJson', string>>(
     executor,
     `WITH valued AS MATERIALIZED (
-       SELECT id, kind, year, numParts, pricePaidCents, paidCents, valueCents, isConverted, isOwnValue,
+       SELECT id, buildState, year, numParts, pricePaidCents, paidCents, valueCents, isConverted, isOwnValue,
          substr(coalesce(purchaseDate, date(createdAt, ?)), 1, 7) AS month
        FROM ${valuedItems.sql}
      )
@@ -68,11 +68,12 @@ export async function countSetsByBuildState(
 ): Promise<Stats['setCountByBuildState']> {
   const { sql, parameters } = buildItemCondition(filter);
   const rows = await executor.getAll<{ buildState: OwnedBuildState; setCount: number }>(
-    `SELECT buildState, count(*) AS setCount FROM set_items i WHERE ${sql} GROUP BY buildState`,
+    // The groups follow an index, so SQLite does not sort.
+    `SELECT buildState, count(*) AS setCount FROM set_items i WHERE ${sql} GROUP BY collectionId, buildState`,
     parameters,
   );
   const counts = { sealed: 0, built: 0, disassembled: 0, storage: 0 };
-  for (const { buildState, setCount } of rows) counts[buildState] = setCount;
+  for (const { buildState, setCount } of rows) counts[buildState] += setCount;
   return counts;
 }
 

@@ -80,27 +80,34 @@ export async function getItemValuation(
   return { ...toValuation(row, currency), estimate };
 }
 
+const IS_APPROXIMATE_VALUE = 'isConverted OR NOT isOwnValue';
+
 const TOTAL_EXPRESSIONS = {
-  setCount: "kind = 'set'",
-  minifigCount: "kind = 'minifig'",
-  pieceCount: 'numParts',
-  totalPaidCents: 'paidCents',
-  totalValueCents: 'valueCents',
-  unvaluedItemCount: 'valueCents IS NULL',
-  unconvertedPriceCount: 'paidCents IS NULL AND pricePaidCents IS NOT NULL',
-  approximatePaidCount: 'paidCents IS NOT NULL AND isConverted',
-  approximateValueCount: 'valueCents IS NOT NULL AND (isConverted OR NOT isOwnValue)',
-  comparableCount: 'paidCents + valueCents IS NOT NULL',
-  comparablePaidCents: 'iif(valueCents IS NULL, NULL, paidCents)',
-  comparableValueCents: 'iif(paidCents IS NULL, NULL, valueCents)',
-  approximateComparableCount: 'paidCents + valueCents IS NOT NULL AND (isConverted OR NOT isOwnValue)',
+  itemCount: 'count(*)',
+  setCount: 'count(buildState)',
+  pieceCount: 'total(numParts)',
+  totalPaidCents: 'total(paidCents)',
+  totalValueCents: 'total(valueCents)',
+  valuedItemCount: 'count(valueCents)',
+  unconvertedPriceCount: 'count(pricePaidCents) FILTER (WHERE paidCents IS NULL)',
+  approximatePaidCount: 'count(paidCents) FILTER (WHERE isConverted)',
+  approximateValueCount: `count(valueCents) FILTER (WHERE ${IS_APPROXIMATE_VALUE})`,
+  comparablePaidCents: 'sum(paidCents) FILTER (WHERE valueCents NOT NULL)',
+  gainCents: 'total(valueCents - paidCents)',
+  approximateComparableCount: `count(valueCents - paidCents) FILTER (WHERE ${IS_APPROXIMATE_VALUE})`,
 };
 
-export type ValueTotalsRow = Record<keyof typeof TOTAL_EXPRESSIONS, number>;
+/** `comparablePaidCents` is null when no item has both a price paid and a value. */
+export type ValueTotalsRow = Record<
+  Exclude<keyof typeof TOTAL_EXPRESSIONS, 'comparablePaidCents'>,
+  number
+> & {
+  comparablePaidCents: number | null;
+};
 
 /** The aggregate columns that `toValueTotals` reads, for a query on `buildValuedItemsQuery`. */
 export const VALUE_TOTALS_COLUMNS = Object.entries(TOTAL_EXPRESSIONS)
-  .map(([name, expression]) => `coalesce(sum(${expression}), 0) AS ${name}`)
+  .map(([name, expression]) => `${expression} AS ${name}`)
   .join(', ');
 
 export function toValueTotals(row: ValueTotalsRow, currency: string): ValueTotals {
@@ -109,18 +116,21 @@ export function toValueTotals(row: ValueTotalsRow, currency: string): ValueTotal
     currency,
     isApproximate: approximateCount > 0,
   });
-  const gain = calculateGain(
-    toAmount(row.comparablePaidCents, 0),
-    toAmount(row.comparableValueCents, row.approximateComparableCount),
-  );
+  const gain =
+    row.comparablePaidCents === null
+      ? null
+      : calculateGain(
+          toAmount(row.comparablePaidCents, 0),
+          toAmount(row.comparablePaidCents + row.gainCents, row.approximateComparableCount),
+        );
   return {
     setCount: row.setCount,
-    minifigCount: row.minifigCount,
+    minifigCount: row.itemCount - row.setCount,
     pieceCount: row.pieceCount,
     paid: toAmount(row.totalPaidCents, row.approximatePaidCount),
     value: toAmount(row.totalValueCents, row.approximateValueCount),
-    gain: row.comparableCount > 0 ? gain : null,
-    unvaluedItemCount: row.unvaluedItemCount,
+    gain,
+    unvaluedItemCount: row.itemCount - row.valuedItemCount,
     unconvertedPriceCount: row.unconvertedPriceCount,
   };
 }

@@ -49,7 +49,7 @@ CREATE TABLE owned_sets (
 CREATE INDEX owned_sets_by_number ON owned_sets (setNum, buildState);
 CREATE INDEX owned_sets_by_collection ON owned_sets (collectionId, buildState, themeId);
 CREATE INDEX owned_sets_by_date_added ON owned_sets (collectionId, createdAt);
-CREATE INDEX owned_sets_by_location ON owned_sets (locationId, buildState);
+CREATE INDEX owned_sets_by_location ON owned_sets (locationId, buildState, collectionId);
 
 CREATE TABLE minifig_checks (
   ownedSetId TEXT NOT NULL REFERENCES owned_sets (id) ON DELETE CASCADE,
