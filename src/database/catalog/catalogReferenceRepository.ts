@@ -1,11 +1,10 @@
 import type { CatalogInfo, CatalogTheme } from '../../domain/catalog';
 import type { ExchangeRates } from '../../domain/money';
 import type { SqlExecutor } from '../../platform/sqlite';
+import { getRequiredRow } from '../sql';
 
-export async function getCatalogInfo(executor: SqlExecutor): Promise<CatalogInfo> {
-  const info = await executor.getFirst<CatalogInfo>('SELECT version, updatedAt, setCount FROM catalog_info');
-  if (!info) throw new Error('The catalog database has no catalog_info row.');
-  return info;
+export function getCatalogInfo(executor: SqlExecutor): Promise<CatalogInfo> {
+  return getRequiredRow(executor, 'SELECT version, updatedAt, setCount FROM catalog_info');
 }
 
 export function listThemes(executor: SqlExecutor): Promise<CatalogTheme[]> {

@@ -8,6 +8,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { CollectionPickerSheet } from '../../components/pickers/CollectionPickerSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
+import { useScopeName } from '../../hooks/useCollectionName';
 import { useCollections } from '../../hooks/useCollections';
 import { useExportPreview } from '../../hooks/useExport';
 import { EXPORT_FORMATS, type ExportFormat } from '../../services/export/exportService';
@@ -26,6 +27,7 @@ export function ExportScreen() {
   const [format, setFormat] = useState<ExportFormat>('collectionCsv');
   const [collectionId, setCollectionId] = useState<string | null>(null);
   const { data: collections = [] } = useCollections();
+  const scopeName = useScopeName(collectionId);
   const previewQuery = useExportPreview({ format, collectionId });
 
   function promptCollection() {
@@ -63,7 +65,7 @@ export function ExportScreen() {
             <ListRow
               icon="layer-group"
               title={t('common.collection')}
-              value={collections.find(({ id }) => id === collectionId)?.name ?? t('common.allCollections')}
+              value={scopeName}
               onPress={promptCollection}
             />
           </RowGroup>
