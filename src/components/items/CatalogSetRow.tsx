@@ -9,6 +9,7 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
+import { rowStyles } from '../rowStyles';
 import { ItemImage } from './ItemImage';
 
 interface CatalogSetRowProps {
@@ -33,7 +34,7 @@ export function CatalogSetRow({ catalogSet, isOwned, hidesTheme, actions, onPres
       <Touchable
         accessibilityLabel={[name, details, isOwned && t('common.owned')].filter(Boolean).join(', ')}
         onPress={() => onPress()}
-        style={[styles.target, !actions && styles.withoutActions]}
+        style={[rowStyles.row, actions ? rowStyles.beforeActions : styles.withoutActions]}
       >
         <ItemImage seed={setNum} imageUrl={imageUrl} size={56} />
         <Column fills gap="xs" align="flex-start">
@@ -65,15 +66,7 @@ export function CatalogSetRow({ catalogSet, isOwned, hidesTheme, actions, onPres
 }
 
 const styles = StyleSheet.create({
-  target: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingLeft: spacing.md,
-    paddingVertical: 10,
-  },
   lastLine: { alignSelf: 'stretch', rowGap: spacing.xs },
-  withoutActions: { paddingRight: spacing.md },
+  withoutActions: { flex: 1 },
   actions: { paddingRight: spacing.xs },
 });

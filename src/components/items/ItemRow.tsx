@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { CheckIndicator } from '../Indicators';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
+import { rowStyles } from '../rowStyles';
 import { BuildStateBadge } from './BuildStateBadge';
 import { ItemImage } from './ItemImage';
 import {
@@ -27,7 +27,7 @@ export const ItemRow = memo(function ItemRow(props: ItemViewProps) {
   const isNarrow = useIsNarrowScreen();
   const isBadgeCompact = isSelected !== undefined || caption.length > MAX_SHORT_CAPTION_LENGTH || isNarrow;
   return (
-    <Touchable {...getItemTouchableProps(t, props)} style={styles.row}>
+    <Touchable {...getItemTouchableProps(t, props)} style={rowStyles.row}>
       {isSelected !== undefined && <CheckIndicator isChecked={isSelected} />}
       <ItemImage {...getItemImageProps(item)} size={56} />
       <Column fills style={styles.text}>
@@ -49,13 +49,4 @@ export const ItemRow = memo(function ItemRow(props: ItemViewProps) {
   );
 }, areItemPropsEqual);
 
-const styles = StyleSheet.create({
-  text: { gap: 2 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-  },
-});
+const styles = StyleSheet.create({ text: { gap: 2 } });
