@@ -64,11 +64,36 @@ function matchContainedMinifig(terms: readonly string[]): SqlCondition {
   };
 }
 
+function matchDirectly(terms: readonly string[]): SqlCondition {
+  return combineConditions(terms.map(matchTextLocationOrTheme), 'AND');
+}
+
+function canMatchMinifigs(terms: readonly string[]): boolean {
+  return terms.some((term) => term.trim().length >= MIN_MINIFIG_QUERY_LENGTH);
+}
+
 function buildSearchCondition(query: string): SqlCondition {
   const terms = parseSearchTerms(query);
-  const directMatch = combineConditions(terms.map(matchTextLocationOrTheme), 'AND');
-  if (terms.every((term) => term.trim().length < MIN_MINIFIG_QUERY_LENGTH)) return directMatch;
-  return combineConditions([directMatch, matchContainedMinifig(terms)], 'OR');
+  if (!canMatchMinifigs(terms)) return matchDirectly(terms);
+  return combineConditions([matchDirectly(terms), matchContainedMinifig(terms)], 'OR');
+}
+
+/** An expression for the name of the figure through which alone the item `i` matches `query`, or else null. */
+export function selectMatchedMinifigName(query: string): SqlCondition {
+  const terms = parseSearchTerms(query);
+  if (!canMatchMinifigs(terms)) return { sql: 'NULL', parameters: [] };
+  const directMatch = matchDirectly(terms);
+  const nameMatch = combineConditions(
+    terms.map((term) => matchTerm('searchName', term)),
+    'AND',
+  );
+  return {
+    sql: `iif(${directMatch.sql}, NULL, (
+      SELECT m.name FROM minifig_checks c CROSS JOIN catalog.minifigs m ON m.figNum = c.figNum
+      WHERE c.ownedSetId = i.id AND ${nameMatch.sql} ORDER BY m.searchRank LIMIT 1
+    ))`,
+    parameters: [...directMatch.parameters, ...nameMatch.parameters],
+  };
 }
 
 /** Translates `filter` to a condition on the `items` view under the alias `i`. */

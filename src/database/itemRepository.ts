@@ -1,7 +1,7 @@
 import type { ItemFilter, ItemSort, ItemSummary } from '../domain/itemList';
 import { normalizeSearchText } from '../domain/text';
 import type { SqlExecutor } from '../platform/sqlite';
-import { buildItemCondition } from './itemFilterSql';
+import { buildItemCondition, selectMatchedMinifigName } from './itemFilterSql';
 import { selectFirstPhotoPath } from './photoRepository';
 
 export interface PageRange {
@@ -35,6 +35,7 @@ export function listItems(
   { offset, limit }: PageRange = ALL_ROWS,
 ): Promise<ItemSummary[]> {
   const condition = buildItemCondition(filter);
+  const matchedMinifigName = selectMatchedMinifigName(filter.searchQuery ?? '');
   const isLocationSort = sort === 'location';
   const searchText = normalizeSearchText(filter.searchQuery ?? '');
   const order = searchText ? `isIndirectMatch, ${SORT_ORDERS[sort]}` : SORT_ORDERS[sort];
@@ -42,19 +43,20 @@ export function listItems(
   return executor.getAll(
     `${isLocationSort ? LOCATION_PATHS : ''}
      SELECT id, kind, number, name, numParts, imageUrl, buildState, collectionId, locationId,
-       (SELECT name FROM collections WHERE id = page.collectionId) AS collectionName,
-       (SELECT name FROM locations WHERE id = page.locationId) AS locationName,
-       ${selectFirstPhotoPath('page.id')} AS photoPath
+       (SELECT name FROM collections WHERE id = i.collectionId) AS collectionName,
+       (SELECT name FROM locations WHERE id = i.locationId) AS locationName,
+       ${selectFirstPhotoPath('i.id')} AS photoPath,
+       ${matchedMinifigName.sql} AS matchedMinifigName
      FROM (
        SELECT i.id, kind, number, name, numParts, imageUrl, buildState, collectionId, locationId,
-         year, createdAt, nameSortKey, numberSortKey, instr(searchText, ?) = 0 AS isIndirectMatch
+         year, themeId, createdAt, nameSortKey, numberSortKey, searchText, instr(searchText, ?) = 0 AS isIndirectMatch
          ${isLocationSort ? ', pathSortKey' : ''}
        FROM items i ${isLocationSort ? 'LEFT JOIN paths ON paths.id = i.locationId' : ''}
        WHERE ${condition.sql}
        ORDER BY ${order}, i.id LIMIT ? OFFSET ?
-     ) page
+     ) i
      ORDER BY ${order}, id`,
-    [searchText, ...condition.parameters, limit, offset],
+    [...matchedMinifigName.parameters, searchText, ...condition.parameters, limit, offset],
   );
 }
 

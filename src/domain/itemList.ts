@@ -44,6 +44,8 @@ export interface ItemSummary {
   collectionName: string;
   locationId: string | null;
   locationName: string | null;
+  /** Null unless the set matches the search query only through one of its minifigures. */
+  matchedMinifigName: string | null;
 }
 
 export function getDefaultLayout(itemCount: number): ItemLayout {

@@ -122,6 +122,23 @@ describe('searching', () => {
     expect(await listNames({ searchQuery: 'chewbacca' })).toEqual(['Young Chewbacca', 'Millennium Falcon']);
   });
 
+  test('a set that matches only through a minifigure names that figure', async () => {
+    expect(await listItems(context.database, { searchQuery: 'chewbacca' }, 'name')).toMatchObject([
+      { matchedMinifigName: expect.stringContaining('Chewbacca') },
+    ]);
+  });
+
+  test.each([
+    ['its notes', async () => ({ notes: 'Chewbacca is loose' })],
+    ['its location', async () => ({ locationId: await addLocation(context, 'Chewbacca shelf') })],
+  ])('a set that also matches through %s names no figure', async (_description, createFields) => {
+    const { id } = await addSet(context, '75192-1', await createFields());
+
+    expect(await listItems(context.database, { ids: [id], searchQuery: 'chewbacca' }, 'name')).toMatchObject([
+      { matchedMinifigName: null },
+    ]);
+  });
+
   test('SQL and pattern characters in a query are text', async () => {
     expect(await listNames({ searchQuery: "z*' OR 1=1 --" })).toEqual([]);
   });

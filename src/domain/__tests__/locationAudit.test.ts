@@ -12,6 +12,7 @@ function buildCopy(id: string, locationId: string | null): ItemSummary {
     id,
     locationId,
     locationName: locationId,
+    matchedMinifigName: null,
     numParts: 878,
     photoPath: null,
     buildState: 'sealed',
