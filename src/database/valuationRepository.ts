@@ -89,7 +89,8 @@ const TOTAL_EXPRESSIONS = {
   totalPaidCents: 'total(paidCents)',
   totalValueCents: 'total(valueCents)',
   valuedItemCount: 'count(valueCents)',
-  unconvertedPriceCount: 'count(pricePaidCents) FILTER (WHERE paidCents IS NULL)',
+  pricedItemCount: 'count(paidCents)',
+  enteredPriceCount: 'count(pricePaidCents)',
   approximatePaidCount: 'count(paidCents) FILTER (WHERE isConverted)',
   approximateValueCount: `count(valueCents) FILTER (WHERE ${IS_APPROXIMATE_VALUE})`,
   comparablePaidCents: 'sum(paidCents) FILTER (WHERE valueCents NOT NULL)',
@@ -130,8 +131,9 @@ export function toValueTotals(row: ValueTotalsRow, currency: string): ValueTotal
     paid: toAmount(row.totalPaidCents, row.approximatePaidCount),
     value: toAmount(row.totalValueCents, row.approximateValueCount),
     gain,
+    pricedItemCount: row.pricedItemCount,
     unvaluedItemCount: row.itemCount - row.valuedItemCount,
-    unconvertedPriceCount: row.unconvertedPriceCount,
+    unconvertedPriceCount: row.enteredPriceCount - row.pricedItemCount,
   };
 }
 

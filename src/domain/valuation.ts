@@ -27,6 +27,8 @@ export interface ValueTotals {
   value: DisplayAmount;
   /** Covers only the items that have both a price paid and a value; null when there is none. */
   gain: Gain | null;
+  /** The items whose price paid is in `paid`. */
+  pricedItemCount: number;
   unvaluedItemCount: number;
   /** The prices paid that `paid` omits because their currency has no exchange rate. */
   unconvertedPriceCount: number;

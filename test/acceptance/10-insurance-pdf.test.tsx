@@ -1,15 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import { createTestContext } from '../createTestContext';
 import { addLocation, addSet } from '../factories';
+import { listTableRows } from '../listTableRows';
 import { pressControl, renderApp } from '../renderApp';
 
 // e2e/insurancePdf.spec.ts prints this document with Chromium and reads the PDF.
-
-function listTableRows(html: string): string[] {
-  return [...html.matchAll(/<tr.*?<\/tr>/gs)].map(([row]) =>
-    row.replace(/<.*?>/gs, ' ').replace(/\s+/g, ' ').trim(),
-  );
-}
 
 test('the insurance PDF lists both sets with condition, location, amounts and totals', async () => {
   const context = await createTestContext();

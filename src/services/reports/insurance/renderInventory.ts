@@ -2,9 +2,10 @@ import type { InventoryRow } from '../../../database/inventoryRepository';
 import { toValuation } from '../../../database/valuationRepository';
 import { html, type Html } from '../../../domain/html';
 import { CONDITIONS } from '../../../domain/item';
+import { countItems } from '../../../domain/locationTree';
 import type { DisplayAmount } from '../../../domain/money';
 import { formatSetNumber } from '../../../domain/setNumber';
-import type { ValueTotals } from '../../../domain/valuation';
+import type { Valuation, ValueTotals } from '../../../domain/valuation';
 import { getTranslator } from '../../../i18n';
 import { describeItemCounts, describeOmissions, joinDetails } from '../../../i18n/descriptions';
 import { createFormatters } from '../../../i18n/formatters';
@@ -18,6 +19,14 @@ export interface InventoryContent {
   /** The name of the collection, or "All collections". */
   scopeName: string;
   thumbnailsByPath: ReadonlyMap<string, string>;
+}
+
+/** A sum over no amounts is unknown, unlike a sum of gifts, which is 0. */
+function getKnownSums(totals: ValueTotals): Pick<Valuation, 'paid' | 'value'> {
+  return {
+    paid: totals.pricedItemCount > 0 ? totals.paid : null,
+    value: totals.unvaluedItemCount < countItems(totals) ? totals.value : null,
+  };
 }
 
 export function renderInventory(
@@ -68,7 +77,8 @@ export function renderInventory(
     </tr>`;
   }
 
-  function renderTotals(className: string, label: string, { paid, value }: ValueTotals): Html {
+  function renderTotals(className: string, label: string, totals: ValueTotals): Html {
+    const { paid, value } = getKnownSums(totals);
     return html`<tr class="${className}">
       <td colspan="3">${label}</td>
       <td class="amount">${formatCell(paid)}</td>
@@ -88,6 +98,7 @@ export function renderInventory(
   }
 
   const { totals } = inventory;
+  const sums = getKnownSums(totals);
   const summary = html`<header>
       <div>
         <h1>${t('reports.insurance.documentTitle')}</h1>
@@ -98,8 +109,8 @@ export function renderInventory(
     <div class="summary">
       <p><strong>${formatNumber(totals.setCount)}</strong>${t('stats.sets')}</p>
       <p><strong>${formatNumber(totals.minifigCount)}</strong>${t('reports.insurance.looseMinifigs')}</p>
-      <p><strong>${formatCell(totals.paid)}</strong>${t('reports.insurance.pricePaid')}</p>
-      <p><strong>${formatCell(totals.value)}</strong>${t('stats.value')}</p>
+      <p><strong>${formatCell(sums.paid)}</strong>${t('reports.insurance.pricePaid')}</p>
+      <p><strong>${formatCell(sums.value)}</strong>${t('stats.value')}</p>
     </div>
     <p class="legend muted">
       ${t('reports.insurance.legend', { currency, catalogDate: formatLongDate(inventory.catalogUpdatedAt) })}
