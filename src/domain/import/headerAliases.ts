@@ -11,7 +11,7 @@ const GENERIC_NUMBER_ALIASES = `number, nummer, número, item number, item no, i
 /** A header that does not say whether the price was paid or is the shop's. */
 const GENERIC_PRICE_ALIASES = 'price, preis, precio, prix, amount, betrag, importe, montant';
 
-const BOX_ALIASES = 'box, karton, caja, boîte';
+const BOX_ALIASES = 'box, karton, schachtel, caja, boîte';
 
 /** The headers of each field in English, German, Spanish and French. An earlier alias takes precedence. */
 const HEADER_ALIASES: Record<ImportField, string> = {

@@ -30,8 +30,8 @@ export type ImportField = (typeof IMPORT_FIELDS)[number];
 /** The field of each column, or null for a column that is ignored. */
 export type ColumnMapping = readonly (ImportField | null)[];
 
-/** Several columns can hold these fields: Brickset writes both a flag and a count. */
-export const REPEATABLE_FIELDS: readonly ImportField[] = ['owned', 'wanted', 'notes'];
+/** Several columns can hold these fields, such as a flag and a count for "owned", or "Sealed" and "Built". */
+export const REPEATABLE_FIELDS: readonly ImportField[] = ['owned', 'wanted', 'buildState', 'notes'];
 
 export function assignColumn(
   mapping: ColumnMapping,

@@ -76,7 +76,7 @@ export interface CopyDetails {
   notes: string;
 }
 
-export type MinifigIdentity = Pick<OwnedMinifig, 'figNum' | 'name' | 'imageUrl'>;
+type MinifigIdentity = Pick<OwnedMinifig, 'figNum' | 'name' | 'imageUrl'>;
 
 export type ItemIdentity = { kind: 'set'; set: SetIdentity } | { kind: 'minifig'; minifig: MinifigIdentity };
 

@@ -37,27 +37,36 @@ function readCount(
   return maxCount;
 }
 
+/** In a column named after a state, such as "Sealed", an empty cell means no. Returns null for other text. */
+function readStateFlag(value: string, headerState: BuildState | undefined): StatusMeaning | null {
+  const flag = headerState && (value === '' ? false : parseFlag(value));
+  if (flag === undefined) return null;
+  if (flag) return { buildState: headerState };
+  return headerState === 'sealed' ? { isOpened: true } : { isUnbuilt: headerState === 'built' };
+}
+
+/** Merges the meanings of the field's columns. An earlier meaning takes precedence. */
 function readMeaning(
   reader: SheetReader,
   row: SourceRow,
   field: 'buildState' | 'condition',
   warnings: Issue<WarningReason>[],
 ): StatusMeaning {
-  const value = reader.getValue(row, field);
-  if (value === '') return {};
-  // A column named after a state, such as "Sealed", holds yes or no.
-  const headerState = reader.listStatusMeanings(reader.getHeader(field))[0]?.buildState;
-  const flag = headerState && parseFlag(value);
-  if (flag === true) return { buildState: headerState };
-  if (flag === false) return headerState === 'sealed' ? { isOpened: true } : { buildState: 'sealed' };
-
-  const meanings = reader.listStatusMeanings(value);
-  if (meanings.length === 0) warnings.push({ reason: 'unknownStatus', value });
+  const headers = reader.getHeaders(field);
+  const meanings = reader.getCells(row, field).flatMap((cell, index) => {
+    const value = getCellValue(cell);
+    const flagMeaning = readStateFlag(value, reader.listStatusMeanings(headers[index] ?? '')[0]?.buildState);
+    if (flagMeaning) return [flagMeaning];
+    const valueMeanings = reader.listStatusMeanings(value);
+    if (value !== '' && valueMeanings.length === 0) warnings.push({ reason: 'unknownStatus', value });
+    return valueMeanings;
+  });
   return meanings.reduce((merged, meaning) => ({ ...meaning, ...merged }), {});
 }
 
 function selectBuildState(meaning: StatusMeaning, hasBuiltDate: boolean, defaultState: BuildState) {
   if (meaning.buildState && meaning.buildState !== 'wanted') return meaning.buildState;
+  if (meaning.isUnbuilt) return meaning.isOpened || hasBuiltDate ? 'disassembled' : 'sealed';
   if (hasBuiltDate) return 'built';
   // Marketplaces call a sealed set "new".
   if (meaning.condition === 'new' && !meaning.isOpened) return 'sealed';

@@ -1,7 +1,6 @@
 import { GENERIC_PRICE_KEYS, getHeaderKey, splitHeaderCurrency } from './headerAliases';
 import type { ColumnMapping, ImportField } from './importFields';
 import { getCellText, type Cell, type ImportSheet, type SourceRow } from './importFile';
-
 import { readDate, type DateReadings } from './parseDate';
 import { isPlaceholder, listStatusMeanings, type StatusMeaning } from './valueAliases';
 
@@ -11,7 +10,8 @@ const MAX_VALUE_LENGTH = 200;
 /** Reads a sheet's rows by field. A field without a column reads as an empty cell. */
 export interface SheetReader {
   hasField: (field: ImportField) => boolean;
-  getHeader: (field: ImportField) => string;
+  /** Returns the header of each of the field's columns, in the order of `getCells`. */
+  getHeaders: (field: ImportField) => readonly string[];
   getCells: (row: SourceRow, field: ImportField) => Cell[];
   getCell: (row: SourceRow, field: ImportField) => Cell;
   /** Returns the trimmed text, or an empty string for a placeholder such as "n/a". */
@@ -62,7 +62,7 @@ export function createSheetReader({ headers }: ImportSheet, mapping: ColumnMappi
 
   return {
     hasField: (field) => field in indexesByField,
-    getHeader,
+    getHeaders: memoize((field) => indexesByField[field]?.map((index) => headers[index] ?? '') ?? []),
     getCell,
     getCells: ({ cells }, field) => indexesByField[field]?.map((index) => cells[index] ?? '') ?? [],
     getValue: (row, field) => (field in indexesByField ? getCellValue(getCell(row, field)) : ''),

@@ -6,6 +6,7 @@ export interface StatusMeaning {
   buildState?: BuildState;
   condition?: Condition;
   isOpened?: boolean;
+  isUnbuilt?: boolean;
   isOwned?: boolean;
 }
 
@@ -85,7 +86,7 @@ const FREE_KEYS = new Set(
 
 const TOTAL_PATTERN = /^(grand total|(sub)?totals?|totaux|totales|sum|summe|suma|somme|gesamt(summe)?):?$/i;
 
-const WISHLIST_NAME_PATTERN = /wish|want|wunsch|wünsche|dese[oa]|souhait|envies/i;
+const WISHLIST_NAME_PATTERN = /wish|(?<!un)want|wunsch|wünsche|dese[oa]|souhait|envies/i;
 
 const PLACEHOLDER_PATTERN =
   /^([-–—?]+|#?n\/?a|null|none|nan|unknown|tbd|k\. ?a\.|unbekannt|desconocido|inconnu)$/i;

@@ -33,8 +33,11 @@ describe('text', () => {
     expect((await readSheet('10281\n21325\nNotes')).rows).toHaveLength(3);
   });
 
-  it('suggests the wishlist for a file of that name', async () => {
-    expect((await readSheet('Number\n10281', 'MySets-wanted.csv')).suggestedBuildState).toBe('wanted');
+  it.each([
+    ['MySets-wanted.csv', 'wanted'],
+    ['Unwanted sets.csv', 'built'],
+  ])('suggests the state for the file name %s', async (fileName, expectedState) => {
+    expect((await readSheet('Number\n10281', fileName)).suggestedBuildState).toBe(expectedState);
   });
 
   it('takes a first row without digits as a header in another language', async () => {

@@ -167,6 +167,17 @@ describe('state and condition', () => {
     expect(plan.entries).toMatchObject([{ buildState, details: { condition, builtAt: null } }]);
   });
 
+  it.each([
+    ['Built', ['x', '', 'no'], ['built', 'sealed', 'sealed']],
+    ['Sealed,Built', ['x,', ',x', ','], ['sealed', 'built', 'disassembled']],
+    ['Built,Condition', ['no,used', 'no,new'], ['disassembled', 'sealed']],
+    ['Status,Built', ['owned,yes', 'in storage,no', 'wishlist,'], ['built', 'storage', 'wanted']],
+  ])('reads the yes-or-no columns in "%s"', async (headers, rows, expectedStates) => {
+    const lines = [`Number,${headers}`, ...rows.map((cells) => `10281,${cells}`)];
+    const { entries } = await planImport(context, lines.join('\n'));
+    expect(entries.map(({ buildState }) => buildState)).toEqual(expectedStates);
+  });
+
   it('reports an unknown state and applies the default', async () => {
     const plan = await planImport(context, 'Number,State\n10281,lent\n21325,built', {
       defaultBuildState: 'storage',
