@@ -1,21 +1,18 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { TextField } from '../../../components/TextField';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useSheetControls } from '../../../components/sheets/SheetHost';
 import type { Location } from '../../../domain/location';
-import type { LocationNameError } from '../../../domain/locationNames';
 import { useUpdateLocation } from '../../../hooks/useLocations';
 import { IconPicker } from './IconPicker';
-import { LocationNameField } from './LocationNameField';
+import { useLocationForm } from './useLocationForm';
 
 export function EditLocationSheet({ location }: { location: Location }) {
   const { t } = useTranslation();
   const { closeSheet } = useSheetControls();
   const updateLocation = useUpdateLocation();
-  const [name, setName] = useState(location.name);
-  const [icon, setIcon] = useState(location.icon);
-  const [nameError, setNameError] = useState<LocationNameError | null>(null);
+  const { name, icon, setIcon, setNameError, nameFieldProps } = useLocationForm(location);
 
   function handleSave() {
     updateLocation.run({ id: location.id, name, icon }, (error) =>
@@ -28,15 +25,7 @@ export function EditLocationSheet({ location }: { location: Location }) {
       title={t('locations.form.editTitle')}
       footer={<Button label={t('common.save')} onPress={handleSave} />}
     >
-      <LocationNameField
-        value={name}
-        error={nameError}
-        onChangeText={(text) => {
-          setName(text);
-          setNameError(null);
-        }}
-        onSubmitEditing={handleSave}
-      />
+      <TextField {...nameFieldProps} onSubmitEditing={handleSave} />
       <IconPicker icon={icon} onChange={setIcon} />
     </Sheet>
   );

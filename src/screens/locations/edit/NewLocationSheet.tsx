@@ -6,18 +6,17 @@ import { Column, Row } from '../../../components/Stack';
 import { FieldError, TextField } from '../../../components/TextField';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useSheetControls } from '../../../components/sheets/SheetHost';
-import { DEFAULT_LOCATION_ICON, type LocationIcon } from '../../../domain/location';
+import { DEFAULT_LOCATION_ICON } from '../../../domain/location';
 import {
   createNumberedNames,
   MAX_NUMBERED_LOCATION_COUNT,
   parseLocationCount,
-  type LocationNameError,
 } from '../../../domain/locationNames';
 import type { LocationNode } from '../../../domain/locationTree';
 import { useCreateLocations, useLocationTree } from '../../../hooks/useLocations';
 import { showToast } from '../../../store/toastStore';
 import { IconPicker } from './IconPicker';
-import { LocationNameField } from './LocationNameField';
+import { useLocationForm } from './useLocationForm';
 
 const COUNT_FIELD_WIDTH = 96;
 
@@ -29,10 +28,11 @@ export function NewLocationSheet({ parent }: { parent: LocationNode | null }) {
   const createLocations = useCreateLocations();
   // The names are those at opening, so that the preview does not renumber when the save completes.
   const [siblingNames] = useState(() => (parent?.children ?? tree?.roots ?? []).map(({ name }) => name));
-  const [name, setName] = useState('');
+  const { name, icon, setIcon, setNameError, nameFieldProps } = useLocationForm({
+    name: '',
+    icon: parent ? 'box' : DEFAULT_LOCATION_ICON,
+  });
   const [countText, setCountText] = useState('1');
-  const [icon, setIcon] = useState<LocationIcon>(parent ? 'box' : DEFAULT_LOCATION_ICON);
-  const [nameError, setNameError] = useState<LocationNameError | null>(null);
 
   const count = parseLocationCount(countText);
   const isSeries = count !== null && count > 1 && name.trim() !== '';
@@ -55,15 +55,10 @@ export function NewLocationSheet({ parent }: { parent: LocationNode | null }) {
     >
       <Row align="flex-start">
         <Column fills>
-          <LocationNameField
+          <TextField
+            {...nameFieldProps}
             autoFocus
             placeholder={t(parent ? 'locations.form.childPlaceholder' : 'locations.form.rootPlaceholder')}
-            value={name}
-            error={nameError}
-            onChangeText={(text) => {
-              setName(text);
-              setNameError(null);
-            }}
             onSubmitEditing={handleSave}
           />
         </Column>
