@@ -21,7 +21,6 @@ import { toggleMember } from '../../../domain/toggleMember';
 import { useLocationTree } from '../../../hooks/useLocations';
 import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme/tokens';
-import { LocationView } from '../LocationView';
 import { LabelOutputBar } from './LabelOutputBar';
 import { LabelPreview } from './LabelPreview';
 
@@ -76,7 +75,6 @@ function LabelChooser({ nodes, initialNodes }: Record<'nodes' | 'initialNodes', 
 
   return (
     <>
-      <ScreenHeader isModal title={t('locations.labels.title')} />
       <ScreenList
         data={hasChoice ? nodes : []}
         keyExtractor={({ id }) => id}
@@ -94,19 +92,19 @@ function listRelatedNodes(node: LocationNode, tree: LocationTree): LocationNode[
 }
 
 export function LocationLabelsScreen({ route }: ScreenProps<'LocationLabels'>) {
+  const { t } = useTranslation();
   const { locationId } = route.params;
   const treeQuery = useLocationTree();
   return (
     <Screen>
-      {locationId === null ? (
-        <QueryView query={treeQuery}>
-          {({ nodes }) => <LabelChooser nodes={nodes} initialNodes={nodes} />}
-        </QueryView>
-      ) : (
-        <LocationView locationId={locationId}>
-          {(node, tree) => <LabelChooser nodes={listRelatedNodes(node, tree)} initialNodes={[node]} />}
-        </LocationView>
-      )}
+      <ScreenHeader isModal title={t('locations.labels.title')} />
+      <QueryView query={treeQuery}>
+        {(tree) => {
+          const node = locationId === null ? undefined : tree.nodesById.get(locationId);
+          const nodes = node ? listRelatedNodes(node, tree) : tree.nodes;
+          return <LabelChooser nodes={nodes} initialNodes={node ? [node] : nodes} />;
+        }}
+      </QueryView>
     </Screen>
   );
 }
