@@ -126,3 +126,8 @@ export function countUserData(data: UserData): UserDataCounts {
 export function countAllItems({ setCount, minifigCount, wishlistSetCount }: UserDataCounts): number {
   return setCount + minifigCount + wishlistSetCount;
 }
+
+/** False for an installation in which a restore would replace no item and no location. */
+export function hasUserData(counts: UserDataCounts): boolean {
+  return countAllItems(counts) + counts.locationCount > 0;
+}

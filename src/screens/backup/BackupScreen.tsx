@@ -10,17 +10,35 @@ import { ProgressState } from '../../components/ProgressState';
 import { QueryView } from '../../components/QueryView';
 import { BottomBar, Screen, ScrollBody } from '../../components/Screen';
 import { SummaryBody } from '../../components/SummaryBody';
+import { countAllItems } from '../../domain/backupFormat';
+import { isBackupDue } from '../../domain/backupReminder';
+import { useAppContext } from '../../hooks/useAppContext';
 import { useCreateBackup, useLastBackupText, useUserDataCounts } from '../../hooks/useBackup';
 import { useSetting } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/types';
 import type { BackupRequest, BackupResult } from '../../services/backup/createBackup';
 import { BackupProblem } from './BackupProblem';
 
+function LastBackupBanner({ itemCount, changedItemCount }: Record<'itemCount' | 'changedItemCount', number>) {
+  const { t } = useTranslation();
+  const { getCurrentTime } = useAppContext();
+  const lastBackupAt = useSetting('lastBackupAt');
+  const lastBackupText = useLastBackupText();
+  const isCurrent =
+    lastBackupAt !== null && !isBackupDue({ lastBackupAt, itemCount, changedItemCount }, getCurrentTime());
+  return (
+    <Banner
+      icon={isCurrent ? 'history' : 'exclamation-triangle'}
+      color={isCurrent ? 'success' : 'warning'}
+      title={lastBackupText}
+      message={lastBackupAt === null ? undefined : t('backup.changes', { count: changedItemCount })}
+    />
+  );
+}
+
 function BackupPreview({ onStart }: { onStart: (destination: BackupRequest['destination']) => void }) {
   const { t } = useTranslation();
   const countsQuery = useUserDataCounts();
-  const hasBackup = useSetting('lastBackupAt') !== null;
-  const lastBackupText = useLastBackupText();
   return (
     <QueryView query={countsQuery}>
       {(counts) => (
@@ -31,15 +49,10 @@ function BackupPreview({ onStart }: { onStart: (destination: BackupRequest['dest
             title={t('backup.introTitle')}
             message={t('backup.introMessage')}
           >
+            <LastBackupBanner changedItemCount={counts.changedItemCount} itemCount={countAllItems(counts)} />
             <HeroCard>
               <CountGrid counts={counts} />
             </HeroCard>
-            <Banner
-              icon="history"
-              color={hasBackup ? 'success' : 'warning'}
-              title={lastBackupText}
-              message={hasBackup ? t('backup.changes', { count: counts.changedItemCount }) : undefined}
-            />
           </SummaryBody>
           <BottomBar>
             <Button icon="download" label={t('backup.backUpNow')} onPress={() => onStart('directory')} />

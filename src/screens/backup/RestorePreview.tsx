@@ -5,7 +5,7 @@ import { HeroCard } from '../../components/Card';
 import { CountGrid } from '../../components/CountGrid';
 import { BottomBar } from '../../components/Screen';
 import { SummaryBody } from '../../components/SummaryBody';
-import { countAllItems, countUserData } from '../../domain/backupFormat';
+import { countAllItems, countUserData, hasUserData } from '../../domain/backupFormat';
 import { useUserDataCounts } from '../../hooks/useBackup';
 import { useFormatters } from '../../hooks/useSettings';
 import type { StagedRestore } from '../../services/backup/restoreBackup';
@@ -21,6 +21,7 @@ export function RestorePreview({ staged: { backup, isUndo }, onConfirm, onCancel
   const { formatLongDate } = useFormatters();
   const { data: currentCounts } = useUserDataCounts();
   const currentItemCount = currentCounts ? countAllItems(currentCounts) : 0;
+  const isDestructive = !!currentCounts && hasUserData(currentCounts);
   return (
     <>
       <SummaryBody
@@ -33,12 +34,16 @@ export function RestorePreview({ staged: { backup, isUndo }, onConfirm, onCancel
         }
         message={t(isUndo ? 'backup.restore.undoMessage' : 'backup.restore.previewMessage')}
       >
-        {currentItemCount > 0 && (
+        {isDestructive && (
           <Banner
             icon="exclamation-triangle"
             color="warning"
             title={t('backup.restore.warningTitle')}
-            message={t('backup.restore.warningMessage', { count: currentItemCount })}
+            message={
+              currentItemCount > 0
+                ? t('backup.restore.warningMessage', { count: currentItemCount })
+                : undefined
+            }
           />
         )}
         <HeroCard>
@@ -47,7 +52,7 @@ export function RestorePreview({ staged: { backup, isUndo }, onConfirm, onCancel
       </SummaryBody>
       <BottomBar>
         <Button
-          variant={currentItemCount > 0 ? 'danger' : 'primary'}
+          variant={isDestructive ? 'danger' : 'primary'}
           label={t(isUndo ? 'backup.restore.undo' : 'backup.restore.confirm')}
           onPress={onConfirm}
         />

@@ -21,6 +21,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
   const canUndo = useCanUndoRestore();
   const [outcome, setOutcome] = useState<Outcome>({ status: 'idle' });
   const chooseFile = () => stageRestore.run('file', setOutcome);
+  const resetOutcome = () => setOutcome({ status: 'idle' });
 
   function confirmRestore(staged: StagedRestore) {
     // A pending undo refers to rows that the restore replaces.
@@ -61,7 +62,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
           <RestorePreview
             staged={outcome}
             onConfirm={() => confirmRestore(outcome)}
-            onCancel={() => setOutcome({ status: 'idle' })}
+            onCancel={resetOutcome}
           />
         );
       case 'restored':
@@ -83,6 +84,11 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
               {undoButton}
             </BottomBar>
           </>
+        );
+      case 'diskFull':
+      case 'failed':
+        return (
+          <BackupProblem problem={outcome.status} actionLabel={t('common.retry')} onAction={resetOutcome} />
         );
       default:
         return (

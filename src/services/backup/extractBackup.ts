@@ -9,7 +9,7 @@ import type { AppContext } from '../AppContext';
 
 export type BackupRefusal = 'unreadable' | 'newerFormat' | 'diskFull' | 'tooLarge';
 
-export type ExtractionResult = { status: 'valid'; backup: Backup } | { status: BackupRefusal };
+type ExtractionResult = { status: 'valid'; backup: Backup } | { status: BackupRefusal };
 
 async function readExtractedBackup({ files }: AppContext, directoryUri: string): Promise<ExtractionResult> {
   const jsonUri = directoryUri + BACKUP_JSON_NAME;

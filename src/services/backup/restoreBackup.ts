@@ -2,7 +2,7 @@ import { getAppState, setAppState } from '../../database/appStateRepository';
 import { refreshItemsFromCatalog } from '../../database/catalog/refreshItemsFromCatalog';
 import { listRetireNotices } from '../../database/retireNoticeRepository';
 import { clearChangedItems, getUserDataCounts, replaceUserData } from '../../database/userDataRepository';
-import { countAllItems, type Backup } from '../../domain/backupFormat';
+import { hasUserData, type Backup } from '../../domain/backupFormat';
 import type { Photo } from '../../domain/item';
 import type { ProgressListener } from '../../domain/progress';
 import { parseSettings, type Settings } from '../../domain/settings';
@@ -107,8 +107,7 @@ export async function restoreBackup(
 ): Promise<RestoreResult> {
   try {
     const counts = await getUserDataCounts(context.database);
-    const undoFileName =
-      countAllItems(counts) + counts.locationCount > 0 ? `${context.createId()}.zip` : null;
+    const undoFileName = hasUserData(counts) ? `${context.createId()}.zip` : null;
     if (undoFileName) {
       const undoUri = getUndoDirectoryUri(context) + undoFileName;
       const result = await writeBackupFile(context, undoUri, (fraction) => onProgress(fraction / 2));

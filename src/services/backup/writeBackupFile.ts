@@ -12,7 +12,7 @@ import { getPhotoUri } from '../photos/photoFiles';
 import { getWorkDirectoryUri } from './backupPaths';
 import { extractBackup } from './extractBackup';
 
-export type WriteResult = { status: 'written'; backup: Backup } | { status: 'diskFull' | 'tooLarge' };
+type WriteResult = { status: 'written'; backup: Backup } | { status: 'diskFull' | 'tooLarge' };
 
 /** The contents and the zip exist at the same time. */
 const REQUIRED_SPACE_FACTOR = 2;
@@ -30,7 +30,7 @@ async function measurePhotos(context: AppContext, photos: readonly Photo[]) {
   return { existingPhotos, photoBytes };
 }
 
-/** Returns false when the disk has no room. It holds the database queue, so no photo is deleted meanwhile. */
+/** Returns false when the free disk space is insufficient. It holds the database queue, so no photo is deleted meanwhile. */
 function writeContents(
   context: AppContext,
   directoryUri: string,
@@ -68,8 +68,8 @@ export async function writeBackupFile(
   const directoryUri = getWorkDirectoryUri(context, 'contents');
   try {
     await context.files.remove(directoryUri);
-    const hasRoom = await writeContents(context, directoryUri, (fraction) => onProgress(fraction * 0.4));
-    if (!hasRoom) return { status: 'diskFull' };
+    const hasFreeSpace = await writeContents(context, directoryUri, (fraction) => onProgress(fraction * 0.4));
+    if (!hasFreeSpace) return { status: 'diskFull' };
     onProgress(0.4);
     await context.archive.zipDirectory(directoryUri, zipUri);
     onProgress(0.75);
