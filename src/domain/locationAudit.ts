@@ -14,14 +14,14 @@ export type AuditScan =
   | { status: 'unowned'; item: ScannedItem };
 
 /** What the user has seen at the location so far. */
-export interface AuditObservations {
+interface AuditObservations {
   /** Owned items, wherever they are recorded. */
   seenIds: ReadonlySet<string>;
   /** Items of which the user owned no copy when they were scanned. */
   unownedItems: readonly ScannedItem[];
 }
 
-export interface AuditReport {
+interface AuditReport {
   foundCount: number;
   /** Recorded here, and not seen. */
   missingItems: ItemSummary[];

@@ -8,8 +8,7 @@ import {
 import { buildLocationTree } from './locationTree';
 import { createNameKey } from './text';
 
-export type BackupParseResult =
-  { status: 'valid'; backup: Backup } | { status: 'unreadable' | 'newerFormat' };
+type BackupParseResult = { status: 'valid'; backup: Backup } | { status: 'unreadable' | 'newerFormat' };
 
 function hasUniqueKeys(data: UserData): boolean {
   const listIds = (rows: readonly { id: string }[]) => rows.map(({ id }) => id);

@@ -11,7 +11,7 @@ import { getLocationNode, listChildren } from '../../domain/locationTree';
 import type { AppContext } from '../AppContext';
 
 /** What `undoLocationDeletion` needs to restore the location with its ID, its children and its items. */
-export interface LocationDeletion {
+interface LocationDeletion {
   location: Location;
   children: Location[];
   itemIds: string[];

@@ -5,7 +5,7 @@ import { getLocationNode, listChildren, listSubtreeIds, type LocationTree } from
 import { createNameKey } from '../../domain/text';
 import type { AppContext } from '../AppContext';
 
-export type LocationError = LocationNameError | 'cyclicParent';
+type LocationError = LocationNameError | 'cyclicParent';
 
 /** Saves the locations that `planEdit` derives from the current tree, or returns its error and saves nothing. */
 function editLocationTree<Failure extends LocationError = never>(
@@ -24,7 +24,7 @@ function listSiblingNames(tree: LocationTree, { id, parentId }: Location): strin
   return listChildren(tree, parentId).flatMap((sibling) => (sibling.id === id ? [] : [sibling.name]));
 }
 
-export interface NewLocations {
+interface NewLocations {
   parentId: string | null;
   /** Distinct from each other. */
   names: readonly string[];
@@ -65,7 +65,7 @@ export function moveLocation(context: AppContext, { id, parentId }: Pick<Locatio
   });
 }
 
-export interface LocationOrder {
+interface LocationOrder {
   parentId: string | null;
   /** The children of `parentId` in their new order. Null sorts them by name. */
   orderedIds: readonly string[] | null;

@@ -4,7 +4,7 @@ import { createNameKey } from '../../domain/text';
 import type { SqlExecutor } from '../../platform/sqlite';
 import type { AppContext } from '../AppContext';
 
-export interface ResolvedLocationPaths {
+interface ResolvedLocationPaths {
   /** The location at the end of each path, in the order of the paths. An empty path gives null. */
   locationIds: (string | null)[];
   createdLocations: Location[];
