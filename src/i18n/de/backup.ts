@@ -9,7 +9,7 @@ export const backup: Translation<typeof english> = {
   noBackup: 'Noch kein Backup',
   introTitle: 'Bewahre eine Kopie sicher auf',
   introMessage:
-    'Deine Sammlung gibt es nur auf diesem Handy. Ein Backup ist eine Datei samt Fotos, gespeichert, wo du willst.',
+    'Deine Sammlung gibt es nur auf diesem Handy. Ein Backup ist eine Datei samt Fotos. Den Speicherort wählst du.',
   changes_one: '{{count, number}} Änderung seitdem',
   changes_other: '{{count, number}} Änderungen seitdem',
   counts: {

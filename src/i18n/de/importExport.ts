@@ -70,7 +70,7 @@ export const importExport: Translation<typeof english> = {
       builtAt: 'Baudatum',
       dateAdded: 'Hinzugefügt am',
       hasInstructions: 'Anleitung',
-      hasBox: 'Karton',
+      hasBox: 'Schachtel',
       notes: 'Notizen',
       figNum: 'Figurennummer',
       kind: 'Set oder Minifigur',

@@ -25,7 +25,7 @@ export const locations: Translation<typeof english> = {
     addSet: 'Set hier hinzufügen',
     addChild: 'Orte darin anlegen',
     edit: 'Name und Symbol ändern',
-    emptyMessage: 'Scanne Schachteln ein oder hole her, was du schon hast.',
+    emptyMessage: 'Scanne Schachteln ein oder verschiebe deine Sets hierher.',
   },
   totals: {
     sets_one: 'Set',
@@ -43,7 +43,7 @@ export const locations: Translation<typeof english> = {
     items: 'Noch einzuräumen',
     emptyTitle: 'Alles hat seinen Platz',
     hintTitle: 'Schnell einräumen',
-    hintMessage: 'Scanne Schachteln nacheinander an einen Ort.',
+    hintMessage: 'Wähle einen Ort und scanne Schachtel für Schachtel.',
   },
   form: {
     newTitle: 'Neuer Ort',

@@ -7,7 +7,7 @@ export const backup: Translation<typeof english> = {
   shareFile: 'Compartir el archivo',
   lastBackup: 'Última copia: {{date}}',
   noBackup: 'Aún no hay copia',
-  introTitle: 'Guarda una copia en un lugar seguro',
+  introTitle: 'Guarda una copia a salvo',
   introMessage:
     'Tu colección solo existe en este móvil. La copia es un archivo, con las fotos, que guardas donde quieras.',
   changes_one: '{{count, number}} cambio desde entonces',
@@ -38,7 +38,7 @@ export const backup: Translation<typeof english> = {
       'Studshelf no puede saber si se envió {{fileName}}, así que la fecha de tu última copia no cambia.',
   },
   reminder: {
-    title: 'Es hora de hacer una copia',
+    title: 'Toca hacer una copia',
     never: 'Tu colección solo está en este móvil',
     last: 'Última: {{date}}',
     action: 'Guardar',

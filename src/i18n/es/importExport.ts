@@ -83,7 +83,7 @@ export const importExport: Translation<typeof english> = {
       decimalSeparator: '¿Cuánto es {{value}}?',
       hint: 'La fila {{rowNumber}} se puede leer de dos formas. Tu respuesta vale para todo el archivo.',
       thousands: '{{amount}} (miles)',
-      decimals: 'Cerca de {{amount}} (decimales)',
+      decimals: 'Aprox. {{amount}} (decimales)',
     },
     blockers: {
       noNumberColumn: {

@@ -123,7 +123,7 @@ export const locations: Translation<typeof english> = {
   labels: {
     title: 'Etiquetas QR',
     purpose: 'Pega una etiqueta en una caja y escanéala para ver qué contiene.',
-    durability: 'Sigue funcionando aunque cambies el nombre o lo muevas.',
+    durability: 'Sigue funcionando aunque renombres o muevas el lugar.',
     scan: 'Escanear una etiqueta',
     scanHint: 'Apunta al código QR de la etiqueta',
     cameraTip: 'La cámara de tu móvil también abre las etiquetas.',

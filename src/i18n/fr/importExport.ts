@@ -79,7 +79,7 @@ export const importExport: Translation<typeof english> = {
       numParts: 'Pièces',
     },
     questions: {
-      dateOrder: 'Quelle date est le {{value}} ?',
+      dateOrder: 'À quelle date correspond {{value}} ?',
       decimalSeparator: 'Combien vaut {{value}} ?',
       hint: 'La ligne {{rowNumber}} peut se lire de deux façons. Votre réponse vaut pour tout le fichier.',
       thousands: '{{amount}} (milliers)',
