@@ -7,7 +7,7 @@ import { Column } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import type { ThemeProgress } from '../../domain/themeProgress';
 import { radius, spacing } from '../../theme/tokens';
-import { useOpenTheme } from './ThemeRow';
+import { useOpenTheme } from './useOpenTheme';
 
 export function SubThemeCard({ theme }: { theme: ThemeProgress }) {
   const { t } = useTranslation();

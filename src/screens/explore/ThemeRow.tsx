@@ -1,20 +1,14 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { ItemImage } from '../../components/items/ItemImage';
+import { rowStyles } from '../../components/rowStyles';
 import type { ThemeProgress } from '../../domain/themeProgress';
 import { useFormatters } from '../../hooks/useSettings';
-import { spacing } from '../../theme/tokens';
-
-export function useOpenTheme(): (themeId: number) => void {
-  const navigation = useNavigation();
-  return (themeId) => navigation.dispatch(StackActions.push('ThemeDetail', { themeId }));
-}
+import { useOpenTheme } from './useOpenTheme';
 
 export function ThemeRow({ theme }: { theme: ThemeProgress }) {
   const { t } = useTranslation();
@@ -26,7 +20,7 @@ export function ThemeRow({ theme }: { theme: ThemeProgress }) {
     <Touchable
       accessibilityLabel={[name, parentName, progressLabel].filter(Boolean).join(', ')}
       onPress={() => openTheme(theme.id)}
-      style={styles.row}
+      style={rowStyles.row}
     >
       <ItemImage seed={name} imageUrl={theme.imageUrl} size={46} />
       <Column fills gap="sm">
@@ -42,7 +36,7 @@ export function ThemeRow({ theme }: { theme: ThemeProgress }) {
             )}
           </Column>
           <AppText variant="label" color="textMuted">
-            <AppText variant="labelStrong" style={styles.ownedCount}>
+            <AppText variant="labelStrong" style={{ fontWeight: '700' }}>
               {formatNumber(ownedSetCount)}
             </AppText>
             {` / ${formatNumber(setCount)}`}
@@ -56,14 +50,3 @@ export function ThemeRow({ theme }: { theme: ThemeProgress }) {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-  },
-  ownedCount: { fontWeight: '700' },
-});

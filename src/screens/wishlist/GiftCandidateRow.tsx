@@ -1,12 +1,11 @@
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { CheckIndicator } from '../../components/Indicators';
 import { Column } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { ItemImage } from '../../components/items/ItemImage';
+import { rowStyles } from '../../components/rowStyles';
 import type { WishlistEntry } from '../../domain/wishlist';
-import { spacing } from '../../theme/tokens';
 import { useEntryDetails } from './useEntryDetails';
 
 interface GiftCandidateRowProps {
@@ -24,7 +23,7 @@ export function GiftCandidateRow({ entry, showsCollection, isChecked, onToggle }
       aria-checked={isChecked}
       accessibilityLabel={`${entry.name}, ${details}`}
       onPress={() => onToggle()}
-      style={styles.row}
+      style={rowStyles.row}
     >
       <CheckIndicator isChecked={isChecked} />
       <ItemImage seed={entry.setNum} imageUrl={entry.imageUrl} size={48} />
@@ -40,13 +39,3 @@ export function GiftCandidateRow({ entry, showsCollection, isChecked, onToggle }
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: 10,
-    paddingHorizontal: spacing.md,
-  },
-});

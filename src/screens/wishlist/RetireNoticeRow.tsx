@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { ItemImage } from '../../components/items/ItemImage';
 import { RetirementBadge, useRetirementHint } from '../../components/items/RetirementBadge';
+import { rowStyles } from '../../components/rowStyles';
 import type { RetireNoticeDetail } from '../../database/retireNoticeRepository';
 import { formatSetNumber } from '../../domain/setNumber';
 import { useFormatters } from '../../hooks/useSettings';
 import { joinDetails } from '../../i18n/descriptions';
-import { spacing } from '../../theme/tokens';
 
 export function RetireNoticeRow({ notice, isNew }: { notice: RetireNoticeDetail; isNew: boolean }) {
   const { t } = useTranslation();
@@ -28,11 +27,11 @@ export function RetireNoticeRow({ notice, isNew }: { notice: RetireNoticeDetail;
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('SetDetail', { id: notice.ownedSetId })}
-      style={styles.row}
+      style={rowStyles.row}
     >
       <ItemImage seed={notice.setNum} imageUrl={notice.imageUrl} size={64} />
       <Column fills gap="xs" align="flex-start">
-        <Row justify="space-between" align="flex-start" style={styles.title}>
+        <Row justify="space-between" align="flex-start" style={{ alignSelf: 'stretch' }}>
           <AppText variant="bodyStrong" numberOfLines={3}>
             {notice.name}
           </AppText>
@@ -46,8 +45,3 @@ export function RetireNoticeRow({ notice, isNew }: { notice: RetireNoticeDetail;
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  title: { alignSelf: 'stretch' },
-});

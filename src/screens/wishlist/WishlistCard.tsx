@@ -9,6 +9,7 @@ import { Column, Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { ItemImage } from '../../components/items/ItemImage';
 import { RetirementBadge, useRetirementHint } from '../../components/items/RetirementBadge';
+import { rowStyles } from '../../components/rowStyles';
 import { abbreviateText } from '../../domain/text';
 import type { WishlistEntry } from '../../domain/wishlist';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
@@ -62,7 +63,7 @@ export function WishlistCard({ entry, showsCollection, onMarkOwned, onOpenAction
             .filter(Boolean)
             .join(', ')}
           onPress={() => navigation.navigate('SetDetail', { id })}
-          style={styles.target}
+          style={[rowStyles.row, rowStyles.beforeActions]}
         >
           <ItemImage seed={setNum} imageUrl={imageUrl} photoPath={photoPath} size={isNarrow ? 52 : 76} />
           <Column fills gap="xs">
@@ -96,14 +97,6 @@ export function WishlistCard({ entry, showsCollection, onMarkOwned, onOpenAction
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
-  target: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingLeft: spacing.md,
-    paddingVertical: 10,
-  },
   badges: { marginTop: spacing.xs },
   fullWidthBadges: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   actions: { paddingVertical: 2, paddingLeft: spacing.sm, paddingRight: 10 },
