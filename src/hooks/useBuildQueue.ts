@@ -37,10 +37,11 @@ function useShuffleCountdown() {
 export function useRandomSet(collectionId: string | undefined) {
   const context = useAppContext();
   const { remainingFrameCount, restartCountdown } = useShuffleCountdown();
-  // The key is unique and outside the user data, so that neither the cache nor a write selects a set.
+  // The key is unique and the result static, so that only `selectAgain` replaces the selected set.
   const query = useQuery({
     queryKey: ['randomSet', useId()],
     queryFn: () => selectRandomSet(context, collectionId),
+    staleTime: 'static',
     gcTime: 0,
   });
   const item = remainingFrameCount > 0 || query.isFetching ? undefined : query.data;

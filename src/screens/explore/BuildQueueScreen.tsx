@@ -86,7 +86,11 @@ export function BuildQueueScreen({ navigation }: ScreenProps<'BuildQueue'>) {
             title={t('explore.queue.emptyTitle')}
             message={t('explore.queue.emptyMessage')}
           >
-            <Button icon="plus" label={t('collection.addSet')} onPress={() => navigation.navigate('Add')} />
+            <Button
+              icon="plus"
+              label={t('collection.addSet')}
+              onPress={() => navigation.navigate('Add', { collectionId })}
+            />
           </EmptyState>
         }
       />

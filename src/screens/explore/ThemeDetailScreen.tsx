@@ -30,7 +30,7 @@ function ThemeSets({ theme, subThemes }: { theme: ThemeProgress; subThemes: read
       />
     </Column>
   );
-  const isComplete = theme.ownedSetCount > 0;
+  const isComplete = theme.ownedSetCount === theme.setCount;
   const emptyState = (
     <EmptyState
       icon={isComplete ? 'trophy' : 'cubes'}

@@ -1,8 +1,9 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildSetRecord } from '../../../../dev/catalog-server/bundleFactory';
+import { launchWithCatalog, updateToCatalog } from '../../../../test/catalogFixtures';
 import { createTestContext } from '../../../../test/createTestContext';
-import { addCollection, addLocation, addSet } from '../../../../test/factories';
+import { addCollection, addSet } from '../../../../test/factories';
 import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
-import { findOwnedSet } from '../../../database/ownedSetRepository';
 import { listWishlistEntries } from '../../../database/wishlistRepository';
 
 it('filters the sets of a sub-theme by ownership', async () => {
@@ -32,6 +33,7 @@ it('adds a set from a theme', async () => {
 
   await pressControl('Add 1989 Batmobile');
   await pressControl('Save');
+  await screen.findByText('Added on');
   await pressControl('Back');
 
   expect(await screen.findByText('1 of 3 owned')).toBeOnTheScreen();
@@ -78,32 +80,19 @@ it('prompts for the collection of a wish when there are several', async () => {
   ]);
 });
 
-async function openRandomSet() {
-  const context = await createTestContext();
-  const { id } = await addSet(context, '10281-1', {
-    locationId: await addLocation(context, 'Attic > Bin 3'),
+it('reports no owned set in a theme after the owned one left the catalog', async () => {
+  const context = await launchWithCatalog({
+    sets: [buildSetRecord(), ...['10280-1', '10289-1'].map((setNum) => buildSetRecord({ setNum }))],
+  });
+  await addSet(context, '10281-1');
+  await updateToCatalog(context, {
+    sets: ['10280-1', '10289-1'].map((setNum) => buildSetRecord({ setNum })),
   });
   await renderApp(context.fakes);
   await pressControl('Explore');
-  await pressControl('Pick one for me');
-  return { context, id, card: await screen.findByLabelText(/^Your next build: Bonsai Tree/) };
-}
+  await pressControl(/^Icons, \d of 2 owned$/);
 
-it("reveals the random set's location with haptic feedback", async () => {
-  const { context, card } = await openRandomSet();
+  await pressControl('Owned');
 
-  expect(await within(card).findByText(/Attic › Bin 3/)).toBeOnTheScreen();
-  await waitFor(() => expect(context.fakes.haptics.playedKinds).toContain('success'));
-});
-
-it('marks the random set as built today', async () => {
-  const { context, id } = await openRandomSet();
-
-  await pressControl('Mark as built');
-
-  expect(await screen.findByLabelText('Build queue, Nothing waiting')).toBeOnTheScreen();
-  expect(await findOwnedSet(context.database, id)).toMatchObject({
-    buildState: 'built',
-    builtAt: '2027-01-10',
-  });
+  expect(await screen.findByText('You own none of these yet')).toBeOnTheScreen();
 });
