@@ -20,33 +20,31 @@ export function CountTiles({
   const { formatNumber } = useFormatters();
   const isNarrow = useIsNarrowScreen();
   const tiles = [
-    { icon: 'cubes', color: 'accentText', label: t('stats.sets'), count: totals.setCount },
-    { icon: 'puzzle-piece', color: 'info', label: t('stats.pieces'), count: totals.pieceCount },
-    {
-      icon: 'user',
-      color: 'success',
-      label: t('stats.minifigs'),
-      count: totals.minifigCount + containedMinifigCount,
-    },
+    { unit: 'sets', icon: 'cubes', color: 'accentText', count: totals.setCount },
+    { unit: 'pieces', icon: 'puzzle-piece', color: 'info', count: totals.pieceCount },
+    { unit: 'minifigs', icon: 'user', color: 'success', count: totals.minifigCount + containedMinifigCount },
   ] as const;
   return (
     <Row align="stretch" wraps>
-      {tiles.map(({ icon, color, label, count }) => (
-        <Card
-          key={icon}
-          accessible
-          accessibilityLabel={`${label}: ${formatNumber(count)}`}
-          style={[styles.tile, !isNarrow && styles.evenTile]}
-        >
-          <IconTile name={icon} color={color} />
-          <Column gap="none">
-            <AppText variant={isNarrow ? 'bodyStrong' : 'heading'}>{formatNumber(count)}</AppText>
-            <AppText variant="caption" color="textMuted">
-              {label}
-            </AppText>
-          </Column>
-        </Card>
-      ))}
+      {tiles.map(({ unit, icon, color, count }) => {
+        const label = t(`stats.units.${unit}`, { count });
+        return (
+          <Card
+            key={unit}
+            accessible
+            accessibilityLabel={`${formatNumber(count)} ${label}`}
+            style={[styles.tile, !isNarrow && styles.evenTile]}
+          >
+            <IconTile name={icon} color={color} />
+            <Column gap="none">
+              <AppText variant={isNarrow ? 'bodyStrong' : 'heading'}>{formatNumber(count)}</AppText>
+              <AppText variant="caption" color="textMuted">
+                {label}
+              </AppText>
+            </Column>
+          </Card>
+        );
+      })}
     </Row>
   );
 }

@@ -15,15 +15,31 @@ import { joinDetails } from '../../i18n/descriptions';
 
 const PICTURE_SIZE = 48;
 
-export function Highlights({ highlights, fullestLocation }: Pick<Stats, 'highlights' | 'fullestLocation'>) {
+function FullestLocationRow({ locationId, itemCount }: NonNullable<Stats['fullestLocation']>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const locationPath = useLocationPath(locationId);
+  return (
+    <ListRow
+      isTitleStrong
+      leading={<IconTile name="map-marker-alt" size={PICTURE_SIZE} />}
+      title={locationPath}
+      subtitle={joinDetails([
+        t('stats.highlights.fullestLocation'),
+        t('common.itemCount', { count: itemCount }),
+      ])}
+      onPress={() => navigation.navigate('LocationDetail', { locationId })}
+    />
+  );
+}
+
+export function Highlights({ highlights, fullestLocation }: Pick<Stats, 'highlights' | 'fullestLocation'>) {
+  const { t } = useTranslation();
   const openItem = useOpenItem();
   const { formatAmount } = useFormatters();
-  const locationPath = useLocationPath(fullestLocation?.locationId ?? null);
   if (highlights.length === 0 && !fullestLocation) return null;
 
-  function describeFigure({ kind, item, year, paid, value }: Stats['highlights'][number]) {
+  function describeMetric({ kind, item, year, paid, value }: Stats['highlights'][number]) {
     if (kind === 'largest') return t('common.pieceCount', { count: item.numParts ?? 0 });
     if (kind === 'oldest') return year;
     const amount = kind === 'mostValuable' ? value : calculateGain(paid, value);
@@ -40,22 +56,11 @@ export function Highlights({ highlights, fullestLocation }: Pick<Stats, 'highlig
             isTitleStrong
             leading={<ItemImage {...getItemImageProps(highlight.item)} size={PICTURE_SIZE} />}
             title={highlight.item.name}
-            subtitle={joinDetails([t(`stats.highlights.${highlight.kind}`), describeFigure(highlight)])}
+            subtitle={joinDetails([t(`stats.highlights.${highlight.kind}`), describeMetric(highlight)])}
             onPress={() => openItem(highlight.item)}
           />
         ))}
-        {fullestLocation && (
-          <ListRow
-            isTitleStrong
-            leading={<IconTile name="map-marker-alt" size={PICTURE_SIZE} />}
-            title={locationPath}
-            subtitle={joinDetails([
-              t('stats.highlights.fullestLocation'),
-              t('common.itemCount', { count: fullestLocation.itemCount }),
-            ])}
-            onPress={() => navigation.navigate('LocationDetail', { locationId: fullestLocation.locationId })}
-          />
-        )}
+        {fullestLocation && <FullestLocationRow {...fullestLocation} />}
       </RowGroup>
     </>
   );

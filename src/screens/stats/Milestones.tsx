@@ -28,7 +28,7 @@ export function NextMilestoneCard({ milestones }: { milestones: readonly Milesto
           <AppText variant="bodyStrong">{title}</AppText>
           {next && (
             <AppText variant="caption" color="textMuted">
-              {t('stats.milestones.remaining', { remaining: next.target - next.current })}
+              {t('stats.milestones.remaining', { count: next.target - next.current })}
             </AppText>
           )}
         </Row>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -19,6 +19,11 @@ import { Highlights } from './Highlights';
 import { MilestoneGrid, NextMilestoneCard } from './Milestones';
 import { TopThemes } from './TopThemes';
 import { ValueCard } from './ValueCard';
+
+/** Mounts its children in a background render, so that off-screen sections do not delay the first frame. */
+function DeferredContent({ children }: PropsWithChildren) {
+  return useDeferredValue(true, false) && children;
+}
 
 const StatsBody = memo(function StatsBody({
   stats,
@@ -49,22 +54,24 @@ const StatsBody = memo(function StatsBody({
       {stats.totals.setCount > 0 && <BuildStateCard {...stats} />}
       <NextMilestoneCard milestones={milestones} />
       <TopThemes {...stats} />
-      <RowGroup>
-        <ListRow
-          icon="calendar-alt"
-          title={t('stats.year.title')}
-          subtitle={t('stats.year.hint')}
-          onPress={() => navigation.navigate('YearSummary', { collectionId })}
-        />
-        <ListRow
-          icon="file-pdf"
-          title={t('reports.insurance.title')}
-          subtitle={t('reports.insurance.hint')}
-          onPress={() => navigation.navigate('InsuranceReport', { collectionId })}
-        />
-      </RowGroup>
-      <Highlights {...stats} />
-      <MilestoneGrid milestones={milestones} />
+      <DeferredContent>
+        <RowGroup>
+          <ListRow
+            icon="calendar-alt"
+            title={t('stats.year.title')}
+            subtitle={t('stats.year.hint')}
+            onPress={() => navigation.navigate('YearSummary', { collectionId })}
+          />
+          <ListRow
+            icon="file-pdf"
+            title={t('reports.insurance.title')}
+            subtitle={t('reports.insurance.hint')}
+            onPress={() => navigation.navigate('InsuranceReport', { collectionId })}
+          />
+        </RowGroup>
+        <Highlights {...stats} />
+        <MilestoneGrid milestones={milestones} />
+      </DeferredContent>
     </>
   );
 });

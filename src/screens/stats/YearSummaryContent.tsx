@@ -13,12 +13,14 @@ import { applyOpacity } from '../../theme/palettes';
 import { radius, spacing } from '../../theme/tokens';
 
 /** The content of the year's picture. It belongs inside a PictureFrame. */
-export function YearStory({ year, summary }: { year: number; summary: YearSummary }) {
+export function YearSummaryContent({ year, summary }: { year: number; summary: YearSummary }) {
   const { addedPieceCount, addedSetCount, addedSetCountByMonth, builtSetCount, biggestBuild } = summary;
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatNumber, formatDate, formatMonth } = useFormatters();
-  const counts = [
+  // The first count above 0 is the headline, so a year in which sets were only built does not lead with 0 pieces.
+  const [headline, ...otherCounts] = [
+    { count: addedPieceCount, label: t('stats.year.piecesAdded', { count: addedPieceCount }) },
     { count: addedSetCount, label: t('stats.year.setsAdded', { count: addedSetCount }) },
     { count: builtSetCount, label: t('stats.year.setsBuilt', { count: builtSetCount }) },
   ].filter(({ count }) => count > 0);
@@ -26,6 +28,7 @@ export function YearStory({ year, summary }: { year: number; summary: YearSummar
     count,
     label: formatMonth(toCalendarDate(new Date(year, index))),
   }));
+  if (!headline) return null;
 
   return (
     <Column>
@@ -34,22 +37,24 @@ export function YearStory({ year, summary }: { year: number; summary: YearSummar
         <PictureText
           variant="display"
           color="accentText"
-          style={addedPieceCount < 1e6 ? styles.hugeCount : styles.largeCount}
+          style={headline.count < 1e6 ? styles.hugeCount : styles.largeCount}
         >
-          {formatNumber(addedPieceCount)}
+          {formatNumber(headline.count)}
         </PictureText>
-        <PictureText variant="section">{t('stats.year.piecesAdded', { count: addedPieceCount })}</PictureText>
+        <PictureText variant="section">{headline.label}</PictureText>
       </Column>
-      <Row gap="md" align="stretch">
-        {counts.map(({ count, label }) => (
-          <Column key={label} accessible fills gap="none" style={styles.panel}>
-            <PictureText variant="title">{formatNumber(count)}</PictureText>
-            <PictureText variant="caption" color="textMuted">
-              {label}
-            </PictureText>
-          </Column>
-        ))}
-      </Row>
+      {otherCounts.length > 0 && (
+        <Row gap="md" align="stretch">
+          {otherCounts.map(({ count, label }) => (
+            <Column key={label} accessible fills gap="none" style={styles.panel}>
+              <PictureText variant="title">{formatNumber(count)}</PictureText>
+              <PictureText variant="caption" color="textMuted">
+                {label}
+              </PictureText>
+            </Column>
+          ))}
+        </Row>
+      )}
       {biggestBuild && (
         <Row accessible gap="md" style={styles.panel}>
           <ItemImage seed={biggestBuild.setNum} imageUrl={biggestBuild.imageUrl} size={76} />

@@ -15,7 +15,7 @@ import { useAppContext } from '../../hooks/useAppContext';
 import { useSharePicture } from '../../hooks/useSharing';
 import { useActiveYears, useYearSummary } from '../../hooks/useStats';
 import type { ScreenProps } from '../../navigation/types';
-import { YearStory } from './YearStory';
+import { YearSummaryContent } from './YearSummaryContent';
 
 export function YearSummaryScreen({ navigation, route: { params: filter } }: ScreenProps<'YearSummary'>) {
   const { t } = useTranslation();
@@ -60,7 +60,7 @@ export function YearSummaryScreen({ navigation, route: { params: filter } }: Scr
         <ScrollBody style={{ justifyContent: 'center' }}>
           <PicturePreview pictureRef={pictureRef}>
             <PictureFrame>
-              <YearStory year={year} summary={summary} />
+              <YearSummaryContent year={year} summary={summary} />
             </PictureFrame>
           </PicturePreview>
         </ScrollBody>

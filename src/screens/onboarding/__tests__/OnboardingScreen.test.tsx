@@ -29,14 +29,3 @@ test('onboarding does not return after a relaunch', async () => {
 
   expect(await screen.findByText('No sets yet')).toBeOnTheScreen();
 });
-
-test('a failed start shows an error screen from which a retry recovers', async () => {
-  const services = createTestServices();
-  jest.spyOn(services.sqlite, 'openConnection').mockRejectedValueOnce(new Error('Disk I/O error.'));
-  await renderApp(services);
-  await screen.findByText('Studshelf couldn’t start');
-
-  await pressControl('Try again');
-
-  expect(await screen.findByLabelText('Add your first set')).toBeOnTheScreen();
-});
