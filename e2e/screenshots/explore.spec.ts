@@ -3,7 +3,7 @@ import { defineTour } from '../support/defineTour';
 
 defineTour('themes', { demo: true }, async ({ app, t, capture }) => {
   await app.press(t('common.tabs.explore'));
-  await app.getControl(t('explore.queue.pick')).waitFor();
+  await app.getControl(t('explore.queue.selectRandom')).waitFor();
   await capture('explore');
   await app.page.mouse.move(160, 400);
   await app.page.mouse.wheel(0, 5_000);
@@ -32,8 +32,8 @@ defineTour('build queue', { demo: true }, async ({ app, t, capture }) => {
   await app.press(t('common.tabs.explore'));
   await app.getControl(matchPrefix(t('explore.queue.title'))).click({ position: { x: 30, y: 30 } });
   await capture('build-queue');
-  await app.press(t('explore.queue.pick'));
-  await app.getControl(matchPrefix(`${t('explore.queue.pickTitle')}:`)).waitFor();
+  await app.press(t('explore.queue.selectRandom'));
+  await app.getControl(matchPrefix(`${t('explore.queue.randomSetTitle')}:`)).waitFor();
   await capture('build-queue-pick');
 });
 

@@ -9,7 +9,7 @@ defineTour('wishlist', { demo: true }, async ({ app, page, t, capture }) => {
   await capture('wishlist-switcher');
   await page.mouse.click(10, 10);
 
-  await app.press(t('wishlist.news.title'));
+  await app.press(t('wishlist.notices.title'));
   await capture('wishlist-news');
   await app.press(t('common.back'));
 
@@ -38,6 +38,6 @@ defineTour('empty wishlist', {}, async ({ app, t, capture }) => {
   await app.press(t('onboarding.skip'));
   await app.press(t('common.tabs.wishlist'));
   await capture('wishlist-empty');
-  await app.press(t('wishlist.news.title'));
+  await app.press(t('wishlist.notices.title'));
   await capture('wishlist-news-empty');
 });

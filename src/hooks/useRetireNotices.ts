@@ -17,7 +17,7 @@ export function useMarkNoticesSeen() {
   return useUserDataMutation(({ database }) => markRetireNoticesSeen(database));
 }
 
-/** Opens the news list when the user taps a notification. Mount it once. */
+/** Opens the notice list when the user taps a notification. Mount it once. */
 export function useNoticeTaps(): void {
   const { noticeService } = useAppContext();
   const navigation = useNavigation();

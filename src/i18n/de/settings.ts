@@ -37,11 +37,6 @@ export const settings: Translation<typeof english> = {
       storage: 'Er konnte nicht gespeichert werden. Gib Speicher frei und versuch es noch einmal.',
     },
   },
-  retireNotice: {
-    title: 'Neues von deiner Wunschliste',
-    upcoming: '{{name}} ({{number}}) läuft voraussichtlich im {{month}} aus.',
-    past: '{{name}} ({{number}}) ist ausgelaufen.',
-  },
   about: {
     title: 'Über Studshelf',
     version: 'Version {{version}}',

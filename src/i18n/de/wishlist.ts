@@ -34,7 +34,7 @@ export const wishlist: Translation<typeof english> = {
   alreadyOwned: 'Schon vorhanden',
   ownedIn: 'Schon in {{name}}',
   remove: 'Von der Wunschliste nehmen',
-  news: {
+  notices: {
     title: 'Auslauf-News',
     banner_one: '{{count, number}} Set hat ein neues Auslaufdatum',
     banner_other: '{{count, number}} Sets haben ein neues Auslaufdatum',
@@ -48,6 +48,11 @@ export const wishlist: Translation<typeof english> = {
     backToWishlist: 'Zur Wunschliste',
     deniedTitle: 'Mitteilungen sind aus',
     deniedMessage: 'Neues siehst du trotzdem hier und am Tab.',
+  },
+  notification: {
+    title: 'Neues von deiner Wunschliste',
+    upcoming: '{{name}} ({{number}}) läuft voraussichtlich im {{month}} aus.',
+    past: '{{name}} ({{number}}) ist ausgelaufen.',
   },
   gift: {
     share: 'Geschenkliste teilen',

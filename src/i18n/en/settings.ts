@@ -34,11 +34,6 @@ export const settings = {
       storage: 'It couldn’t be saved. Free up some storage and try again.',
     },
   },
-  retireNotice: {
-    title: 'News from your wishlist',
-    upcoming: '{{name}} ({{number}}) is expected to retire in {{month}}.',
-    past: '{{name}} ({{number}}) has retired.',
-  },
   about: {
     title: 'About Studshelf',
     version: 'Version {{version}}',

@@ -31,7 +31,7 @@ export const wishlist = {
   alreadyOwned: 'Already owned',
   ownedIn: 'Already in {{name}}',
   remove: 'Remove from the wishlist',
-  news: {
+  notices: {
     title: 'Retirement news',
     banner_one: '{{count, number}} set has a new retirement date',
     banner_other: '{{count, number}} sets have new retirement dates',
@@ -45,6 +45,11 @@ export const wishlist = {
     backToWishlist: 'Go to the wishlist',
     deniedTitle: 'Notifications are off',
     deniedMessage: 'News still shows here and on the tab.',
+  },
+  notification: {
+    title: 'News from your wishlist',
+    upcoming: '{{name}} ({{number}}) is expected to retire in {{month}}.',
+    past: '{{name}} ({{number}}) has retired.',
   },
   gift: {
     share: 'Share gift list',

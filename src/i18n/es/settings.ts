@@ -37,11 +37,6 @@ export const settings: Translation<typeof english> = {
       storage: 'No se pudo guardar. Libera espacio e inténtalo de nuevo.',
     },
   },
-  retireNotice: {
-    title: 'Novedades de tu lista de deseos',
-    upcoming: 'Se espera que {{name}} ({{number}}) se retire en {{month}}.',
-    past: '{{name}} ({{number}}) ya se ha retirado.',
-  },
   about: {
     title: 'Acerca de Studshelf',
     version: 'Versión {{version}}',

@@ -34,7 +34,7 @@ export const wishlist: Translation<typeof english> = {
   alreadyOwned: 'Ya lo tienes',
   ownedIn: 'Ya está en {{name}}',
   remove: 'Quitar de la lista de deseos',
-  news: {
+  notices: {
     title: 'Avisos de retirada',
     banner_one: '{{count, number}} set tiene nueva fecha de retirada',
     banner_other: '{{count, number}} sets tienen nueva fecha de retirada',
@@ -49,6 +49,11 @@ export const wishlist: Translation<typeof english> = {
     backToWishlist: 'Ir a la lista de deseos',
     deniedTitle: 'Notificaciones desactivadas',
     deniedMessage: 'Los avisos siguen saliendo aquí y en la pestaña.',
+  },
+  notification: {
+    title: 'Novedades de tu lista de deseos',
+    upcoming: 'Se espera que {{name}} ({{number}}) se retire en {{month}}.',
+    past: '{{name}} ({{number}}) ya se ha retirado.',
   },
   gift: {
     share: 'Compartir lista',

@@ -37,11 +37,6 @@ export const settings: Translation<typeof english> = {
       storage: 'Il n’a pas pu être enregistré. Libérez de l’espace et réessayez.',
     },
   },
-  retireNotice: {
-    title: 'Du nouveau sur votre liste d’envies',
-    upcoming: '{{name}} ({{number}}) devrait être retiré en {{month}}.',
-    past: '{{name}} ({{number}}) a été retiré.',
-  },
   about: {
     title: 'À propos de Studshelf',
     version: 'Version {{version}}',

@@ -34,7 +34,7 @@ export const wishlist: Translation<typeof english> = {
   alreadyOwned: 'Déjà possédé',
   ownedIn: 'Déjà dans {{name}}',
   remove: 'Retirer de la liste d’envies',
-  news: {
+  notices: {
     title: 'Avis de retrait',
     banner_one: '{{count, number}} set a une nouvelle date de retrait',
     banner_other: '{{count, number}} sets ont une nouvelle date de retrait',
@@ -49,6 +49,11 @@ export const wishlist: Translation<typeof english> = {
     backToWishlist: 'Voir la liste d’envies',
     deniedTitle: 'Notifications désactivées',
     deniedMessage: 'Les avis restent visibles ici et sur l’onglet.',
+  },
+  notification: {
+    title: 'Du nouveau sur votre liste d’envies',
+    upcoming: '{{name}} ({{number}}) devrait être retiré en {{month}}.',
+    past: '{{name}} ({{number}}) a été retiré.',
   },
   gift: {
     share: 'Partager la liste',

@@ -41,7 +41,7 @@ export function BuildQueueCard({ setCount }: { setCount: number }) {
           {setCount > 0 ? (
             <Button
               icon="dice"
-              label={t('explore.queue.pick')}
+              label={t('explore.queue.selectRandom')}
               onPress={() => openSheet(<RandomSetSheet />)}
               style={styles.button}
             />

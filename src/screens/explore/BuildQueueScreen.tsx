@@ -48,7 +48,10 @@ export function BuildQueueScreen({ navigation }: ScreenProps<'BuildQueue'>) {
   function getCaption({ id, locationName }: ItemSummary) {
     const location = locationName ?? t('common.unassigned');
     return id === previousRandomSetId
-      ? { caption: joinDetails([t('explore.queue.lastPick'), location]), captionIcon: 'dice' as const }
+      ? {
+          caption: joinDetails([t('explore.queue.previousRandomSet'), location]),
+          captionIcon: 'dice' as const,
+        }
       : { caption: location, captionIcon: 'map-marker-alt' as const };
   }
 
@@ -98,7 +101,7 @@ export function BuildQueueScreen({ navigation }: ScreenProps<'BuildQueue'>) {
         <FloatingButton
           showsLabel
           icon="dice"
-          label={t('explore.queue.pick')}
+          label={t('explore.queue.selectRandom')}
           onPress={() => openSheet(<RandomSetSheet collectionId={collectionId} />)}
         />
       )}

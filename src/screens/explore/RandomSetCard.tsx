@@ -66,7 +66,7 @@ export function RandomSetCard({ item, frameIndex }: RandomSetCardProps) {
             <SetDescription item={item} />
           ) : (
             <AppText variant="heading" color="textMuted">
-              {t('explore.queue.picking')}
+              {t('explore.queue.selecting')}
             </AppText>
           )}
         </Column>

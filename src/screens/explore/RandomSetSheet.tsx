@@ -21,7 +21,7 @@ export function RandomSetSheet({ collectionId }: { collectionId?: string }) {
   const setBuildState = useSetBuildState();
   const openItem = useOpenItem();
   const locationPath = useLocationPath(item?.locationId ?? null);
-  const title = t('explore.queue.pickTitle');
+  const title = t('explore.queue.randomSetTitle');
 
   function markBuilt({ id, name }: ItemSummary) {
     setBuildState.run({ ids: [id], buildState: 'built' }, () => {
@@ -62,7 +62,7 @@ export function RandomSetSheet({ collectionId }: { collectionId?: string }) {
       <Button
         variant="secondary"
         icon="dice"
-        label={t('explore.queue.pickAgain')}
+        label={t('explore.queue.selectAgain')}
         isDisabled={!item}
         onPress={selectAgain}
       />
@@ -72,7 +72,7 @@ export function RandomSetSheet({ collectionId }: { collectionId?: string }) {
   return (
     <Sheet title={title} footer={footer}>
       <Touchable
-        accessibilityLabel={item ? `${title}: ${item.name}` : t('explore.queue.picking')}
+        accessibilityLabel={item ? `${title}: ${item.name}` : t('explore.queue.selecting')}
         accessibilityHint={item ? locationPath : undefined}
         onPress={item && (() => openDetail(item))}
       >

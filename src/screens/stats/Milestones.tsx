@@ -16,9 +16,9 @@ function describeTarget(t: TFunction, { unit, target }: Milestone): string {
 
 export function NextMilestoneCard({ milestones }: { milestones: readonly Milestone[] }) {
   const { t } = useTranslation();
-  const next = selectNextMilestone(milestones);
-  const title = next
-    ? t('stats.milestones.next', { target: describeTarget(t, next) })
+  const nextMilestone = selectNextMilestone(milestones);
+  const title = nextMilestone
+    ? t('stats.milestones.next', { target: describeTarget(t, nextMilestone) })
     : t('stats.milestones.allReached');
   return (
     <Card style={styles.nextCard}>
@@ -26,13 +26,16 @@ export function NextMilestoneCard({ milestones }: { milestones: readonly Milesto
       <Column fills gap="sm">
         <Row justify="space-between" gap="xs" wraps>
           <AppText variant="bodyStrong">{title}</AppText>
-          {next && (
+          {nextMilestone && (
             <AppText variant="caption" color="textMuted">
-              {t('stats.milestones.remaining', { count: next.target - next.current })}
+              {t('stats.milestones.remaining', { count: nextMilestone.target - nextMilestone.current })}
             </AppText>
           )}
         </Row>
-        <ProgressBar fraction={next ? next.current / next.target : 1} accessibilityLabel={title} />
+        <ProgressBar
+          fraction={nextMilestone ? nextMilestone.current / nextMilestone.target : 1}
+          accessibilityLabel={title}
+        />
       </Column>
     </Card>
   );

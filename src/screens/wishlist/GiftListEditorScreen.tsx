@@ -31,7 +31,7 @@ export function GiftListEditorScreen({ route, navigation }: ScreenProps<'GiftLis
         >
           <Button
             variant="secondary"
-            label={t('wishlist.news.backToWishlist')}
+            label={t('wishlist.notices.backToWishlist')}
             onPress={() => navigation.goBack()}
           />
         </EmptyState>

@@ -39,7 +39,7 @@ function GiftEntry({ giftList, entry, pictureSize }: EntryProps) {
             {details}
           </PictureText>
           {!!(recipient || retirement) && (
-            <Row wraps style={styles.remarks}>
+            <Row wraps style={styles.annotations}>
               {!!recipient && (
                 <PictureText variant="captionStrong" color="accentText" numberOfLines={1}>
                   {recipient}
@@ -102,6 +102,6 @@ export function GiftListPicture({ giftList, pages, pageIndex }: GiftListPictureP
 const styles = StyleSheet.create({
   fullWidthPicture: { height: 220, borderRadius: radius.card },
   text: { gap: 2 },
-  remarks: { rowGap: 2 },
+  annotations: { rowGap: 2 },
   entries: { gap: 10 },
 });

@@ -14,8 +14,8 @@ export function NoticePermissionBanner() {
     <View style={[CONTENT_STYLE, { paddingBottom: spacing.md }]}>
       <Banner
         icon="bell-slash"
-        title={t('wishlist.news.deniedTitle')}
-        message={t('wishlist.news.deniedMessage')}
+        title={t('wishlist.notices.deniedTitle')}
+        message={t('wishlist.notices.deniedMessage')}
         actionLabel={t('common.settings')}
         onPress={() => openSettings.run()}
       />

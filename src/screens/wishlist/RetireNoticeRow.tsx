@@ -19,11 +19,11 @@ export function RetireNoticeRow({ notice, isNew }: { notice: RetireNoticeDetail;
   const hint = useRetirementHint(notice.retireDate);
   const details = joinDetails([
     formatSetNumber(notice.setNum),
-    t('wishlist.news.reportedOn', { date: formatDate(notice.createdAt) }),
+    t('wishlist.notices.reportedOn', { date: formatDate(notice.createdAt) }),
   ]);
   return (
     <Touchable
-      accessibilityLabel={[isNew && t('wishlist.news.unseen'), notice.name, hint?.label, details]
+      accessibilityLabel={[isNew && t('wishlist.notices.unseen'), notice.name, hint?.label, details]
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('SetDetail', { id: notice.ownedSetId })}
@@ -35,7 +35,7 @@ export function RetireNoticeRow({ notice, isNew }: { notice: RetireNoticeDetail;
           <AppText variant="bodyStrong" numberOfLines={3}>
             {notice.name}
           </AppText>
-          {isNew && <Badge color="accentText" label={t('wishlist.news.unseen')} />}
+          {isNew && <Badge color="accentText" label={t('wishlist.notices.unseen')} />}
         </Row>
         <AppText variant="caption" color="textMuted">
           {details}

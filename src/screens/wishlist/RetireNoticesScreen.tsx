@@ -40,7 +40,7 @@ function NoticeList({ notices }: { notices: readonly RetireNoticeDetail[] }) {
       )}
       ListFooterComponent={
         <AppText variant="label" color="textMuted" isCentered style={{ padding: spacing.lg }}>
-          {t('wishlist.news.explanation')}
+          {t('wishlist.notices.explanation')}
         </AppText>
       }
     />
@@ -53,10 +53,14 @@ export function RetireNoticesScreen({ navigation }: ScreenProps<'RetireNotices'>
 
   const emptyState = (
     <ScrollBody>
-      <EmptyState icon="bell" title={t('wishlist.news.emptyTitle')} message={t('wishlist.news.emptyMessage')}>
+      <EmptyState
+        icon="bell"
+        title={t('wishlist.notices.emptyTitle')}
+        message={t('wishlist.notices.emptyMessage')}
+      >
         <Button
           variant="secondary"
-          label={t('wishlist.news.backToWishlist')}
+          label={t('wishlist.notices.backToWishlist')}
           onPress={() => navigation.popTo('Tabs', { screen: 'Wishlist' })}
         />
       </EmptyState>
@@ -65,7 +69,7 @@ export function RetireNoticesScreen({ navigation }: ScreenProps<'RetireNotices'>
 
   return (
     <Screen>
-      <ScreenHeader title={t('wishlist.news.title')} />
+      <ScreenHeader title={t('wishlist.notices.title')} />
       <NoticePermissionBanner />
       <QueryView query={query}>
         {(notices) => (notices.length > 0 ? <NoticeList notices={notices} /> : emptyState)}

@@ -13,9 +13,11 @@ export function UnseenNoticesBanner() {
     <Banner
       icon="hourglass-half"
       color="danger"
-      title={t('wishlist.news.banner', { count: notices.length })}
+      title={t('wishlist.notices.banner', { count: notices.length })}
       message={
-        second ? t(third ? 'wishlist.news.moreNames' : 'wishlist.news.twoNames', { first, second }) : first
+        second
+          ? t(third ? 'wishlist.notices.moreNames' : 'wishlist.notices.twoNames', { first, second })
+          : first
       }
       onPress={() => navigation.navigate('RetireNotices')}
     />

@@ -69,7 +69,7 @@ export function WishlistScreen() {
     <>
       <IconButton
         icon="bell"
-        accessibilityLabel={t('wishlist.news.title')}
+        accessibilityLabel={t('wishlist.notices.title')}
         onPress={() => navigation.navigate('RetireNotices')}
       />
       <IconButton icon="plus" accessibilityLabel={t('wishlist.addWish')} onPress={openAdd} />

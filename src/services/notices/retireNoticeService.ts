@@ -47,15 +47,15 @@ function buildLocalNotice(
 ): LocalNotice {
   const { language } = context.settings.getState();
   const t = getTranslator(language);
-  const body = t(`settings.retireNotice.${retireDate < getToday(context) ? 'past' : 'upcoming'}`, {
+  const body = t(`wishlist.notification.${retireDate < getToday(context) ? 'past' : 'upcoming'}`, {
     name,
     number: formatSetNumber(setNum),
     month: createFormatters(language).formatMonthYear(retireDate),
   });
-  return { id, title: t('settings.retireNotice.title'), body };
+  return { id, title: t('wishlist.notification.title'), body };
 }
 
-/** Mirrors committed changes in the system's notifications. The news list does not depend on them. */
+/** Mirrors committed changes in the system's notifications. The notice list does not depend on them. */
 export async function publishNoticeChanges(context: AppContext, changes: NoticeChanges): Promise<void> {
   const { noticeService, telemetry } = context;
   for (const id of changes.deletedIds) await noticeService.cancel(id).catch(telemetry.captureError);

@@ -84,7 +84,7 @@ describe('the list', () => {
   });
 });
 
-describe('retirement news', () => {
+describe('retirement notices', () => {
   async function launchWithNotice(permission: 'granted' | 'denied') {
     const context = await launchWithCatalog();
     context.fakes.permissions.statuses.notifications = permission;
@@ -94,7 +94,7 @@ describe('retirement news', () => {
     return context.fakes;
   }
 
-  it('shows the tab badge without the notifications permission, until the news is read', async () => {
+  it('shows the tab badge without the notifications permission, until the notices are seen', async () => {
     await launchWithNotice('denied');
 
     await pressControl('Wishlist, 1 new');
@@ -118,7 +118,7 @@ describe('retirement news', () => {
     expect(permissions.requestedKinds).toEqual([]);
   });
 
-  it('opens the news on a tap on a notification', async () => {
+  it('opens the notice list when a notification is tapped', async () => {
     const { noticeService } = await launchWithNotice('granted');
 
     act(() => noticeService.emitTap());

@@ -36,7 +36,7 @@ it.each([null, '2027-12-31'])(
   },
 );
 
-it("words a past date as retired, in the user's language", async () => {
+it("reports a past date as retired, in the user's language", async () => {
   const { context, noticeService } = await launchWithWish();
   await context.settings.updateSettings({ language: 'de' });
 
@@ -82,7 +82,7 @@ it('notifies once for a set on two wishlists, across updates', async () => {
 it.each([
   ['2027-12-31', [{ retireDate: '2027-12-31', isSeen: false }]],
   [null, []],
-])('withdraws a notice when the date becomes %s', async (retireDate, expected) => {
+])('cancels a notice when the date becomes %s', async (retireDate, expected) => {
   const { context, noticeService } = await launchWithWish();
   await updateToCatalog(context, buildCatalogWithDate('2027-07-31'));
   await markRetireNoticesSeen(context.database);

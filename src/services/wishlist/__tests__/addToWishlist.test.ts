@@ -34,9 +34,9 @@ it('adds a set that the collection owns and another collection has on its wishli
 
 it.each(['granted', 'denied'] as const)(
   'does not prompt again after the permission is %s',
-  async (answer) => {
+  async (status) => {
     const context = await createTestContext();
-    context.fakes.permissions.answers.notifications = answer;
+    context.fakes.permissions.answers.notifications = status;
 
     await requestNoticePermission(context);
     await requestNoticePermission(context);
