@@ -44,6 +44,7 @@ defineTour('collection views', { demo: true }, async ({ app, t, capture }) => {
 
 defineTour('find', { demo: true }, async ({ app, t, capture }) => {
   await app.enterText(t('collection.find.placeholder'), 'bin 3');
+  await app.getText('Attic › Bin 3').waitFor();
   await capture('find');
   await app.enterText(t('collection.find.placeholder'), 'zeppelin');
   await capture('find-no-result');

@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const onboarding: Translation<typeof english> = {
   tagline: 'Sieh, was du hast und wo es steht.',
-  privacy: 'Kein Konto. Alles bleibt auf deinem Handy.',
+  privacy: 'Kein Konto. Alles bleibt auf dem Handy.',
   addFirstSet: 'Erstes Set hinzufügen',
   importOrRestore: 'Import oder Backup',
   import: 'Liste importieren',

@@ -21,7 +21,7 @@ export const wishlist: Translation<typeof english> = {
     retirement: 'Próxima retirada',
     price: 'Precio',
     name: 'Nombre',
-    dateAdded: 'Fecha de alta',
+    dateAdded: 'Recientes',
   },
   markOwned: 'Lo tengo',
   markOwnedNamed: 'Lo tengo: {{name}}',

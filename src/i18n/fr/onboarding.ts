@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const onboarding: Translation<typeof english> = {
   tagline: 'Sachez ce que vous avez, et où.',
-  privacy: 'Sans compte. Tout reste sur votre téléphone.',
+  privacy: 'Sans compte. Tout reste sur l’appareil.',
   addFirstSet: 'Ajouter un premier set',
   importOrRestore: 'Importer ou restaurer',
   import: 'Importer une liste',

@@ -67,7 +67,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
           <Wordmark fontSize={40} />
           <AppText color="textMuted" isCentered style={styles.tagline}>
             {t('onboarding.tagline')}
-            {'\n'}
+            {isNarrow ? ' ' : '\n'}
             {t('onboarding.privacy')}
           </AppText>
         </Column>
