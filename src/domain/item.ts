@@ -81,3 +81,7 @@ export function resolveBuiltDate(
 ): CalendarDate | null {
   return buildState === 'built' ? (builtAt ?? today) : builtAt;
 }
+
+export function hasAmount({ pricePaidCents, ownValueCents }: OwnedSet | OwnedMinifig): boolean {
+  return pricePaidCents !== null || ownValueCents !== null;
+}

@@ -10,7 +10,7 @@ export type SetIdentity = Pick<
 
 const ITEM_DEFAULTS = { locationId: null, pricePaidCents: null, ownValueCents: null, notes: '' } as const;
 
-/** A set as it leaves the shop. */
+/** The state of a newly purchased set. */
 const SET_DEFAULTS = {
   buildState: 'sealed',
   builtAt: null,
@@ -31,6 +31,18 @@ export function getCatalogSetIdentity({
   imageUrl,
 }: CatalogSet): SetIdentity {
   return { setNum, isCustom: false, name, year, themeId, numParts, imageUrl };
+}
+
+export function getSetIdentity({
+  setNum,
+  isCustom,
+  name,
+  year,
+  themeId,
+  numParts,
+  imageUrl,
+}: OwnedSet): SetIdentity {
+  return { setNum, isCustom, name, year, themeId, numParts, imageUrl };
 }
 
 export function getCustomSetIdentity(setNum: string, name: string): SetIdentity {

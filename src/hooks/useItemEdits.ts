@@ -33,7 +33,9 @@ export function useMoveItems() {
 
   function offerUndo(ids: Ids, name: string, onDone?: () => void) {
     return (itemMove: ItemMove) => {
-      const message = t('collection.selection.moved', { count: ids.length, name });
+      const message = itemMove.wishMerge?.wishes.length
+        ? t('items.detail.wishMerged', { name })
+        : t('collection.selection.moved', { count: ids.length, name });
       showToast({ message, onUndo: () => undo.run(itemMove) });
       onDone?.();
     };

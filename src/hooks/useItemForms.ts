@@ -1,6 +1,7 @@
 import { useId } from 'react';
+import { findWish } from '../database/wishLookupRepository';
 import { loadMinifigDraft, saveMinifigForm, type MinifigFormRequest } from '../services/items/minifigForm';
-import { findWish, loadSetDraft, saveSetForm, type SetFormRequest } from '../services/items/setForm';
+import { loadSetDraft, saveSetForm, type SetFormRequest } from '../services/items/setForm';
 import { useUserDataMutation, useUserDataQuery } from './useDatabase';
 
 // A draft's key is unique to its editor, so that no editor opens with the cached draft of another.

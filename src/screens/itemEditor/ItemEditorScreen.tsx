@@ -58,11 +58,9 @@ function SetForm({ draft }: { draft: SetDraft }) {
             description={describeSet(t, { ...item, themeName })}
           />
         )}
-        {isNew && setNum && (
-          <>
-            <DuplicateBanner setNum={setNum} />
-            <WishOffer setNum={setNum} collectionId={collectionId} isWish={isWish} />
-          </>
+        {isNew && !!setNum && <DuplicateBanner setNum={setNum} />}
+        {(isNew || isWish) && !!setNum && (
+          <WishOffer itemId={item.id} setNum={setNum} collectionId={collectionId} isWish={isWish} />
         )}
         <PlacementFields hasLocation={!isWish}>
           <WishSwitch isOwned={!isNew && !draft.initialValues.isWish} />

@@ -48,18 +48,28 @@ export function WishSwitch({ isOwned }: { isOwned: boolean }) {
 }
 
 interface WishOfferProps {
+  itemId: string;
   setNum: string;
   collectionId: string;
   isWish: boolean;
 }
 
-/** Appears when the chosen collection already has the new set on its wishlist. */
-export function WishOffer({ setNum, collectionId, isWish }: WishOfferProps) {
+/** Appears when the chosen collection already has a wish for the set, other than the row `itemId`. */
+export function WishOffer({ itemId, setNum, collectionId, isWish }: WishOfferProps) {
   const { t } = useTranslation();
   const { data: wish } = useWish(setNum, collectionId);
   const { field } = useController<SetFormValues, 'replacesWish'>({ name: 'replacesWish' });
-  if (!wish) return null;
-  if (isWish) return <Banner icon="heart" color="danger" title={t('items.editor.alreadyWished')} />;
+  if (!wish || wish.id === itemId) return null;
+  if (isWish) {
+    return (
+      <Banner
+        icon="heart"
+        color="danger"
+        title={t('items.editor.alreadyWished')}
+        message={t('items.editor.alreadyWishedMessage')}
+      />
+    );
+  }
   return (
     <RowGroup>
       <SwitchRow

@@ -1,7 +1,10 @@
 import { deleteCollectionRow, listCollections, saveCollections } from '../../database/collectionRepository';
+import { updateItemField } from '../../database/itemEditRepository';
 import { listAllPhotos } from '../../database/photoRepository';
+import { listCollectionWishes } from '../../database/wishLookupRepository';
 import type { Collection } from '../../domain/collection';
 import { getTimestamp, type AppContext } from '../AppContext';
+import { mergeDuplicateWishes } from '../items/mergeDuplicateWishes';
 import { removeObsoleteNotices } from '../notices/retireNoticeService';
 import { removePhotoFiles } from '../photos/photoFiles';
 
@@ -28,6 +31,11 @@ export async function deleteCollection(
   await context.database.runTransaction(async (transaction) => {
     const collections = await listCollections(transaction);
     if (collections.length <= 1) throw new Error(`Collection ${id} is the last one and cannot be deleted.`);
+    if (targetId !== null) {
+      const wishIds = (await listCollectionWishes(transaction, id)).map((wish) => wish.id);
+      await updateItemField(transaction, wishIds, 'collectionId', targetId);
+      await mergeDuplicateWishes(transaction, targetId, wishIds);
+    }
     await deleteCollectionRow(transaction, id, targetId);
   });
   if (context.settings.getState().openCollectionId === id) {

@@ -1,7 +1,7 @@
 import { listCollections } from '../../database/collectionRepository';
 import { hasLocation } from '../../database/locationRepository';
 import { formatAmountInput } from '../../domain/amountInput';
-import type { OwnedMinifig, OwnedSet } from '../../domain/item';
+import { hasAmount, type OwnedMinifig, type OwnedSet } from '../../domain/item';
 import type { ItemFormValues } from '../../domain/itemFormSchemas';
 import type { AppContext } from '../AppContext';
 import { listItemPhotos } from '../photos/itemPhotos';
@@ -37,14 +37,13 @@ export async function loadItemFormValues(
   item: OwnedSet | OwnedMinifig,
 ): Promise<ItemFormValues> {
   const { language, currency } = context.settings.getState();
-  const hasAmount = item.pricePaidCents !== null || item.ownValueCents !== null;
   return {
     collectionId: item.collectionId,
     locationId: item.locationId,
     condition: item.condition,
     pricePaidCents: formatAmountInput(item.pricePaidCents, language),
     ownValueCents: formatAmountInput(item.ownValueCents, language),
-    currency: hasAmount ? item.currency : currency,
+    currency: hasAmount(item) ? item.currency : currency,
     notes: item.notes,
     photos: await listItemPhotos(context, item.id),
   };

@@ -1,10 +1,16 @@
 import { findCatalogSet } from '../../database/catalog/catalogSetRepository';
-import { findOwnedSet, selectOwnedSets } from '../../database/ownedSetRepository';
+import { findOwnedSet, listOwnedSetsByNumber } from '../../database/ownedSetRepository';
+import { findWish } from '../../database/wishLookupRepository';
 import type { OwnedSet } from '../../domain/item';
 import type { SetFormOutput, SetFormValues } from '../../domain/itemFormSchemas';
-import { MAX_NOTES_LENGTH } from '../../domain/limits';
-import { getCatalogSetIdentity, getCustomSetIdentity } from '../../domain/ownedItemFactory';
+import {
+  getCatalogSetIdentity,
+  getCustomSetIdentity,
+  getSetIdentity,
+  type SetIdentity,
+} from '../../domain/ownedItemFactory';
 import { formatSetNumber } from '../../domain/setNumber';
+import { joinNotes, mergeWishes } from '../../domain/wishMerge';
 import type { SqlExecutor } from '../../platform/sqlite';
 import type { AppContext } from '../AppContext';
 import { removeObsoleteNotices } from '../notices/retireNoticeService';
@@ -17,24 +23,30 @@ import {
   type ItemDraft,
   type NewItemDefaults,
 } from './itemForm';
+import { mergeDuplicateWishes } from './mergeDuplicateWishes';
 import { convertWishToOwnedSet, prepareOwnedSet, writeOwnedSets } from './ownedSetService';
 
-type NewSetRequest = NewItemDefaults &
-  ({ mode: 'catalog'; setNum: string } | { mode: 'custom'; setNum?: string; name?: string });
+type NewSetRequest = NewItemDefaults & { name?: string } & (
+    { mode: 'catalog'; setNum: string } | { mode: 'custom'; setNum?: string }
+  );
 
 export type SetFormRequest = NewSetRequest | { mode: 'edit'; id: string };
 
 export type SetDraft = ItemDraft<OwnedSet, SetFormValues>;
 
-/** A set number that the catalog lacks gives a custom set. */
+/** Prefers the catalog's set, then the user's own set with that number and name, and then a new custom set. */
+async function resolveSetIdentity(
+  { database }: AppContext,
+  { mode, setNum = '', name = '' }: NewSetRequest,
+): Promise<SetIdentity> {
+  const catalogSet = mode === 'catalog' ? await findCatalogSet(database, setNum) : null;
+  if (catalogSet) return getCatalogSetIdentity(catalogSet);
+  const existingCopy = (await listOwnedSetsByNumber(database, setNum)).find((copy) => copy.name === name);
+  return existingCopy ? getSetIdentity(existingCopy) : getCustomSetIdentity(setNum, name);
+}
+
 async function prepareNewSet(context: AppContext, request: NewSetRequest): Promise<OwnedSet> {
-  const catalogSet =
-    request.mode === 'catalog' ? await findCatalogSet(context.database, request.setNum) : null;
-  const customName = request.mode === 'custom' ? request.name : undefined;
-  const identity = catalogSet
-    ? getCatalogSetIdentity(catalogSet)
-    : getCustomSetIdentity(request.setNum ?? '', customName ?? '');
-  return prepareOwnedSet(context, identity, {
+  return prepareOwnedSet(context, await resolveSetIdentity(context, request), {
     ...(await resolvePlacement(context, request)),
     ...(request.isWish && { buildState: 'wanted' }),
   });
@@ -68,16 +80,6 @@ export async function loadSetDraft(context: AppContext, request: SetFormRequest)
   return { item, isNew, initialValues };
 }
 
-export async function findWish(
-  executor: SqlExecutor,
-  setNum: string,
-  collectionId: string,
-): Promise<OwnedSet | null> {
-  const condition = "setNum = ? AND collectionId = ? AND buildState = 'wanted'";
-  const [wish] = await selectOwnedSets(executor, condition, [setNum, collectionId]);
-  return wish ?? null;
-}
-
 function applySetForm(context: AppContext, ownedSet: OwnedSet, output: SetFormOutput): OwnedSet {
   const { customSet, isWish, replacesWish, photos, ...fields } = output;
   if (isWish) return { ...ownedSet, ...customSet, ...fields, buildState: 'wanted', locationId: null };
@@ -85,25 +87,35 @@ function applySetForm(context: AppContext, ownedSet: OwnedSet, output: SetFormOu
   return { ...baseSet, ...customSet, ...fields };
 }
 
-function joinNotes(wishNotes: string, newNotes: string): string {
-  return [...new Set([newNotes, wishNotes])].filter(Boolean).join('\n').slice(0, MAX_NOTES_LENGTH);
+/** A new set reuses the collection's wishlist row, unless one row cannot hold the notes of both. */
+async function buildSavedSet(
+  context: AppContext,
+  transaction: SqlExecutor,
+  { item, isNew }: SetDraft,
+  output: SetFormOutput,
+): Promise<OwnedSet> {
+  const ownedSet = applySetForm(context, item, output);
+  if (!isNew || !(output.isWish || output.replacesWish)) return ownedSet;
+  const wish = await findWish(transaction, ownedSet.setNum, ownedSet.collectionId);
+  if (!wish) return ownedSet;
+  if (output.isWish) return mergeWishes(wish, ownedSet) ?? ownedSet;
+  const notes = joinNotes(output.notes, wish.notes);
+  return notes === null ? ownedSet : applySetForm(context, wish, { ...output, notes });
 }
 
-/** Returns the ID of the saved row: that of the collection's wishlist row when a new set takes its place. */
+/** Returns the ID of the saved row: that of the collection's wishlist row when a new set reuses it. */
 export async function saveSetForm(
   context: AppContext,
   { draft, output }: { draft: SetDraft; output: SetFormOutput },
 ): Promise<string> {
-  const { item, isNew, initialValues } = draft;
-  const reusesWish = isNew && (output.isWish || output.replacesWish);
-  const setNum = output.customSet?.setNum ?? item.setNum;
+  const { isNew, initialValues } = draft;
   const photoChanges = { previousPhotos: initialValues.photos, photos: output.photos };
 
   const id = await saveWithPhotos(context, photoChanges, async (transaction) => {
-    const wish = reusesWish ? await findWish(transaction, setNum, output.collectionId) : null;
-    const notes = wish ? joinNotes(wish.notes, output.notes) : output.notes;
-    const ownedSet = applySetForm(context, wish ?? item, { ...output, notes });
+    const ownedSet = await buildSavedSet(context, transaction, draft, output);
     await writeOwnedSets(transaction, [ownedSet]);
+    if (output.isWish && !isNew)
+      await mergeDuplicateWishes(transaction, ownedSet.collectionId, [ownedSet.id]);
     return ownedSet.id;
   });
   // The set is saved, so a failure here must not make the user save it again.

@@ -1,6 +1,7 @@
 import { findSetsByNumber } from '../../database/catalog/catalogSetRepository';
 import { listOwnedSetsByNumber } from '../../database/ownedSetRepository';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { getSetIdentity } from '../../domain/ownedItemFactory';
 import { toSetMatch, type NumberResult } from '../../domain/scanResult';
 import { cleanSetNumberInput, normalizeSetNumber } from '../../domain/setNumber';
 import type { AppContext } from '../AppContext';
@@ -17,13 +18,7 @@ export async function lookupSetNumber({ database }: AppContext, input: string): 
 
   const normalizedNumber = normalizeSetNumber(number);
   const [ownedSet] = await listOwnedSetsByNumber(database, normalizedNumber ?? number);
-  if (ownedSet) {
-    const { setNum, isCustom, name, year, themeId, numParts, imageUrl } = ownedSet;
-    return {
-      kind: 'sets',
-      sets: [{ setNum, isCustom, name, year, themeId, numParts, imageUrl, catalogSet: null }],
-    };
-  }
+  if (ownedSet) return { kind: 'sets', sets: [{ ...getSetIdentity(ownedSet), catalogSet: null }] };
   return normalizedNumber === null
     ? { kind: 'rejected', reason: 'invalid' }
     : { kind: 'unlisted', setNum: normalizedNumber };

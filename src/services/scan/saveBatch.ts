@@ -1,7 +1,7 @@
 import { deleteItemRows, updateItemField } from '../../database/itemEditRepository';
 import { saveOwnedMinifigs } from '../../database/ownedMinifigRepository';
-import { saveOwnedSets, selectOwnedSets } from '../../database/ownedSetRepository';
-import { selectJsonValues } from '../../database/sql';
+import { saveOwnedSets } from '../../database/ownedSetRepository';
+import { listWishesByNumbers } from '../../database/wishLookupRepository';
 import type { BatchDestination, BatchEntry } from '../../domain/batchScan';
 import type { OwnedMinifig, OwnedSet } from '../../domain/item';
 import { buildOwnedMinifig } from '../../domain/ownedItemFactory';
@@ -32,11 +32,8 @@ async function buildNewSets(
     const { catalogSet, ...identity } = product.match;
     return [prepareOwnedSet(context, identity, { id, ...destination })];
   });
-  const wishes = await selectOwnedSets(
-    transaction,
-    `buildState = 'wanted' AND collectionId = ? AND setNum IN ${selectJsonValues()}`,
-    [destination.collectionId, JSON.stringify(newSets.map(({ setNum }) => setNum))],
-  );
+  const setNums = newSets.map(({ setNum }) => setNum);
+  const wishes = await listWishesByNumbers(transaction, destination.collectionId, setNums);
   const wishesBySetNum = new Map(wishes.map((wish) => [wish.setNum, wish]));
   const ownedSets = newSets.map((newSet) => {
     const wish = wishesBySetNum.get(newSet.setNum);
@@ -73,7 +70,8 @@ export async function saveBatch(context: AppContext, batch: Batch): Promise<Batc
   for (const { product, ownedCopy } of batch.entries) {
     if (!ownedCopy) context.telemetry.track(product.kind === 'set' ? 'set_added' : 'minifig_added');
   }
-  await removeObsoleteNotices(context);
+  // A retry after a failure here would add a second copy of each fulfilled wish.
+  await removeObsoleteNotices(context).catch(context.telemetry.captureError);
   return additions;
 }
 

@@ -2,7 +2,7 @@ import { createTestContext, type TestContext } from '../../../../test/createTest
 import { addCollection, addLocation, addMinifig, addPhoto, addSet } from '../../../../test/factories';
 import { listItems } from '../../../database/itemRepository';
 import { listMinifigChecks } from '../../../database/minifigCheckRepository';
-import { findOwnedSet } from '../../../database/ownedSetRepository';
+import { findOwnedSet, listOwnedSetsByIds, selectOwnedSets } from '../../../database/ownedSetRepository';
 import { listAllPhotos } from '../../../database/photoRepository';
 import { getTimestamp } from '../../AppContext';
 import { getPhotoUri } from '../../photos/photoFiles';
@@ -24,6 +24,52 @@ test('moving to a collection keeps the location', async () => {
   await moveItemsToCollection(context, [id], collectionId);
 
   expect(await findOwnedSet(context.database, id)).toMatchObject({ collectionId, locationId });
+});
+
+describe('moving a wish to a collection that wishes for the same set', () => {
+  async function prepareWishes() {
+    const collectionId = await addCollection(context, 'Kid A');
+    const wish = await addSet(context, '10281-1', { buildState: 'wanted', notes: 'Birthday' });
+    const duplicate = await addSet(context, '10281-1', {
+      buildState: 'wanted',
+      collectionId,
+      notes: 'On sale',
+    });
+    return { collectionId, wish, duplicate, photo: await addPhoto(context, duplicate.id) };
+  }
+
+  test('leaves one wish with the notes and photos of both', async () => {
+    const { collectionId, wish, photo } = await prepareWishes();
+
+    await moveItemsToCollection(context, [wish.id], collectionId);
+
+    expect(await selectOwnedSets(context.database)).toEqual([
+      { ...wish, collectionId, notes: 'Birthday\nOn sale' },
+    ]);
+    expect(await listAllPhotos(context.database)).toEqual([{ ...photo, ownerId: wish.id }]);
+  });
+
+  test('does not change its owned copies or its other wishes', async () => {
+    const { collectionId, wish } = await prepareWishes();
+    const ownedCopy = await addSet(context, '10281-1', { collectionId });
+    const otherWish = await addSet(context, '21325-1', { buildState: 'wanted', collectionId });
+
+    await moveItemsToCollection(context, [wish.id], collectionId);
+
+    expect(await listOwnedSetsByIds(context.database, [ownedCopy.id, otherWish.id])).toEqual([
+      ownedCopy,
+      otherWish,
+    ]);
+  });
+
+  test('can be undone', async () => {
+    const { collectionId, wish, duplicate, photo } = await prepareWishes();
+
+    await undoItemMove(context, await moveItemsToCollection(context, [wish.id], collectionId));
+
+    expect(await selectOwnedSets(context.database)).toEqual([wish, duplicate]);
+    expect(await listAllPhotos(context.database)).toEqual([photo]);
+  });
 });
 
 test('undoing a move returns each item to its own location', async () => {

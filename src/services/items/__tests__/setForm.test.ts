@@ -100,6 +100,17 @@ describe('a custom set', () => {
   });
 
   it.each([
+    ['custom', true],
+    ['catalog', false],
+  ] as const)('in %s mode copies a set that only the user’s data contains', async (mode, isCustom) => {
+    const context = await createTestContext();
+    const fields = { isCustom, name: 'Lighthouse', year: 2024, themeId: 1, numParts: 1_200 };
+    const { setNum, name } = await addSet(context, 'MOC42-1', fields);
+
+    expect(await submitForm(context, { mode, setNum, name })).toMatchObject([fields, fields]);
+  });
+
+  it.each([
     [{ setNum: ' ' }, 'numberRequired'],
     [{ setNum: 'my set' }, 'numberInvalid'],
     [{ setNum: '1'.repeat(121) }, 'numberTooLong'],
@@ -221,6 +232,24 @@ describe('a wish', () => {
     const wish = await addWish(context);
 
     expect(await submitForm(context, { ...BLACKSMITH, isWish: true })).toEqual([wish]);
+  });
+
+  it('merges with an owned set that becomes a wish', async () => {
+    const context = await createTestContext();
+    await addWish(context);
+    const { id } = await addSet(context, '21325-1', { notes: 'Sold' });
+
+    expect(await submitForm(context, { mode: 'edit', id }, { isWish: true })).toMatchObject([
+      { id, notes: 'Sold\nFor the birthday', isReserved: true },
+    ]);
+  });
+
+  it('remains when its notes and those of the new set exceed the limit together', async () => {
+    const context = await createTestContext();
+    const wish = await addWish(context);
+    const notes = 'x'.repeat(5_000);
+
+    expect(await submitForm(context, BLACKSMITH, { notes })).toMatchObject([wish, { notes }]);
   });
 
   it('loses its retirement notice when the Wanted flag is cleared', async () => {
