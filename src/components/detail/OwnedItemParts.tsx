@@ -15,6 +15,7 @@ import { SectionHeader } from '../Headers';
 import { ListRow } from '../ListRow';
 import { useItemActions } from '../items/useItemActions';
 import { PhotoSection } from '../photos/PhotoSection';
+import { usePhotoPrompt } from '../photos/usePhotoPrompt';
 import { OptionSheet, type SheetOption } from '../sheets/OptionSheet';
 import { useOpenSheet } from '../sheets/SheetHost';
 
@@ -89,12 +90,13 @@ export function StoredPhotos({ ownerId, photos }: { ownerId: string; photos: rea
   const context = useAppContext();
   const navigation = useNavigation();
   const addPhotos = useAddItemPhotos();
+  const prompt = usePhotoPrompt((pickedPhotos) => addPhotos.run({ ownerId, photos: pickedPhotos }));
   return (
     <PhotoSection
       photos={photos.map(({ id, filePath }) => ({ id, uri: getPhotoUri(context, filePath) }))}
+      prompt={prompt}
       pressAction="open"
       onPress={(_photo, index) => navigation.navigate('PhotoGallery', { ownerId, initialIndex: index })}
-      onPick={(pickedPhotos) => addPhotos.run({ ownerId, photos: pickedPhotos })}
     />
   );
 }

@@ -1,16 +1,14 @@
 import type { PropsWithChildren } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CONDITIONS } from '../../domain/item';
-import type { ItemFormValues, PhotoReference } from '../../domain/itemFormSchemas';
+import type { ItemFormValues } from '../../domain/itemFormSchemas';
 import { useCollectionName } from '../../hooks/useCollectionName';
 import { useLocationPath } from '../../hooks/useLocations';
-import { useCachedPhotoCleanup } from '../../hooks/usePhotos';
 import { RowGroup } from '../Card';
 import { SectionHeader } from '../Headers';
 import { ListRow } from '../ListRow';
 import { SegmentedControl } from '../SegmentedControl';
-import { PhotoSection } from '../photos/PhotoSection';
 import { CollectionPickerSheet } from '../pickers/CollectionPickerSheet';
 import { LocationPickerSheet } from '../pickers/LocationPickerSheet';
 import { useOpenSheet } from '../sheets/SheetHost';
@@ -82,27 +80,6 @@ export function NotesField() {
       name="notes"
       label={t('items.notes')}
       placeholder={t('items.editor.notesPlaceholder')}
-    />
-  );
-}
-
-export function PhotosField() {
-  const { getValues } = useFormContext<ItemFormValues>();
-  const { field } = useController<ItemFormValues, 'photos'>({ name: 'photos' });
-  const registerCachedPhotos = useCachedPhotoCleanup();
-
-  function addPhotos(photos: PhotoReference[]) {
-    registerCachedPhotos(photos);
-    // Resizing takes time, during which the user can remove a photo, so `field.value` may be stale.
-    field.onChange([...getValues('photos'), ...photos]);
-  }
-
-  return (
-    <PhotoSection
-      photos={field.value}
-      pressAction="remove"
-      onPress={(photo) => field.onChange(field.value.filter(({ id }) => id !== photo.id))}
-      onPick={addPhotos}
     />
   );
 }

@@ -9,21 +9,21 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { TileGrid } from '../detail/TileGrid';
 import { PhotoImage } from './PhotoImage';
-import { usePhotoPrompt } from './usePhotoPrompt';
+import type { PhotoPrompt } from './usePhotoPrompt';
 
 interface PhotoSectionProps {
   photos: readonly PhotoReference[];
+  prompt: PhotoPrompt;
   /** What a press on a photo does, which selects its label and its badge. */
   pressAction: 'open' | 'remove';
   onPress: (photo: PhotoReference, index: number) => void;
-  onPick: (photos: PhotoReference[]) => void;
 }
 
-export function PhotoSection({ photos, pressAction, onPress, onPick }: PhotoSectionProps) {
+export function PhotoSection({ photos, prompt, pressAction, onPress }: PhotoSectionProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { promptForPhotos, isPicking } = usePhotoPrompt(onPick);
+  const { promptForPhotos, isPicking } = prompt;
   const addButton = (
     <Touchable
       accessibilityLabel={t('items.photos.add')}

@@ -7,8 +7,14 @@ import { pickPhotos } from '../../services/photos/pickPhotos';
 import { OptionSheet, type SheetOption } from '../sheets/OptionSheet';
 import { useOpenSheet } from '../sheets/SheetHost';
 
-/** `promptForPhotos` asks for a source. After a denied permission, it offers the other source and Settings. */
-export function usePhotoPrompt(onPick: (photos: PhotoReference[]) => void) {
+export interface PhotoPrompt {
+  /** Asks for a source. After a denied permission, it offers the other source and Settings. */
+  promptForPhotos: () => void;
+  /** True until the picked photos are resized. */
+  isPicking: boolean;
+}
+
+export function usePhotoPrompt(onPick: (photos: PhotoReference[]) => void): PhotoPrompt {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const pick = useAsyncAction(pickPhotos, 'items.photos.failed');

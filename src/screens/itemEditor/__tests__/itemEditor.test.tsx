@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { addLocation, addSet } from '../../../../test/factories';
 import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
@@ -85,6 +85,27 @@ describe('the Item Editor', () => {
     await saveNewItem();
     expect(await screen.findByText('From the flea market')).toBeOnTheScreen();
     expect(screen.getByLabelText('Open photo 1')).toBeOnTheScreen();
+  });
+
+  it('does not save while a picked photo is resized', async () => {
+    const context = await openAddScreen();
+    const { imageProcessor, photoPicker } = context.fakes;
+    const resizeImage = imageProcessor.resizeImage.bind(imageProcessor);
+    let finishResize = () => {};
+    const resizeSignal = new Promise<void>((resolve) => (finishResize = resolve));
+    imageProcessor.resizeImage = (...parameters) => resizeSignal.then(() => resizeImage(...parameters));
+    photoPicker.nextPhotos = [{ name: 'shelf.jpg', content: 'photo bytes' }];
+    await openEditor('10281');
+    await pressControl('Add photo');
+    await pressControl('Choose from library');
+
+    // Unlike fireEvent, userEvent does not call the onPress prop of an enclosing component.
+    await userEvent.press(await screen.findByRole('button', { name: 'Save', busy: true }));
+    finishResize();
+    await screen.findByLabelText('Remove photo 1');
+    await saveNewItem();
+
+    expect(await screen.findByLabelText('Open photo 1')).toBeOnTheScreen();
   });
 
   it('starts a second Add with no values from the first', async () => {
