@@ -11,8 +11,8 @@ import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { Sheet } from '../sheets/Sheet';
 import { useOpenSheet, useSheetControls } from '../sheets/SheetHost';
-import { SET_NUMBER_INPUT_PROPS } from './SetNumberField';
 import { SetPickerSheet } from './SetPickerSheet';
+import { useSetNumberKeyboard } from './useSetNumberKeyboard';
 
 interface BarcodePairingSheetProps {
   barcode: string;
@@ -29,6 +29,7 @@ export function BarcodePairingSheet({ barcode, onPaired, onAddCustomSet }: Barco
   const { closeSheet } = useSheetControls();
   const lookup = useAsyncAction(lookupPairingCandidates);
   const savePairing = useSaveBarcodePairing();
+  const { inputProps, keyboardSwitch } = useSetNumberKeyboard();
   const [input, setInput] = useState('');
   const [failure, setFailure] = useState<Exclude<NumberResult, { kind: 'sets' }> | null>(null);
 
@@ -62,10 +63,11 @@ export function BarcodePairingSheet({ barcode, onPaired, onAddCustomSet }: Barco
   return (
     <Sheet title={t('add.pairing.title')} subtitle={t('add.pairing.message', { barcode })}>
       <TextField
-        {...SET_NUMBER_INPUT_PROPS}
+        {...inputProps}
         autoFocus
         label={t('add.pairing.numberLabel')}
         placeholder={t('add.number.placeholder')}
+        trailing={keyboardSwitch}
         value={input}
         errorMessage={errorMessage}
         onChangeText={changeInput}

@@ -4,24 +4,17 @@ import type { NumberRejection } from '../../domain/scanResult';
 import { IconButton } from '../Button';
 import { Column, Row } from '../Stack';
 import { FieldError, SearchField } from '../TextField';
-
-/** Set numbers can contain letters and a hyphen, which a digit keypad lacks. */
-export const SET_NUMBER_INPUT_PROPS = {
-  keyboardType: 'numbers-and-punctuation',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  returnKeyType: 'go',
-  submitBehavior: 'submit',
-} as const;
+import { useSetNumberKeyboard } from './useSetNumberKeyboard';
 
 interface SetNumberFieldProps {
-  /** Resolves to the reason for a refusal, or to null when the input was handled. */
+  /** Resolves to the reason for a rejection, or to null when the input was handled. */
   onSubmit: (input: string) => Promise<NumberRejection | null>;
 }
 
 /** The typed alternative to a scanner. It clears itself for the next number. */
 export function SetNumberField({ onSubmit }: SetNumberFieldProps) {
   const { t } = useTranslation();
+  const { inputProps, keyboardSwitch } = useSetNumberKeyboard();
   const [input, setInput] = useState('');
   const [rejection, setRejection] = useState<NumberRejection | null>(null);
 
@@ -42,7 +35,7 @@ export function SetNumberField({ onSubmit }: SetNumberFieldProps) {
       <Row>
         <Column fills>
           <SearchField
-            {...SET_NUMBER_INPUT_PROPS}
+            {...inputProps}
             label={t('add.number.label')}
             placeholder={t('add.number.compactPlaceholder')}
             value={input}
@@ -50,6 +43,7 @@ export function SetNumberField({ onSubmit }: SetNumberFieldProps) {
             onSubmitEditing={() => void submitInput()}
           />
         </Column>
+        {keyboardSwitch}
         <IconButton
           icon="arrow-right"
           color="accentText"

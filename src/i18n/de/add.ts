@@ -11,7 +11,7 @@ export const add: Translation<typeof english> = {
   byHandHint: 'Für ein Set, das nicht im Katalog steht',
   addMinifig: 'Minifigur hinzufügen',
   addMinifigHint: 'Eine lose oder eigene Figur',
-  scanSeveral: 'Mehrere nacheinander scannen',
+  scanSeveral: 'Mehrere scannen',
   scanner: {
     hint: 'Auf den Barcode der Schachtel richten',
     torch: 'Taschenlampe',
@@ -19,7 +19,7 @@ export const add: Translation<typeof english> = {
     deniedMessage:
       'Erlaube die Kamera in den Einstellungen, um Codes zu scannen. Es wird nichts aufgenommen.',
     errorTitle: 'Die Kamera ist nicht gestartet',
-    errorMessage: 'Vielleicht nutzt sie eine andere App.',
+    errorMessage: 'Vielleicht wird sie von einer anderen App genutzt.',
   },
   notice: {
     boxCodeTitle: 'Diesen Code kennen wir noch nicht',
@@ -34,6 +34,8 @@ export const add: Translation<typeof english> = {
     placeholder: '75192 oder 75192-1',
     compactPlaceholder: 'Nummer eingeben',
     submit: 'Set finden',
+    showLetters: 'Buchstaben eingeben',
+    showDigits: 'Ziffern eingeben',
     required: 'Gib die Nummer auf der Schachtel ein.',
     invalid: 'Nur Buchstaben und Ziffern, etwa 75192 oder 75192-1.',
   },
@@ -65,6 +67,7 @@ export const add: Translation<typeof english> = {
     inside: 'In dieser Schachtel',
     notOwned: 'Fehlt dir noch',
     progress: '{{ownedCount, number}} von {{totalCount, number}} gesammelt',
+    notWishable: 'Nur Sets können auf die Wunschliste.',
     add: 'Figur hinzufügen',
   },
   pairing: {
@@ -84,7 +87,7 @@ export const add: Translation<typeof english> = {
   },
   batch: {
     title: 'Einscannen',
-    hint: 'Eine nach der anderen scannen',
+    hint: 'Schachteln nacheinander scannen',
     destination: 'Alles kommt hierher',
     chooseLocation: 'Ort wählen',
     chooseLocationHint: 'Oder scanne sein Etikett',
@@ -118,6 +121,7 @@ export const add: Translation<typeof english> = {
     notOwned: 'Das hast du noch nicht',
     notOwnedMessage: 'Es ist in keiner deiner Sammlungen.',
     wished: 'Auf der Wunschliste',
+    wish: 'Wünschen',
     reserved: 'Das kauft schon jemand',
     retailPrice: 'UVP',
     noPrice: 'Unbekannt',

@@ -37,7 +37,7 @@ export const items: Translation<typeof english> = {
     pieces: 'Piezas',
     searchThemes: 'Buscar temas',
     noThemeMessage: 'Prueba un nombre más corto o deja el tema vacío.',
-    added: 'Añadido a {{name}}',
+    added: 'Añadido a «{{name}}»',
     addedToWishlist: 'Añadido a la lista de deseos',
     saved: 'Cambios guardados',
   },

@@ -5,7 +5,7 @@ import { RowGroup } from '../../components/Card';
 import { ScrollBody } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { CatalogSetRow } from '../../components/items/CatalogSetRow';
-import { SET_NUMBER_INPUT_PROPS } from '../../components/scanner/SetNumberField';
+import { useSetNumberKeyboard } from '../../components/scanner/useSetNumberKeyboard';
 import type { NumberRejection } from '../../domain/scanResult';
 import { cleanSetNumberInput } from '../../domain/setNumber';
 import { useCatalogSearch } from '../../hooks/useCatalogSearch';
@@ -46,6 +46,7 @@ function NumberSuggestions({ input, onSelect }: { input: string; onSelect: (setN
 export function NumberTab({ options, input, onChangeInput }: NumberTabProps) {
   const { t } = useTranslation();
   const { handleNumber, notice, result, clearResult } = useAddLookup(options);
+  const { inputProps, keyboardSwitch } = useSetNumberKeyboard();
   const [rejection, setRejection] = useState<NumberRejection | null>(null);
   const submitNumber = (number: string) => void handleNumber(number).then(setRejection);
 
@@ -58,10 +59,11 @@ export function NumberTab({ options, input, onChangeInput }: NumberTabProps) {
   return (
     <ScrollBody>
       <TextField
-        {...SET_NUMBER_INPUT_PROPS}
+        {...inputProps}
         autoFocus
         label={t('add.number.label')}
         placeholder={t('add.number.placeholder')}
+        trailing={keyboardSwitch}
         value={input}
         errorMessage={rejection && t(`add.number.${rejection}`)}
         onChangeText={changeInput}

@@ -32,6 +32,7 @@ export function SearchResultList<Result>({
   return (
     <ScreenList
       data={results}
+      scrollResetKey={query}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === results.length - 1}>

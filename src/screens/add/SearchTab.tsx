@@ -12,6 +12,7 @@ import type { ItemKind } from '../../domain/item';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { useCatalogSearch } from '../../hooks/useCatalogSearch';
 import { useMinifigListingSearch } from '../../hooks/useMinifigListingSearch';
+import { joinDetails } from '../../i18n/descriptions';
 import type { NewItemDefaults } from '../../services/items/itemForm';
 import { spacing } from '../../theme/tokens';
 import { ManualEntryRows } from './ManualEntryRows';
@@ -54,9 +55,9 @@ function MinifigResults({ options, query }: ResultsProps) {
         <ListRow
           isTitleStrong
           title={name}
-          subtitle={figNum}
+          subtitle={joinDetails([figNum, isOwned && t('common.owned')])}
           leading={<ItemImage kind="minifig" seed={figNum} imageUrl={imageUrl} size={56} />}
-          trailing={isOwned && <Badge icon="check" color="success" label={t('common.owned')} />}
+          trailing={isOwned && <Badge icon="check" color="success" />}
           onPress={() => editors.openMinifig({ figNum })}
         />
       )}
@@ -78,7 +79,7 @@ export function SearchTab({
       <Column gap="xs" style={[CONTENT_STYLE, { paddingBottom: options.isWish ? spacing.md : spacing.xs }]}>
         <SearchField
           autoFocus
-          label={t('add.search.label')}
+          label={t(kind === 'set' ? 'add.search.label' : 'items.minifig.searchLabel')}
           maxLength={MAX_NAME_LENGTH}
           value={query}
           onChangeText={onChangeQuery}

@@ -5,11 +5,14 @@ import { Button } from '../../components/Button';
 import { MinifigMatchCard } from '../../components/scanner/MinifigMatchCard';
 import { useCodeLookup } from '../../components/scanner/useCodeLookup';
 import { listItemIds } from '../../database/itemRepository';
+import { findCollectibleSet } from '../../database/minifigSeriesRepository';
 import type { ScannedProduct } from '../../domain/batchScan';
+import type { CatalogMinifig } from '../../domain/catalog';
 import type { SetMatch } from '../../domain/scanResult';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useOpenLocationLink } from '../../hooks/useLocationLinks';
 import type { NewItemDefaults } from '../../services/items/itemForm';
+import { showToast } from '../../store/toastStore';
 import { DuplicateResult } from './DuplicateResult';
 import { useEditorNavigation } from './useEditorNavigation';
 
@@ -28,10 +31,21 @@ export function useAddLookup(options: NewItemDefaults) {
     if (ownedIds.length === 0) editors.openSetMatch(match);
   }
 
+  function handleMinifig(minifig: CatalogMinifig, isPicked: boolean) {
+    if (isPicked) editors.openMinifig({ figNum: minifig.figNum });
+    else setProduct({ kind: 'minifig', minifig });
+  }
+
+  /** A wishlist holds only sets, so the figure's collectible set represents it. */
+  async function openMinifigSet({ figNum }: CatalogMinifig) {
+    const collectibleSet = await findCollectibleSet(database, figNum);
+    if (collectibleSet) editors.openCatalogSet(collectibleSet.setNum);
+    else showToast({ message: t('add.minifig.notWishable'), tone: 'error' });
+  }
+
   const { handleCode, handleNumber, notice, clearNotice } = useCodeLookup({
     onSet: handleSet,
-    onMinifig: (minifig, isPicked) =>
-      isPicked ? editors.openMinifig({ figNum: minifig.figNum }) : setProduct({ kind: 'minifig', minifig }),
+    onMinifig: options.isWish ? openMinifigSet : handleMinifig,
     onLocationLabel: openLocationLink,
     onAddCustomSet: (setNum) => editors.openCustomSet({ setNum }),
     onUnresolved: () => setProduct(null),

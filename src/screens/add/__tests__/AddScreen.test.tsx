@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { addCollection, addLocation, addMinifig, addSet } from '../../../../test/factories';
 import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
@@ -81,6 +82,27 @@ describe('scanner', () => {
 });
 
 describe('number and search', () => {
+  test('the keyboard opens on digits', async () => {
+    await openAdd('Number');
+
+    expect(await screen.findByLabelText('Set number')).toHaveProp(
+      'keyboardType',
+      Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
+    );
+  });
+
+  if (Platform.OS === 'android') {
+    test('the keyboard switches to letters and keeps the text', async () => {
+      await openAdd('Number');
+      await enterText('Set number', '215-2');
+
+      await pressControl('Type letters');
+
+      await screen.findByLabelText('Type digits');
+      expect(screen.getByDisplayValue('215-2')).toHaveProp('keyboardType', 'default');
+    });
+  }
+
   test('a malformed number shows an error and keeps the text', async () => {
     await openAdd('Number');
 
@@ -200,6 +222,18 @@ describe('sealed minifigure boxes', () => {
     expect(await screen.findByText('Film Noir Detective')).toBeOnTheScreen();
     expect(await screen.findByText('New to you')).toBeOnTheScreen();
     expect(await screen.findByText('1 of 12 collected')).toBeOnTheScreen();
+  });
+
+  test('a box code in "Add to wishlist" opens the figure’s set as a wish', async () => {
+    await renderApp(context.fakes);
+    await pressControl('Wishlist');
+    await pressControl('Add a wish');
+    await pressControl('Scan');
+
+    await scanCode(context.fakes, SAMPLE_CODES.detectiveBox, 1);
+
+    expect(await screen.findByRole('switch', { name: 'Wanted' })).toBeChecked();
+    expect(screen.getByText(/^71045 · /)).toBeOnTheScreen();
   });
 
   test('the barcode beside a box code opens the picker only when it is scanned later', async () => {
