@@ -16,6 +16,9 @@ defineTour('add by scanning', { demo: true }, async ({ app, t, capture }) => {
   await capture('add-duplicate');
   await app.scanCode(SAMPLE_CODES.unknownBarcode);
   await capture('add-unknown-barcode');
+  await app.enterText(t('add.pairing.numberLabel'), '99999');
+  await app.press(t('add.pairing.confirm'));
+  await capture('add-unknown-barcode-unlisted');
   await app.enterText(t('add.pairing.numberLabel'), '21325');
   await app.press(t('add.pairing.confirm'));
   await app.getText('Medieval Blacksmith').waitFor();
@@ -42,7 +45,7 @@ defineTour('add by typing', { demo: true, camera: 'denied' }, async ({ app, t, c
   await capture('add-search');
   await app.press(t('add.search.minifigs'));
   await capture('add-search-no-result');
-  await app.enterText(t('add.search.label'), 'knight');
+  await app.enterText(t('items.minifig.searchLabel'), 'knight');
   await capture('add-search-minifigs');
   await app.press(t('add.tabs.number'));
   await app.enterText(t('add.number.label'), '6848');
@@ -65,6 +68,9 @@ defineTour('batch scan', { demo: true }, async ({ app, t, capture }) => {
     await app.getText(matchPrefix(`${number} · `)).waitFor();
   }
   await capture('batch-scan');
+  await app.enterText(t('add.number.label'), '10297');
+  await app.press(t('add.number.submit'));
+  await capture('batch-scan-repeat');
 });
 
 defineTour('shop check', { demo: true }, async ({ app, t, capture }) => {
@@ -80,4 +86,14 @@ defineTour('shop check', { demo: true }, async ({ app, t, capture }) => {
   await app.press(t('common.add'));
   await app.getText(t('items.editor.added', { name: t('onboarding.defaultCollectionName') })).waitFor();
   await capture('shop-check-added');
+});
+
+defineTour('shop check without a camera', { demo: true, camera: 'denied' }, async ({ app, t, capture }) => {
+  await app.press(t('collection.find.shopCheck'));
+  await app.enterText(t('add.number.label'), '10 281');
+  await app.press(t('add.number.submit'));
+  await capture('shop-check-invalid-number');
+  await app.enterText(t('add.number.label'), '10281');
+  await app.press(t('add.number.submit'));
+  await capture('shop-check-camera-denied');
 });

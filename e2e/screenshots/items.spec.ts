@@ -42,6 +42,10 @@ defineTour('set detail', { demo: true, offline: true }, async ({ app, page, t, c
 
   await app.press(t('common.more'));
   await capture('set-detail-menu');
+  await app.press(t('items.detail.addCopy'));
+  await capture('item-editor-duplicate');
+  await app.press(t('common.close'));
+  await app.press(t('common.more'));
   await app.press(t('common.delete'));
   await capture('set-deletion');
 });
@@ -73,6 +77,10 @@ defineTour('item editor', { camera: 'denied' }, async ({ app, page, t, capture }
   await app.press(t('common.save'));
   await scrollBy(page, 2_000);
   await capture('item-editor-error');
+
+  await app.press(matchPrefix(t('items.editor.currency')));
+  await capture('item-editor-currency');
+  await app.press('GBP');
 
   await app.press(t('items.photos.add'));
   await app.press(t('items.photos.sources.camera'));
@@ -125,6 +133,8 @@ defineTour('catalog set and wish', {}, async ({ app, t, capture }) => {
   await app.press(t('common.back'));
   await app.press(t('common.add'));
   await capture('item-editor-got-it');
+  await app.press(t('common.buildState.wanted'));
+  await capture('item-editor-already-wished');
 });
 
 defineTour('minifigure', { demo: true }, async ({ app, t, capture }) => {

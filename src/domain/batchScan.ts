@@ -40,17 +40,17 @@ export function decideBatchScan(
   destination: BatchDestination,
 ): BatchDecision {
   const listedIds = new Set(entries.map(({ id }) => id));
-  const freeCopies = copies.filter(({ id }) => !listedIds.has(id));
-  const unassignedCopies = freeCopies.filter(({ locationId }) => locationId === null);
+  const unlistedCopies = copies.filter(({ id }) => !listedIds.has(id));
+  const unassignedCopies = unlistedCopies.filter(({ locationId }) => locationId === null);
   const ownedCopy =
     unassignedCopies.find(({ collectionId }) => collectionId === destination.collectionId) ??
     unassignedCopies[0] ??
-    freeCopies.find(({ locationId }) => locationId === destination.locationId);
+    unlistedCopies.find(({ locationId }) => locationId === destination.locationId);
   if (ownedCopy) return { kind: 'accept', ownedCopy };
 
-  if (freeCopies.length > 0) {
+  if (unlistedCopies.length > 0) {
     const copiesByGroup = new Map(
-      freeCopies.map((copy) => [`${copy.collectionId} ${copy.locationId}`, copy]),
+      unlistedCopies.map((copy) => [`${copy.collectionId} ${copy.locationId}`, copy]),
     );
     return { kind: 'askMove', copies: [...copiesByGroup.values()] };
   }

@@ -1,4 +1,4 @@
-/** A code counts as a new scan after it was absent from the picture for this long. */
+/** A code counts as a new scan after it was absent from the frame for this long. */
 export const RESCAN_DELAY_MS = 2_000;
 
 /** Reduces the camera's per-frame detections to one result per code. All times are in milliseconds. */
@@ -12,7 +12,7 @@ export function createFrameFilter() {
       if (isRepeat || !isPaused) lastSeenTimes.set(code, time);
       return !isRepeat && !isPaused;
     },
-    /** Call it when the camera restarts, since the reported codes may still be in the picture. */
+    /** Call it when the camera restarts, since the reported codes may still be in the frame. */
     restartDelays(time: number): void {
       for (const code of lastSeenTimes.keys()) lastSeenTimes.set(code, time);
     },

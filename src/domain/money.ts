@@ -25,3 +25,12 @@ export function convertMoney(money: Money, currency: string, rates: ExchangeRate
 export function roundMoney<Amount extends Money>(amount: Amount): Amount {
   return { ...amount, cents: Math.round(amount.cents / 100) * 100 };
 }
+
+/** Below this amount, rounding to whole units would change it by more than 5%. */
+const MIN_ROUNDED_CENTS = 1_000;
+
+/** An approximate amount shows whole units, since its cents would suggest a precision that it lacks. */
+export function roundApproximateAmount(amount: DisplayAmount): DisplayAmount {
+  const isRounded = amount.isApproximate && Math.abs(amount.cents) >= MIN_ROUNDED_CENTS;
+  return isRounded ? roundMoney(amount) : amount;
+}

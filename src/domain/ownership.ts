@@ -19,8 +19,10 @@ export function countCopies(groups: readonly CopyGroup[]): number {
 
 /** Returns the first group of every collection, and further groups up to MAX_LISTED_GROUP_COUNT in total. */
 export function selectListedGroups(groups: readonly CopyGroup[]): CopyGroup[] {
-  let spareCount = MAX_LISTED_GROUP_COUNT - new Set(groups.map(({ collectionName }) => collectionName)).size;
+  let remainingCount =
+    MAX_LISTED_GROUP_COUNT - new Set(groups.map(({ collectionName }) => collectionName)).size;
   return groups.filter(
-    ({ collectionName }, index) => collectionName !== groups[index - 1]?.collectionName || spareCount-- > 0,
+    ({ collectionName }, index) =>
+      collectionName !== groups[index - 1]?.collectionName || remainingCount-- > 0,
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { DisplayAmount } from '../../domain/money';
+import { roundApproximateAmount, type DisplayAmount } from '../../domain/money';
 import { useFormatters } from '../../hooks/useSettings';
 import type { ColorName } from '../../theme/palettes';
 import { spacing } from '../../theme/tokens';
@@ -14,15 +14,6 @@ export interface AmountColumn {
   isSigned?: boolean;
   color?: ColorName;
   caption?: string | null;
-}
-
-/** Below this amount, rounding to whole units would change it by more than 5%. */
-const MIN_ROUNDED_CENTS = 1_000;
-
-/** An approximate amount shows whole units, since its cents would suggest a precision that it lacks. */
-export function roundApproximateAmount(amount: DisplayAmount): DisplayAmount {
-  const isRounded = amount.isApproximate && Math.abs(amount.cents) >= MIN_ROUNDED_CENTS;
-  return isRounded ? { ...amount, cents: Math.round(amount.cents / 100) * 100 } : amount;
 }
 
 function AmountView({ label, amount, isSigned, color, caption }: AmountColumn) {

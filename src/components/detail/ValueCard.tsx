@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { OwnedMinifig, OwnedSet } from '../../domain/item';
-import type { DisplayAmount } from '../../domain/money';
+import { roundApproximateAmount, type DisplayAmount } from '../../domain/money';
 import { calculateGain, type ItemValuation } from '../../domain/valuation';
 import { useFormatters } from '../../hooks/useSettings';
-import { AmountCard, roundApproximateAmount, type AmountColumn } from './AmountCard';
+import { AmountCard, type AmountColumn } from './AmountCard';
 
 interface ValueCardProps {
   item: OwnedSet | OwnedMinifig;

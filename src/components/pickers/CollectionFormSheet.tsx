@@ -29,6 +29,11 @@ export function CollectionFormSheet({ collection, onSaved, children }: Collectio
   );
   const [nameError, setNameError] = useState<NameError | null>(null);
 
+  function changeName(name: string) {
+    setDraft({ ...draft, name });
+    setNameError(null);
+  }
+
   function handleSave() {
     const otherNames = collections.filter(({ id }) => id !== draft.id).map(({ name }) => name);
     const error = validateName(draft.name, otherNames);
@@ -49,7 +54,7 @@ export function CollectionFormSheet({ collection, onSaved, children }: Collectio
         returnKeyType="done"
         value={draft.name}
         errorMessage={nameError && t(`common.errors.${nameError}`)}
-        onChangeText={(name) => setDraft({ ...draft, name })}
+        onChangeText={changeName}
         onSubmitEditing={handleSave}
       />
       <ColorPicker colorHex={draft.colorHex} onChange={(colorHex) => setDraft({ ...draft, colorHex })} />

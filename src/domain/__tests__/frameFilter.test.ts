@@ -2,7 +2,7 @@ import { createFrameFilter, RESCAN_DELAY_MS } from '../frameFilter';
 
 const FRAME_TIMES = Array.from({ length: 300 }, (_, index) => index * 33);
 
-test('two codes that stay in the picture are reported once each', () => {
+test('two codes that stay in the frame are reported once each', () => {
   const filter = createFrameFilter();
 
   const reportedCodes = FRAME_TIMES.flatMap((time) =>
@@ -12,14 +12,14 @@ test('two codes that stay in the picture are reported once each', () => {
   expect(reportedCodes).toEqual(['A', 'B']);
 });
 
-test('a code that left the picture is reported again', () => {
+test('a code that left the frame is reported again', () => {
   const filter = createFrameFilter();
   filter.acceptFrame('A', 0, false);
 
   expect(filter.acceptFrame('A', RESCAN_DELAY_MS, false)).toBe(true);
 });
 
-test('a code that stays in the picture through a pause is not reported again', () => {
+test('a code that stays in the frame through a pause is not reported again', () => {
   const filter = createFrameFilter();
   filter.acceptFrame('A', 0, false);
   for (const time of FRAME_TIMES) filter.acceptFrame('A', time, true);
@@ -33,7 +33,7 @@ test('a code that appears during a pause is reported after it', () => {
   expect([filter.acceptFrame('A', 0, true), filter.acceptFrame('A', 33, false)]).toEqual([false, true]);
 });
 
-test('a code that is still in the picture when the camera restarts is not reported again', () => {
+test('a code that is still in the frame when the camera restarts is not reported again', () => {
   const filter = createFrameFilter();
   filter.acceptFrame('A', 0, false);
 

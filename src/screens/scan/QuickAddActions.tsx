@@ -8,6 +8,7 @@ import { getProductSummary, type ScannedProduct } from '../../domain/batchScan';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useSaveBatch, useUndoBatchAdditions } from '../../hooks/useBatchScan';
 import { useCollections, useDefaultCollection } from '../../hooks/useCollections';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useWishes } from '../../hooks/useOwnership';
 import { useAddToWishlist } from '../../hooks/useWishlist';
 import type { BatchAdditions } from '../../services/scan/saveBatch';
@@ -16,6 +17,7 @@ import { spacing } from '../../theme/tokens';
 /** Adds or wishlists `product` with one tap. The collection that wishes for it is preselected. */
 export function QuickAddActions({ product, newItemId }: { product: ScannedProduct; newItemId: string }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const { haptics } = useAppContext();
   const { data: collections = [] } = useCollections();
   const defaultCollection = useDefaultCollection();
@@ -68,13 +70,19 @@ export function QuickAddActions({ product, newItemId }: { product: ScannedProduc
           <Button
             fills
             variant="secondary"
-            icon="heart"
-            label={t('common.tabs.wishlist')}
+            icon={isNarrow ? undefined : 'heart'}
+            label={t('add.shop.wish')}
             isDisabled={isWished}
             onPress={() => addToWishlist.run({ catalogSet, collectionId: collection.id })}
           />
         )}
-        <Button fills icon="plus" label={t('common.add')} isBusy={saveBatch.isPending} onPress={addProduct} />
+        <Button
+          fills
+          icon={isNarrow ? undefined : 'plus'}
+          label={t('common.add')}
+          isBusy={saveBatch.isPending}
+          onPress={addProduct}
+        />
       </Row>
     </Column>
   );

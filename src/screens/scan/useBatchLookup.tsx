@@ -67,7 +67,7 @@ export function useBatchLookup(
     if (locationId === destination.locationId) return;
     const changeLocation = () => onChangeDestination({ locationId });
     if (entries.length === 0 || destination.locationId === null) return changeLocation();
-    // A neighboring bin's label can enter the picture by accident.
+    // A neighboring bin's label can enter the frame by accident.
     openSheet(
       <ConfirmSheet
         title={t('add.batch.switchTitle')}

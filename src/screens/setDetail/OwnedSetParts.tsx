@@ -9,6 +9,7 @@ import { BuildStateBadge } from '../../components/items/BuildStateBadge';
 import { RetirementBadge } from '../../components/items/RetirementBadge';
 import type { OwnedSet } from '../../domain/item';
 import { useCollectionName } from '../../hooks/useCollectionName';
+import { useRestoreOwnedSet } from '../../hooks/useItemDetails';
 import { useMarkSetOwned } from '../../hooks/useItemEdits';
 import { useFormatters } from '../../hooks/useSettings';
 import type { SetDetails } from '../../services/items/itemDetails';
@@ -40,8 +41,10 @@ export function SetBadges({ details: { ownedSet, catalogSet } }: { details: SetD
 export function WishCard({ wish }: { wish: OwnedSet }) {
   const { t } = useTranslation();
   const markSetOwned = useMarkSetOwned();
+  const restoreOwnedSet = useRestoreOwnedSet();
   const name = useCollectionName(wish.collectionId);
-  const confirmOwnership = () => showToast({ message: t('items.editor.added', { name }) });
+  const confirmOwnership = () =>
+    showToast({ message: t('items.editor.added', { name }), onUndo: () => restoreOwnedSet.run(wish) });
   return (
     <>
       <RowGroup>

@@ -5,7 +5,7 @@ const BOUNDS = { width: 400, height: 800, aspectRatio: 1 };
 const CENTER = { x: 200, y: 400 };
 
 describe('zoomTransform', () => {
-  it('keeps the point under the focus in place', () => {
+  it('does not move the focal point', () => {
     expect(zoomTransform(IDENTITY_TRANSFORM, 4, { x: 300, y: 350 }, BOUNDS)).toEqual({
       scale: 4,
       x: -300,

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State, type PinchGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
-import { addLocation, addPhoto, addSet } from '../../../../test/factories';
+import { addCollection, addLocation, addPhoto, addSet } from '../../../../test/factories';
 import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
 import { findOwnedSet, selectOwnedSets } from '../../../database/ownedSetRepository';
 import type { OwnedSet } from '../../../domain/item';
@@ -142,6 +142,42 @@ describe('Set Detail', () => {
     expect(await selectOwnedSets(context.database)).toMatchObject([
       { setNum: '21325-1', buildState: 'sealed' },
     ]);
+  });
+});
+
+describe('the detail screen of a wish', () => {
+  async function openWish(context: TestContext, label: RegExp): Promise<void> {
+    await renderApp(context.fakes);
+    await pressControl('Wishlist');
+    await pressControl(label);
+    await screen.findByLabelText('Edit');
+  }
+
+  it('restores the wish when "Got it" is undone', async () => {
+    const context = await createTestContext();
+    const wish = await addSet(context, '10281-1', { buildState: 'wanted', isFavorite: true });
+    await openWish(context, /^Bonsai Tree/);
+    await pressControl('Got it');
+
+    await pressControl('Undo');
+
+    await screen.findByLabelText('Got it');
+    expect(await selectOwnedSets(context.database)).toEqual([wish]);
+  });
+
+  it('stays open and reports the merge after a move to a collection with the same wish', async () => {
+    const context = await createTestContext();
+    await addSet(context, '10281-1', { buildState: 'wanted' });
+    const collectionId = await addCollection(context, 'Zoe');
+    await addSet(context, '10281-1', { buildState: 'wanted', collectionId, notes: 'On sale' });
+    await openWish(context, /^Bonsai Tree.*My Collection/);
+
+    await pressControl('More actions');
+    await pressControl('Move to a collection');
+    await pressControl(/^Zoe/);
+
+    expect(await screen.findByText('Merged with the same wish in Zoe')).toBeOnTheScreen();
+    expect(await screen.findByText('On sale')).toBeOnTheScreen();
   });
 });
 
