@@ -1,12 +1,10 @@
-"""The public API: its routes, error format and cross-origin policy."""
+"""The public API: its routes and cross-origin policy."""
 
-from flask import Blueprint, current_app
+from flask import Blueprint
 from sqlalchemy import select
-from sqlalchemy.exc import OperationalError
 from werkzeug import Response
-from werkzeug.exceptions import HTTPException, ServiceUnavailable
 
-from studshelf_server.api_schemas import ApiError, HealthStatus
+from studshelf_server.api_schemas import HealthStatus
 from studshelf_server.bundles import views as bundle_views
 from studshelf_server.bundles.storage import read_manifest
 from studshelf_server.database import db
@@ -23,18 +21,6 @@ def get_health() -> dict[str, object]:
     manifest = read_manifest()
     version = manifest.version if manifest else None
     return HealthStatus(status="ok", catalog_version=version).model_dump()
-
-
-@blueprint.errorhandler(HTTPException)
-def render_api_error(error: HTTPException) -> Response:
-    body = ApiError(message=error.description or error.name).model_dump_json()
-    return Response(body, error.code, mimetype="application/json")
-
-
-@blueprint.errorhandler(OperationalError)
-def render_database_error(error: OperationalError) -> Response:
-    current_app.logger.error("Database error: %s", error.orig)
-    return render_api_error(ServiceUnavailable("The database is unreachable."))
 
 
 @blueprint.after_request

@@ -13,6 +13,7 @@ from studshelf_server.alerts import init_alerts
 from studshelf_server.catalog.cli import catalog_cli
 from studshelf_server.catalog.tasks import init_celery
 from studshelf_server.database import db
+from studshelf_server.error_handlers import init_error_handlers
 from studshelf_server.openapi import openapi_cli
 from studshelf_server.operators.cli import operator_cli
 from studshelf_server.settings import Settings, load_settings
@@ -33,6 +34,7 @@ def create_app(settings: Settings | None = None) -> Flask:
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     init_alerts(app, settings)
     init_celery(app, settings)
+    init_error_handlers(app)
     init_security(app, settings)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app,

@@ -163,7 +163,7 @@ def redis(settings):
 
 
 @pytest.fixture
-def inbox(settings):
+def received_emails(settings):
     """The messages that a loopback SMTP server receives. Request it before `app`."""
     messages = []
 

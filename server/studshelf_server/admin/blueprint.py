@@ -19,6 +19,7 @@ blueprint = Blueprint(
 blueprint.before_request(security.authorize_request)
 blueprint.after_request(security.add_security_headers)
 blueprint.add_app_template_filter(get_version, "version")
+blueprint.add_app_template_global(security.get_current_operator)
 for module in (login, overview, sets, uploads, usage):
     blueprint.register_blueprint(module.blueprint)
 
@@ -40,11 +41,10 @@ def format_time(value: datetime) -> str:
     return f"{format_day(time)}, {time:%H:%M} UTC"
 
 
-@blueprint.errorhandler(HTTPException)
-def render_error_page(error: HTTPException) -> tuple[str, int]:
+def render_error_page(error: HTTPException) -> str:
     message = error.description
     if isinstance(error, CSRFError):
         message = "The form has expired, and nothing was changed. Reload it and try again."
     elif isinstance(error, RequestEntityTooLarge):
         message = "The upload exceeds the limit of 50 MB. Nothing was changed."
-    return render_template("admin/error.html", title=error.name, message=message), error.code or 500
+    return render_template("admin/error.html", title=error.name.capitalize(), message=message)

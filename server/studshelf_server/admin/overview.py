@@ -1,18 +1,21 @@
 """The current catalog, the build history, Build now and rollback."""
 
-from datetime import UTC, datetime, timedelta
-
 from flask import Blueprint, flash, redirect, render_template, request, url_for
 from werkzeug import Response
 
 from studshelf_server.admin.security import get_current_operator
 from studshelf_server.bundles.archive import list_bundles
 from studshelf_server.bundles.storage import get_version, read_manifest
+from studshelf_server.catalog.build import is_set_count_failure
 from studshelf_server.catalog.errors import CatalogError
-from studshelf_server.catalog.history import has_unpublished_changes, list_builds
-from studshelf_server.catalog.models import Build, BuildStatus
+from studshelf_server.catalog.history import (
+    fail_interrupted_builds,
+    has_unpublished_changes,
+    list_builds,
+)
+from studshelf_server.catalog.models import BuildStatus
 from studshelf_server.catalog.publish import restore_bundle
-from studshelf_server.catalog.tasks import BUILD_TIMEOUT_SECONDS, enqueue_build
+from studshelf_server.catalog.tasks import enqueue_build
 from studshelf_server.settings import get_settings
 
 HISTORY_LENGTH = 20
@@ -22,6 +25,7 @@ blueprint = Blueprint("overview", __name__)
 
 @blueprint.get("/")
 def show_overview() -> str:
+    fail_interrupted_builds()
     manifest = read_manifest()
     bundles = list_bundles()
     builds = list_builds(HISTORY_LENGTH)
@@ -32,7 +36,8 @@ def show_overview() -> str:
         bundles=bundles,
         builds=builds,
         is_queued=request.args.get("queued_after", type=int) == get_last_build_id(),
-        is_running=any(is_running(build) for build in builds),
+        is_running=any(build.status is BuildStatus.RUNNING for build in builds),
+        has_set_count_failure=bool(builds) and is_set_count_failure(builds[0]),
         has_unpublished_changes=has_unpublished_changes(),
         has_alerts=get_settings().mail_server is not None,
     )
@@ -50,7 +55,7 @@ def request_build() -> Response:
 
 
 @blueprint.post("/bundles/<sha256>/restore")
-def roll_back(sha256: str) -> Response:
+def restore_version(sha256: str) -> Response:
     try:
         restore_bundle(sha256)
         flash(f"Version {get_version(sha256)} is now the current catalog.", "success")
@@ -61,9 +66,3 @@ def roll_back(sha256: str) -> Response:
 
 def get_last_build_id() -> int:
     return max((build.id for build in list_builds(1)), default=0)
-
-
-def is_running(build: Build) -> bool:
-    # A killed build keeps its status until the next build starts.
-    deadline = build.started_at + timedelta(seconds=BUILD_TIMEOUT_SECONDS)
-    return build.status is BuildStatus.RUNNING and datetime.now(UTC) < deadline

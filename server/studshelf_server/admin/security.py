@@ -28,7 +28,11 @@ class AdminSessionInterface(SecureCookieSessionInterface):
     """Opens no session for the API, where `Vary: Cookie` would defeat a CDN's cache."""
 
     def open_session(self, app: Flask, request: Request) -> SecureCookieSession | None:
-        return super().open_session(app, request) if request.path.startswith(URL_PREFIX) else None
+        return super().open_session(app, request) if is_admin_request(request) else None
+
+
+def is_admin_request(request: Request) -> bool:
+    return request.path.startswith(URL_PREFIX)
 
 
 def init_security(app: Flask, settings: Settings) -> None:
@@ -44,7 +48,8 @@ def init_security(app: Flask, settings: Settings) -> None:
     )
     app.session_interface = AdminSessionInterface()
     csrf.init_app(app)
-    LoginManager(app).user_loader(find_operator_by_token)
+    # The context processor would query the database for every page, the error page included.
+    LoginManager(app, add_context_processor=False).user_loader(find_operator_by_token)
 
 
 def authorize_request() -> Response | None:

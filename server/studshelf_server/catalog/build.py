@@ -32,6 +32,7 @@ from studshelf_server.sources.rates import parse_rate_table
 from studshelf_server.sources.rebrickable import parse_rebrickable_files
 
 MAX_SET_COUNT_DROP_PERCENT = 2
+SET_COUNT_ERROR_PREFIX = "The set count fell"
 
 
 @dataclass(frozen=True)
@@ -123,10 +124,14 @@ def check_set_count(set_count: int) -> None:
     previous_count = db.session.scalars(select(func.count()).select_from(ImportedSet)).one()
     if (previous_count - set_count) * 100 > previous_count * MAX_SET_COUNT_DROP_PERCENT:
         raise SourceError(
-            f"The set count fell from {previous_count:,} to {set_count:,}, by more than "
+            f"{SET_COUNT_ERROR_PREFIX} from {previous_count:,} to {set_count:,}, by more than "
             f"{MAX_SET_COUNT_DROP_PERCENT}%. If that is correct, allow the drop on the admin "
             "overview or with --allow-set-count-drop."
         )
+
+
+def is_set_count_failure(build: Build) -> bool:
+    return (build.error or "").startswith(SET_COUNT_ERROR_PREFIX)
 
 
 def describe_failure(error: Exception) -> str:

@@ -4,21 +4,30 @@ from datetime import UTC, datetime
 
 from sqlalchemy import func, select, update
 
+from studshelf_server.catalog.lock import select_publication_lock
 from studshelf_server.catalog.models import Build, BuildStatus, OperatorImport, SetCorrection
 from studshelf_server.database import db
+
+FAIL_RUNNING_BUILDS = (
+    update(Build)
+    .where(Build.status == BuildStatus.RUNNING)
+    .values(status=BuildStatus.FAILED, error="The process ended before the build finished.")
+)
 
 
 def start_build(started_by: str) -> Build:
     """Commit a running build. The caller holds the lock, so any other one was interrupted."""
-    db.session.execute(
-        update(Build)
-        .where(Build.status == BuildStatus.RUNNING)
-        .values(status=BuildStatus.FAILED, error="The process ended before the build finished.")
-    )
+    db.session.execute(FAIL_RUNNING_BUILDS)
     build = Build(started_by=started_by, status=BuildStatus.RUNNING, started_at=datetime.now(UTC))
     db.session.add(build)
     db.session.commit()
     return build
+
+
+def fail_interrupted_builds() -> None:
+    """Mark a running build as failed when no process holds the lock."""
+    db.session.execute(FAIL_RUNNING_BUILDS.where(~select_publication_lock()))
+    db.session.commit()
 
 
 def list_builds(limit: int) -> list[Build]:

@@ -28,12 +28,12 @@ def test_email_matches_in_any_case(client):
 
 
 @pytest.mark.parametrize("credentials", [{"password": "wrong"}, {"email": "other@example.com"}])
-def test_wrong_credentials_get_the_same_message(client, credentials):
+def test_invalid_credentials_get_the_same_message(client, credentials):
     assert "The email or password is wrong" in log_in(client, **credentials).text
     assert not is_logged_in(client)
 
 
-def test_repeated_failures_block_even_the_right_password(client):
+def test_repeated_failures_block_the_correct_password_too(client):
     fail_logins(client)
 
     assert log_in(client).status_code == 429

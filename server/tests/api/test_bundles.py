@@ -2,7 +2,7 @@ import hashlib
 
 import pytest
 
-from tests.support.helpers import find_unused_port, get_manifest
+from tests.support.helpers import create_unreachable_database_url, get_manifest
 
 
 @pytest.fixture
@@ -51,7 +51,7 @@ def test_manifest_allows_any_origin(client, manifest):
 
 
 def test_catalog_is_served_while_the_database_is_down(make_app, manifest):
-    app = make_app(database_url=f"postgresql+psycopg://127.0.0.1:{find_unused_port()}/absent")
+    app = make_app(database_url=create_unreachable_database_url())
 
     assert get_manifest(app.test_client()) == manifest
     assert app.test_client().head(manifest["url"]).status_code == 200

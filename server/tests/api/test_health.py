@@ -1,4 +1,4 @@
-from tests.support.helpers import find_unused_port, get_manifest
+from tests.support.helpers import create_unreachable_database_url, get_manifest
 
 
 def test_server_is_healthy_before_the_first_build(client):
@@ -12,6 +12,6 @@ def test_health_names_the_current_version(run_build, client):
 
 
 def test_health_is_503_while_the_database_is_down(make_app):
-    app = make_app(database_url=f"postgresql+psycopg://127.0.0.1:{find_unused_port()}/absent")
+    app = make_app(database_url=create_unreachable_database_url())
 
     assert app.test_client().get("/health").status_code == 503

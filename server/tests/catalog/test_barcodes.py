@@ -27,7 +27,7 @@ def create_set(set_num, fig_nums, barcodes=(), theme_id=SERIES_THEME_ID):
     )
 
 
-def find_owners(code, sets, box_codes=None):
+def find_code_matches(code, sets, box_codes=None):
     """Return the numbers of the sets and figures that have `code` after the assignment."""
     bundle = schemas.CatalogBundle(
         sets=sets,
@@ -52,7 +52,7 @@ def test_series_ean_moves_to_every_figure_of_its_base_number():
         create_set("71046-1", ["c"]),
     ]
 
-    assert find_owners(EAN, sets) == ["a", "b"]
+    assert find_code_matches(EAN, sets) == ["a", "b"]
 
 
 @pytest.mark.parametrize(
@@ -68,13 +68,15 @@ def test_series_ean_moves_to_every_figure_of_its_base_number():
     ids=["gift-pack", "series-without-figures", "other-theme"],
 )
 def test_ean_outside_a_figure_series_stays_on_its_set(sets):
-    assert find_owners(EAN, sets) == ["1-1"]
+    assert find_code_matches(EAN, sets) == ["1-1"]
 
 
 @pytest.mark.parametrize(
-    ("fig_nums", "expected_owner"), [(["a"], "a"), (["a", "b"], "1-1"), ([], "1-1")]
+    ("fig_nums", "expected_match"), [(["a"], "a"), (["a", "b"], "1-1"), ([], "1-1")]
 )
-def test_box_code_goes_on_the_only_figure_or_else_on_the_set(fig_nums, expected_owner):
+def test_box_code_goes_on_the_only_figure_or_else_on_the_set(fig_nums, expected_match):
     sets = [create_set("1-1", fig_nums), create_set("1-2", ["c"])]
 
-    assert find_owners("9000001", sets, {"9000001": "1-1", "9000002": "7-1"}) == [expected_owner]
+    assert find_code_matches("9000001", sets, {"9000001": "1-1", "9000002": "7-1"}) == [
+        expected_match
+    ]

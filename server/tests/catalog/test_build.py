@@ -6,7 +6,12 @@ from unittest.mock import ANY
 from sqlalchemy import update
 
 from studshelf_server.catalog.models import SetRevision
-from tests.support.helpers import download_bundle, download_set, find_unused_port, get_manifest
+from tests.support.helpers import (
+    create_unreachable_redis_url,
+    download_bundle,
+    download_set,
+    get_manifest,
+)
 from tests.support.source_server import TABLES
 
 
@@ -52,7 +57,7 @@ def test_catalog_builds_without_operator_files(settings, run_build, client):
 
 
 def test_catalog_builds_while_redis_is_down(make_app):
-    app = make_app(redis_url=f"redis://127.0.0.1:{find_unused_port()}")
+    app = make_app(redis_url=create_unreachable_redis_url())
 
     app.test_cli_runner().invoke(args=["catalog", "build"])
 

@@ -6,7 +6,12 @@ from sqlalchemy import insert, select
 from studshelf_server.bundles import archive
 from studshelf_server.catalog.lock import acquire_publication_lock
 from studshelf_server.catalog.models import Build, BuildStatus, ImportedSet
-from tests.support.helpers import download_bundle, find_unused_port, get_manifest
+from tests.support.helpers import (
+    create_unreachable_database_url,
+    download_bundle,
+    find_unused_port,
+    get_manifest,
+)
 from tests.support.source_server import TABLES
 
 
@@ -39,14 +44,14 @@ FAILURES = [
 ]
 
 
-@pytest.mark.parametrize(("break_sources", "expected_message"), FAILURES)
+@pytest.mark.parametrize(("inject_fault", "expected_message"), FAILURES)
 def test_failure_keeps_the_bundle_and_alerts_the_operator(
-    inbox, sources, run_build, run_cli, client, break_sources, expected_message
+    received_emails, sources, run_build, run_cli, client, inject_fault, expected_message
 ):
     sources.set_set_count(100)
     run_build()
     expected_manifest = get_manifest(client)
-    break_sources(sources)
+    inject_fault(sources)
 
     result = run_cli("catalog", "build")
 
@@ -55,7 +60,7 @@ def test_failure_keeps_the_bundle_and_alerts_the_operator(
     assert len(result.stderr.splitlines()) == 1
     assert get_manifest(client) == expected_manifest
     assert len(download_bundle(client)["sets"]) == 100
-    [alert] = inbox
+    [alert] = received_emails
     assert alert["Subject"] == "[Studshelf] The catalog build failed"
     assert set(alert["To"].split(", ")) == {"first@example.com", "second@example.com"}
     assert expected_message in alert.get_body().get_content()
@@ -106,12 +111,12 @@ def test_corrupt_download_is_not_reused(settings, sources, run_cli):
     assert run_cli("catalog", "build").exit_code == 0
 
 
-def test_unreachable_database_alerts_the_operator(inbox, make_app):
-    app = make_app(database_url=f"postgresql+psycopg://127.0.0.1:{find_unused_port()}/absent")
+def test_unreachable_database_alerts_the_operator(received_emails, make_app):
+    app = make_app(database_url=create_unreachable_database_url())
 
     app.test_cli_runner().invoke(args=["catalog", "build"])
 
-    assert "Database error" in inbox[0].get_body().get_content()
+    assert "Database error" in received_emails[0].get_body().get_content()
 
 
 def test_unreachable_mail_server_does_not_hide_the_failure(sources, make_app):

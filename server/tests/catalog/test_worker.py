@@ -6,7 +6,11 @@ import time
 import pytest
 
 from studshelf_server.catalog.tasks import get_celery
-from tests.support.helpers import SERVER_DIRECTORY, download_set, find_unused_port
+from tests.support.helpers import (
+    SERVER_DIRECTORY,
+    create_unreachable_redis_url,
+    download_set,
+)
 
 WORKER_TIMEOUT_SECONDS = 120
 
@@ -42,7 +46,7 @@ def test_worker_builds_an_enqueued_catalog(worker, run_cli, client):
 
 
 def test_enqueue_fails_while_redis_is_down(make_app):
-    app = make_app(redis_url=f"redis://127.0.0.1:{find_unused_port()}")
+    app = make_app(redis_url=create_unreachable_redis_url())
 
     result = app.test_cli_runner().invoke(args=["catalog", "enqueue"])
 

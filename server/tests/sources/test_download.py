@@ -29,7 +29,7 @@ def test_retries_are_bounded(settings, sources, status, expected_request_count):
     assert sources.request_counts["set_details.csv"] == expected_request_count
 
 
-def test_silent_server_times_out(settings):
+def test_unresponsive_server_times_out(settings):
     settings.download_timeout_seconds = 0.05
     with socket.create_server(("127.0.0.1", 0)) as listener:
         settings.set_details_url = f"http://127.0.0.1:{listener.getsockname()[1]}/"

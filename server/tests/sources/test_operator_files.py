@@ -58,7 +58,7 @@ def test_arbitrary_rows_never_crash_the_parser(content):
     assert all(problem["line"] >= 2 for problem in parsed_file.problems)
 
 
-def test_windows_1252_text_in_an_ignored_column_is_harmless():
+def test_windows_1252_text_in_an_ignored_column_is_accepted():
     text = "Number,Name,RRP (USD),Exit date\n10281,Bonsaï,49.99,31/12/2027"
 
     assert parse_details(text, "cp1252").entries == EXPECTED_ENTRIES

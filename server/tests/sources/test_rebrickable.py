@@ -45,7 +45,7 @@ def test_cyclic_subsets_count_each_set_once():
     assert catalog.minifig_quantities["42115-1"] == {"fig-1": 1}
 
 
-def test_unknown_figure_is_left_out_of_a_set():
+def test_unknown_figure_is_omitted_from_a_set():
     assert parse_tables(inventory_minifigs="2,fig-9,1").minifig_quantities["42115-1"] == {}
 
 

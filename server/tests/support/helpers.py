@@ -46,3 +46,11 @@ def is_logged_in(client):
 def find_unused_port():
     with socket.create_server(("127.0.0.1", 0)) as listener:
         return listener.getsockname()[1]
+
+
+def create_unreachable_database_url():
+    return f"postgresql+psycopg://127.0.0.1:{find_unused_port()}/absent"
+
+
+def create_unreachable_redis_url():
+    return f"redis://127.0.0.1:{find_unused_port()}"

@@ -100,7 +100,10 @@ dd,
   display: grid;
   grid-template-columns: auto 1fr auto;
   align-items: center;
-  gap: 16px 12px;
+  gap: 12px;
+}
+.coverage p {
+  grid-column: 1 / -1;
 }
 .rank {
   display: grid;

@@ -99,9 +99,11 @@ input {
 
 .search {
   display: flex;
+  flex-wrap: wrap;
   gap: 12px;
 }
 .search input {
+  flex: 1 1 280px;
   background: var(--surface);
 }
 .checkbox {

@@ -14,11 +14,11 @@
       {% if error %}{% call ui.notice("danger", "alert") %}{{ error }}{% endcall %}{% endif %}
       <div class="field">
         <label for="email">Email</label>
-        <input id="email" name="email" type="email" value="{{ request.form.get('email', '') }}" autocomplete="username" required autofocus>
+        <input id="email" name="email" type="email" value="{{ request.form.get('email', '') }}" autocomplete="username" required {{ "" if error else "autofocus" }}>
       </div>
       <div class="field">
         <label for="password">Password</label>
-        <input id="password" name="password" type="password" autocomplete="current-password" required>
+        <input id="password" name="password" type="password" autocomplete="current-password" required {{ "autofocus" if error else "" }}>
       </div>
       <button class="button primary">Log in</button>
     </form>

@@ -12,7 +12,7 @@
     </div>
     <form class="actions" method="post" action="{{ url_for('.request_build') }}">
       {{ ui.csrf_field() }}
-      {% if builds and builds[0].error %}
+      {% if has_set_count_failure %}
         <label class="checkbox"><input type="checkbox" name="allow_set_count_drop">Allow a drop in the set count</label>
       {% endif %}
       <button class="button primary">{{ ui.icon("refresh") }}Build now</button>

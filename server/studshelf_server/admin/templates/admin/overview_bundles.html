@@ -14,7 +14,7 @@
           {% set label = "Roll back" if current_bundle and bundle.built_at < current_bundle.built_at else "Restore" %}
           {% set dialog_id = "restore-" ~ bundle.sha256 %}
           <button class="link" popovertarget="{{ dialog_id }}">{{ label }}</button>
-          {% call ui.confirmation(dialog_id, "Publish " ~ bundle.sha256|version ~ " again?", url_for(".roll_back", sha256=bundle.sha256), label) %}
+          {% call ui.confirmation(dialog_id, "Publish " ~ bundle.sha256|version ~ " again?", url_for(".restore_version", sha256=bundle.sha256), label) %}
             Phones get this version at their next check. It stays current until a build finds changed data.
           {% endcall %}
         {% endif %}

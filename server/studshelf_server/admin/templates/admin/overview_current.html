@@ -21,12 +21,10 @@
     ] %}
       <div class="card coverage {{ tone }}">
         <span class="tile">{{ ui.icon(icon_name) }}</span>
-        <div>
-          <h3>{{ label }}</h3>
-          <p class="muted">{{ covered_count|number }} of {{ ui.count(current_bundle.set_count, "set") }}</p>
-        </div>
+        <h3>{{ label }}</h3>
         <strong>{{ covered_count * 100 // current_bundle.set_count }}%</strong>
         <progress value="{{ covered_count }}" max="{{ current_bundle.set_count }}" aria-label="{{ label }}"></progress>
+        <p class="muted">{{ covered_count|number }} of {{ ui.count(current_bundle.set_count, "set") }}</p>
       </div>
     {% endfor %}
   </div>

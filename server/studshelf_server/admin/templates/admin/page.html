@@ -19,7 +19,7 @@
       </nav>
       <form class="account" method="post" action="{{ url_for('admin.login.log_out') }}">
         {{ ui.csrf_field() }}
-        <span class="muted">{{ current_user.email }}</span>
+        <span class="muted">{{ get_current_operator().email }}</span>
         <button class="link">Log out</button>
       </form>
     </header>
