@@ -5,6 +5,7 @@ import type { AppContext } from './AppContext';
 import { applyPendingSettings, removeBackupLeftovers } from './backup/restoreRecovery';
 import { attachCatalog } from './catalog/attachCatalog';
 import { removeUnreferencedPhotoFiles } from './photos/photoFiles';
+import { applyCurrentScreen } from './telemetry/applyCurrentScreen';
 import { applyTelemetryConsent } from './telemetry/applyTelemetryConsent';
 
 /** Does everything that must precede the first screen. After a failure, it can be called again. */
@@ -18,7 +19,7 @@ export async function startApp(
     ...services,
     database,
     settings,
-    telemetry: applyTelemetryConsent(services.telemetry, settings),
+    telemetry: applyCurrentScreen(applyTelemetryConsent(services.telemetry, settings)),
   };
   try {
     await attachCatalog(context);

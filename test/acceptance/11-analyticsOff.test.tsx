@@ -43,7 +43,7 @@ it('sends events and errors once analytics are turned on, and none from before',
   await waitFor(() =>
     expect(fakes.telemetry.events).toMatchObject([
       { type: 'event', name: 'screen_viewed', properties: { screen: 'About' } },
-      { type: 'error', error },
+      { type: 'error', error, properties: { screen: 'About' } },
     ]),
   );
 });
