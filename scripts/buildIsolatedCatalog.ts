@@ -11,9 +11,6 @@ import {
   type ServerSettings,
 } from './runServerCommand';
 
-/** The catalog that the app's bundle contains, and that the preview serves. */
-export const BUNDLED_CATALOG_PATH = path.join(REPOSITORY_DIRECTORY, 'assets/catalog/catalog.db');
-
 /** Converts the server's current bundle to a catalog database. */
 export function runBundleScript(outputPath: string, settings: ServerSettings = {}): void {
   execFileSync('npx', ['tsx', 'scripts/bundleCatalog.ts', '--output', outputPath], {

@@ -23,6 +23,8 @@ import {
   suggestSheetOptions,
 } from '../src/services/import/previewImport';
 import { startApp } from '../src/services/startApp';
+import { BUNDLED_CATALOG_PATH } from './bundledCatalogPath';
+import { runScript } from './runScript';
 
 const USAGE = `Usage: npm run -s import:preview -- FILE [--catalog FILE] [--sheet NUMBER] [--currency CODE]
          [--date-order dayFirst|monthFirst] [--decimal-separator .|,]`;
@@ -30,7 +32,7 @@ const USAGE = `Usage: npm run -s import:preview -- FILE [--catalog FILE] [--shee
 const argumentsSchema = z.object({
   positionals: z.tuple([z.string()]),
   values: z.object({
-    catalog: z.string().default(path.join(__dirname, '../assets/catalog/catalog.db')),
+    catalog: z.string().default(BUNDLED_CATALOG_PATH),
     sheet: z.coerce.number().int().positive().optional(),
     currency: z
       .string()
@@ -130,7 +132,4 @@ async function printPreview(): Promise<void> {
   }
 }
 
-printPreview().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runScript(printPreview);

@@ -3,7 +3,7 @@ export function runScript(main: () => unknown): void {
   Promise.resolve()
     .then(main)
     .catch((error: unknown) => {
-      console.error(String(error));
+      console.error(error instanceof Error ? error.message : error);
       process.exitCode = 1;
     });
 }

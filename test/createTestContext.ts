@@ -10,7 +10,7 @@ import { SAMPLE_CATALOG_PATH } from './setup/sampleCatalogPath';
 export const TEST_TIME = new Date(2027, 0, 10, 12);
 
 export interface TestContext extends AppContext {
-  /** The same services, typed so that a test can steer and inspect them. */
+  /** The same services, typed so that a test can control and inspect them. */
   fakes: FakeServices;
   directory: string;
   /** The ID of the first collection, "My Collection". */

@@ -22,4 +22,4 @@ async function runFakeCatalogServer(): Promise<void> {
   console.log(`Fake catalog server (${behavior}) at ${server.url}`);
 }
 
-runScript(() => runFakeCatalogServer());
+runScript(runFakeCatalogServer);

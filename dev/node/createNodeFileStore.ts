@@ -24,7 +24,7 @@ function removePath(uri: string): void {
   fs.rmSync(fileURLToPath(uri), { recursive: true, force: true });
 }
 
-/** Returns the path of `destinationUri`, vacated. A missing source throws before anything is removed. */
+/** Removes `destinationUri` and returns its path. A missing `sourceUri` throws before the removal. */
 function prepareDestination(sourceUri: string, destinationUri: string): string {
   fs.accessSync(fileURLToPath(sourceUri));
   removePath(destinationUri);

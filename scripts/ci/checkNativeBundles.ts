@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import prepareSampleCatalog from '../../test/setup/prepareSampleCatalog';
 import { SAMPLE_CATALOG_PATH } from '../../test/setup/sampleCatalogPath';
-import { BUNDLED_CATALOG_PATH } from '../buildIsolatedCatalog';
+import { BUNDLED_CATALOG_PATH } from '../bundledCatalogPath';
 import { runScript } from '../runScript';
 
 const OUTPUT_DIRECTORY = 'build/native';
@@ -21,7 +21,7 @@ function readOutputJson<Content>(relativePath: string): Content {
   return JSON.parse(fs.readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8')) as Content;
 }
 
-/** The bundle imports the catalog. In a clone without one, the sample stands in for the duration of the export. */
+/** The bundle imports the catalog. In a clone without one, the sample is copied there for the export. */
 function exportBundles(): void {
   const hasCatalog = fs.existsSync(BUNDLED_CATALOG_PATH);
   if (!hasCatalog) {

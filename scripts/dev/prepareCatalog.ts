@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { SAMPLE_SOURCE_DIRECTORY } from '../../dev/serverEnvironment';
-import { BUNDLED_CATALOG_PATH, runBundleScript } from '../buildIsolatedCatalog';
+import { runBundleScript } from '../buildIsolatedCatalog';
+import { BUNDLED_CATALOG_PATH } from '../bundledCatalogPath';
 import { classifyCatalog } from '../release/classifyCatalog';
 import { isSuccessful, runServerCommand, type ServerSettings } from '../runServerCommand';
 

@@ -1,4 +1,4 @@
-import { BUNDLED_CATALOG_PATH } from '../buildIsolatedCatalog';
+import { BUNDLED_CATALOG_PATH } from '../bundledCatalogPath';
 import { runScript } from '../runScript';
 import { listReleaseBlockers } from './listReleaseBlockers';
 

@@ -33,7 +33,7 @@ async function installDatabaseFixture(context: TestContext, version: number): Pr
   );
 }
 
-test.each(listVersions(BACKUP_FORMAT_VERSION))('a version %d backup restores whole', async (version) => {
+test.each(listVersions(BACKUP_FORMAT_VERSION))('a version %d backup restores all data', async (version) => {
   const context = await createTestContext();
 
   await restoreFile(context, getFixturePath(version, 'backup.zip'));
@@ -44,7 +44,7 @@ test.each(listVersions(BACKUP_FORMAT_VERSION))('a version %d backup restores who
   });
 });
 
-test.each(listVersions(MIGRATIONS.length))('a version %d database opens whole', async (version) => {
+test.each(listVersions(MIGRATIONS.length))('a version %d database keeps all data', async (version) => {
   const previousContext = await createTestContext();
   await installDatabaseFixture(previousContext, version);
 

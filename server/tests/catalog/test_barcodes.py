@@ -77,6 +77,6 @@ def test_ean_outside_a_figure_series_stays_on_its_set(sets):
 def test_box_code_goes_on_the_only_figure_or_else_on_the_set(fig_nums, expected_match):
     sets = [create_set("1-1", fig_nums), create_set("1-2", ["c"])]
 
-    assert find_code_matches("9000001", sets, {"9000001": "1-1", "9000002": "7-1"}) == [
-        expected_match
-    ]
+    matches = find_code_matches("9000001", sets, {"9000001": "1-1", "9000002": "7-1"})
+
+    assert matches == [expected_match]

@@ -18,7 +18,7 @@ import type { SqlExecutor, SqliteDriver } from '../../platform/sqlite';
 const SLICE_BYTES = 8 * 1024;
 
 /** The fraction of an installation's time that decompression takes. */
-const DECOMPRESSION_SHARE = 0.6;
+const DECOMPRESSION_PROGRESS_WEIGHT = 0.6;
 
 /** SQLite's messages for SQLITE_FULL, SQLITE_IOERR and SQLITE_CANTOPEN. */
 const STORAGE_ERROR_PATTERN = /disk is full|disk I\/O error|unable to open database/;
@@ -39,7 +39,7 @@ async function decompressBundle(
       assertBundleSize(byteCount, MAX_UNCOMPRESSED_BUNDLE_BYTES);
       await appendBundleChunk(connection, chunk);
     }
-    onProgress((start / bundleBytes.length) * DECOMPRESSION_SHARE);
+    onProgress((start / bundleBytes.length) * DECOMPRESSION_PROGRESS_WEIGHT);
   }
 }
 

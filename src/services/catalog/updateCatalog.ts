@@ -7,7 +7,7 @@ import { activateStandbyCatalog, removeStandbyCatalog } from './activateCatalog'
 import { installCatalogBundle } from './installCatalogBundle';
 
 /** The fraction of the reported progress that the download takes. The installation takes the rest. */
-const DOWNLOAD_SHARE = 0.4;
+const DOWNLOAD_PROGRESS_WEIGHT = 0.4;
 
 async function installLatestCatalog(
   context: AppContext,
@@ -23,7 +23,7 @@ async function installLatestCatalog(
   }
 
   const bundleBytes = await catalogClient.downloadBundle(manifest.url, (fraction) =>
-    onProgress(fraction * DOWNLOAD_SHARE),
+    onProgress(fraction * DOWNLOAD_PROGRESS_WEIGHT),
   );
   const sha256 = await context.calculateSha256(bundleBytes);
   if (sha256 !== manifest.sha256) {
@@ -32,7 +32,7 @@ async function installLatestCatalog(
 
   try {
     await installCatalogBundle(sqlite, fileNames.standbyFileName, bundleBytes, manifest, (fraction) =>
-      onProgress(DOWNLOAD_SHARE + fraction * (1 - DOWNLOAD_SHARE)),
+      onProgress(DOWNLOAD_PROGRESS_WEIGHT + fraction * (1 - DOWNLOAD_PROGRESS_WEIGHT)),
     );
     await activateStandbyCatalog(context, fileNames);
   } finally {

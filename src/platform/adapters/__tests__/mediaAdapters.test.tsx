@@ -46,7 +46,7 @@ describe('photo picker', () => {
     expect(await picker.pickPhotos('camera', 3)).toEqual([]);
   });
 
-  test('a selection beyond maxCount is cut', async () => {
+  test('a selection beyond maxCount is truncated', async () => {
     const assets = ['a', 'b', 'c'].map((uri) => ({ uri, width: 1, height: 1 }));
     jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
     expect(await picker.pickPhotos('photoLibrary', 2)).toEqual(['a', 'b']);

@@ -90,7 +90,7 @@ it('removes the file of an interrupted update', async () => {
   expect(listCatalogFiles(await createTestContext(directory, fakes))).toEqual([activeFileName]);
 });
 
-it('recovers from a first launch whose copy was cut short', async () => {
+it('recovers from a first launch whose copy was interrupted', async () => {
   const directory = createTemporaryDirectory();
   const fakes = createTestServices(directory);
   jest.spyOn(fakes.bundledCatalog, 'copyToDatabase').mockImplementationOnce(async (fileName) => {

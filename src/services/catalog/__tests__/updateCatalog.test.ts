@@ -148,7 +148,7 @@ it('keeps a write that the user makes during the update', async () => {
   for (const { id } of ownedSets) expect(await findOwnedSet(context.database, id)).not.toBeNull();
 });
 
-it.each(FAULT_MODES)('is all or nothing when any storage call fails (%s)', async (mode) => {
+it.each(FAULT_MODES)('is atomic when any storage call fails (%s)', async (mode) => {
   const record = buildSetRecord({ name: 'Renamed', retireDate: '2027-12-31' });
   const outcomes = new Set<string | undefined>();
 

@@ -5,17 +5,18 @@ import { readSnapshot } from '../readSnapshot';
 import { pressControl, renderApp } from '../renderApp';
 import { createTemporaryDirectory } from '../setup/createTemporaryDirectory';
 
-test('a backup brings a set, its photo and the backup date to a fresh install', async () => {
-  const oldPhone = await createTestContext();
-  await addPhoto(oldPhone, (await addSet(oldPhone, '10281-1')).id, 'photo of the tree');
-  await renderApp(oldPhone.fakes);
+test('a backup restores a set, its photo and the backup date on a fresh install', async () => {
+  const sourceContext = await createTestContext();
+  await addPhoto(sourceContext, (await addSet(sourceContext, '10281-1')).id, 'photo of the tree');
+  await renderApp(sourceContext.fakes);
   await pressControl(/^Time for a backup/);
   await pressControl('Back up now');
   await screen.findByText('Backup saved');
 
   const directory = createTemporaryDirectory();
-  const newPhone = await renderApp(createTestServices(directory));
-  newPhone.documentPicker.nextDocument = oldPhone.fakes.documentPicker.savedDocuments[0]?.path ?? null;
+  const targetServices = await renderApp(createTestServices(directory));
+  targetServices.documentPicker.nextDocument =
+    sourceContext.fakes.documentPicker.savedDocuments[0]?.path ?? null;
   await pressControl('Import or restore');
   await pressControl(/^Restore a backup/);
   await pressControl('Choose a file');
