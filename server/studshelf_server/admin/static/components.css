@@ -156,6 +156,12 @@ progress::-moz-progress-bar {
   flex: 1;
   min-width: 0;
 }
+.row .title {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 8px;
+}
 .row > .icon {
   color: var(--text-muted);
 }

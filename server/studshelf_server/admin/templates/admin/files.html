@@ -40,10 +40,12 @@
             <a class="row" href="{{ url_for('.show_report', import_id=report.id) }}">
               <span class="tile info">{{ ui.icon("upload" if report.uploaded_by else "refresh") }}</span>
               <div>
-                <h3>{{ report.file_name }}</h3>
+                <div class="title">
+                  <h3>{{ report.file_name }}</h3>
+                  {% if report.problem_count %}<span class="badge warning">{{ ui.count(report.problem_count, "problem") }}</span>{% endif %}
+                </div>
                 <p class="muted">{% include "admin/report_summary.html" %}</p>
               </div>
-              {% if report.problem_count %}<span class="badge warning">{{ ui.count(report.problem_count, "problem") }}</span>{% endif %}
               {{ ui.icon("chevron") }}
             </a>
           </li>

@@ -20,10 +20,12 @@
             <a class="row" href="{{ url_for('.show_set', set_num=listing.set.set_num) }}">
               <span class="tile accent">{{ ui.icon("brick") }}</span>
               <div>
-                <h3>{{ listing.set.name }}</h3>
+                <div class="title">
+                  <h3>{{ listing.set.name }}</h3>
+                  {% if listing.corrected_fields %}<span class="badge warning">Corrected</span>{% endif %}
+                </div>
                 <p class="muted">{% include "admin/set_summary.html" %}</p>
               </div>
-              {% if listing.corrected_fields %}<span class="badge warning">Corrected</span>{% endif %}
               {{ ui.icon("chevron") }}
             </a>
           </li>
