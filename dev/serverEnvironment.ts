@@ -11,7 +11,8 @@ const DEVELOPMENT_SETTINGS = {
 export const SAMPLE_SOURCE_DIRECTORY = path.join(__dirname, 'catalog-sample');
 
 export function getServerEnvironment() {
-  return { ...DEVELOPMENT_SETTINGS, ...process.env };
+  // Poetry installs no bytecode. Without a cache, each server command spends seconds compiling its imports.
+  return { ...DEVELOPMENT_SETTINGS, ...process.env, PYTHONDONTWRITEBYTECODE: '' };
 }
 
 /** The admin login that `npm run dev` creates in the development database. */

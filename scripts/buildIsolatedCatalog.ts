@@ -4,15 +4,10 @@ import os from 'node:os';
 import path from 'node:path';
 import { getServerEnvironment } from '../dev/serverEnvironment';
 import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from './postgres';
-import {
-  assertServerInstalled,
-  REPOSITORY_DIRECTORY,
-  runServerCommand,
-  type ServerSettings,
-} from './runServerCommand';
+import { REPOSITORY_DIRECTORY, runServerCommand, type ServerSettings } from './runServerCommand';
 
 /** Converts the server's current bundle to a catalog database. */
-export function runBundleScript(outputPath: string, settings: ServerSettings = {}): void {
+function runBundleScript(outputPath: string, settings: ServerSettings): void {
   execFileSync('npx', ['tsx', 'scripts/bundleCatalog.ts', '--output', outputPath], {
     cwd: REPOSITORY_DIRECTORY,
     env: { ...process.env, ...settings },
@@ -22,7 +17,6 @@ export function runBundleScript(outputPath: string, settings: ServerSettings = {
 
 /** Calls `operation` with the settings of a migrated database and a data directory that exist only meanwhile. */
 export function withTemporaryServer(operation: (settings: ServerSettings) => void): void {
-  assertServerInstalled();
   const databaseUrl = replaceDatabaseName(
     getServerEnvironment().DATABASE_URL,
     `studshelf_tmp_${process.pid}`,

@@ -1,36 +1,12 @@
-import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { createNodeSqliteDriver } from '../dev/node/createNodeSqliteDriver';
-import type { CatalogManifest } from '../src/api/types';
-import { installCatalogBundle } from '../src/services/catalog/installCatalogBundle';
+import { BUNDLED_CATALOG_PATH } from './bundledCatalogPath';
 import { runScript } from './runScript';
-import { runServerCommand } from './runServerCommand';
+import { writeCatalogDatabase } from './writeCatalogDatabase';
 
-/** `inputDirectory` holds the files of `catalog export`. Without it, the server exports its current bundle. */
-async function bundleCatalog(inputDirectory: string | undefined, outputPath: string): Promise<void> {
-  const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'studshelf-catalog-'));
-  try {
-    if (!inputDirectory) runServerCommand(['catalog', 'export', temporaryDirectory]);
-    const readInput = (name: string) =>
-      fs.readFileSync(path.join(inputDirectory ?? temporaryDirectory, name));
-    const manifest = JSON.parse(readInput('manifest.json').toString()) as CatalogManifest;
-
-    // The rename keeps a running bundler from reading a partial file.
-    fs.mkdirSync(path.dirname(outputPath), { recursive: true });
-    const sqlite = createNodeSqliteDriver(path.dirname(outputPath));
-    const partialFileName = `${path.basename(outputPath)}.partial`;
-    await installCatalogBundle(sqlite, partialFileName, readInput('catalog.json.gz'), manifest);
-    fs.renameSync(sqlite.getDatabasePath(partialFileName), outputPath);
-    console.log(`Wrote catalog ${manifest.version} to ${outputPath}`);
-  } finally {
-    fs.rmSync(temporaryDirectory, { recursive: true });
-  }
-}
-
-const { values } = parseArgs({
-  options: { input: { type: 'string' }, output: { type: 'string', default: 'assets/catalog/catalog.db' } },
+runScript(() => {
+  const { values } = parseArgs({
+    options: { input: { type: 'string' }, output: { type: 'string', default: BUNDLED_CATALOG_PATH } },
+  });
+  return writeCatalogDatabase(path.resolve(values.output), values.input);
 });
-
-runScript(() => bundleCatalog(values.input, path.resolve(values.output)));

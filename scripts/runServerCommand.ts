@@ -3,19 +3,37 @@ import path from 'node:path';
 import { getServerEnvironment } from '../dev/serverEnvironment';
 
 export const REPOSITORY_DIRECTORY = path.dirname(__dirname);
-export const FLASK_COMMAND = ['flask', '--app', 'studshelf_server'];
+export const SERVER_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'server');
+export const FLASK_ARGUMENTS = ['-m', 'flask', '--app', 'studshelf_server'];
 
 /** Overrides of the server's environment variables. */
 export type ServerSettings = Record<string, string>;
 
-/** Runs a command in the server's virtual environment. Its working directory is `server/`, so pass absolute paths. */
-export function runPoetryCommand(
-  command: string[],
+let pythonPath: string | undefined;
+
+/** Returns the interpreter of the server's virtual environment. It is cached, because Poetry is slow to start. */
+export function getPythonPath(): string {
+  try {
+    return (pythonPath ??= execFileSync(
+      'poetry',
+      ['run', 'python', '-c', 'import sys, flask; print(sys.executable)'],
+      { cwd: SERVER_DIRECTORY, env: getServerEnvironment(), encoding: 'utf8', stdio: 'pipe' },
+    ).trim());
+  } catch (error) {
+    throw new Error('The server is not installed. Put Poetry on PATH, and run "poetry -C server install".', {
+      cause: error,
+    });
+  }
+}
+
+/** The working directory is `server/`, so paths in `pythonArguments` must be absolute. */
+export function runPython(
+  pythonArguments: string[],
   settings: ServerSettings = {},
   stdio: StdioOptions = 'inherit',
 ): void {
-  execFileSync('poetry', ['-C', 'server', 'run', ...command], {
-    cwd: REPOSITORY_DIRECTORY,
+  execFileSync(getPythonPath(), pythonArguments, {
+    cwd: SERVER_DIRECTORY,
     env: { ...getServerEnvironment(), ...settings },
     stdio,
   });
@@ -27,19 +45,5 @@ export function runServerCommand(
   settings?: ServerSettings,
   stdio?: StdioOptions,
 ): void {
-  runPoetryCommand([...FLASK_COMMAND, ...commandArguments], settings, stdio);
-}
-
-export function isSuccessful(operation: () => void): boolean {
-  try {
-    operation();
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-export function assertServerInstalled(): void {
-  if (isSuccessful(() => runPoetryCommand(['python', '-c', 'import flask_migrate'], {}, 'ignore'))) return;
-  throw new Error('The server is not installed. Put Poetry on PATH, and run "poetry -C server install".');
+  runPython([...FLASK_ARGUMENTS, ...commandArguments], settings, stdio);
 }

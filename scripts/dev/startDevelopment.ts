@@ -8,13 +8,14 @@ import {
 import { createDatabaseIfMissing } from '../postgres';
 import { runScript } from '../runScript';
 import {
-  assertServerInstalled,
-  FLASK_COMMAND,
-  isSuccessful,
-  runPoetryCommand,
+  FLASK_ARGUMENTS,
+  getPythonPath,
+  runPython,
   runServerCommand,
+  SERVER_DIRECTORY,
   type ServerSettings,
 } from '../runServerCommand';
+import { isSuccessful } from './isSuccessful';
 import { getLanAddress, isPortListening, waitForPort } from './network';
 import { prepareCatalog } from './prepareCatalog';
 
@@ -34,19 +35,20 @@ const EXPO_SETTINGS = {
 const PING_REDIS_SOURCE =
   'import os, redis; redis.from_url(os.environ["REDIS_URL"], socket_connect_timeout=2).ping()';
 
-function prepareDatabase(): void {
+async function prepareDatabase(): Promise<void> {
   console.log('Migrating the database…');
   createDatabaseIfMissing(getServerEnvironment().DATABASE_URL);
   runServerCommand(['db', 'upgrade'], {}, 'pipe');
   const operatorArguments = [DEVELOPMENT_OPERATOR.email, '--password', DEVELOPMENT_OPERATOR.password];
   // This fails when the account exists, which then keeps its password.
-  isSuccessful(() => runServerCommand(['operator', 'create', ...operatorArguments], {}, 'ignore'));
+  await isSuccessful(() => runServerCommand(['operator', 'create', ...operatorArguments], {}, 'ignore'));
 }
 
 function listCommands(settings: ServerSettings, isRedisAvailable: boolean): ConcurrentlyCommandInput[] {
-  const createServerCommand = (name: string, command: string) => ({
+  const createServerCommand = (name: string, pythonArguments: string) => ({
     name,
-    command: `poetry -C server run ${command}`,
+    command: `"${getPythonPath()}" ${pythonArguments}`,
+    cwd: SERVER_DIRECTORY,
     env: { ...getServerEnvironment(), ...settings },
   });
   const createExpoCommand = (name: keyof typeof PORTS, options: string, environment: object) => ({
@@ -55,11 +57,11 @@ function listCommands(settings: ServerSettings, isRedisAvailable: boolean): Conc
     env: { ...EXPO_SETTINGS, ...environment, ...process.env },
   });
   // Flask's debugger stays off, because the API listens on the LAN.
-  const apiCommand = `${FLASK_COMMAND.join(' ')} run --host 0.0.0.0 --port ${PORTS.api} --reload`;
-  const workerCommand = 'celery --quiet -A studshelf_server.worker worker --pool solo';
+  const apiArguments = `${FLASK_ARGUMENTS.join(' ')} run --host 0.0.0.0 --port ${PORTS.api} --reload`;
+  const workerArguments = '-m celery --quiet -A studshelf_server.worker worker --pool solo';
   return [
-    createServerCommand('api', apiCommand),
-    ...(isRedisAvailable ? [createServerCommand('worker', workerCommand)] : []),
+    createServerCommand('api', apiArguments),
+    ...(isRedisAvailable ? [createServerCommand('worker', workerArguments)] : []),
     createExpoCommand('phone', '--dev-client', {
       EXPO_PUBLIC_API_URL: LAN_API_URL,
       REACT_NATIVE_PACKAGER_HOSTNAME: LAN_ADDRESS,
@@ -88,12 +90,9 @@ runScript(async () => {
   for (const port of Object.values(PORTS)) {
     if (await isPortListening(port)) throw new Error(`Port ${port} is in use. Stop the process that has it.`);
   }
-  assertServerInstalled();
-  prepareDatabase();
+  await prepareDatabase();
   const settings = await prepareCatalog();
-  const isRedisAvailable = isSuccessful(() =>
-    runPoetryCommand(['python', '-c', PING_REDIS_SOURCE], {}, 'ignore'),
-  );
+  const isRedisAvailable = await isSuccessful(() => runPython(['-c', PING_REDIS_SOURCE], {}, 'ignore'));
 
   const { result } = concurrently(listCommands(settings, isRedisAvailable), {
     killOthersOn: ['success', 'failure'],
