@@ -3,7 +3,7 @@ import type { Location } from '../domain/location';
 import { buildLocationTree, type LocationItemCounts, type LocationTree } from '../domain/locationTree';
 import { createNameKey, createSortKey, normalizeSearchText } from '../domain/text';
 import type { SqlExecutor } from '../platform/sqlite';
-import { insertRows, selectJsonValues } from './sql';
+import { insertRows, selectIds, selectJsonValues } from './sql';
 
 const COLUMNS = ['id', 'name', 'parentId', 'icon', 'sortOrder', 'lastCheckedAt'] as const;
 
@@ -54,13 +54,13 @@ export async function hasLocation(executor: SqlExecutor, id: string): Promise<bo
 }
 
 /** Includes wishlist rows, which no count shows but which also refer to the location. */
-export async function listReferringItemIds(executor: SqlExecutor, locationId: string): Promise<string[]> {
-  const rows = await executor.getAll<{ id: string }>(
+export function listReferringItemIds(executor: SqlExecutor, locationId: string): Promise<string[]> {
+  return selectIds(
+    executor,
     `SELECT id FROM owned_sets WHERE locationId = $locationId
      UNION ALL SELECT id FROM owned_minifigs WHERE locationId = $locationId`,
     { locationId },
   );
-  return rows.map(({ id }) => id);
 }
 
 export async function deleteLocationRow(transaction: SqlExecutor, id: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { MinifigCheck } from '../domain/item';
 import type { ChecklistEntry } from '../domain/minifigChecklist';
 import type { SqlExecutor } from '../platform/sqlite';
-import { insertRows, selectJsonValues } from './sql';
+import { insertRows, selectIds, selectJsonValues } from './sql';
 
 const COLUMNS = ['ownedSetId', 'figNum', 'presentCount', 'requiredCount'] as const;
 
@@ -56,10 +56,6 @@ export async function updatePresentCount(
 }
 
 /** Returns the IDs of the sets whose checklist lists the figure. */
-export async function listSetIdsByMinifig(executor: SqlExecutor, figNum: string): Promise<string[]> {
-  const rows = await executor.getAll<{ ownedSetId: string }>(
-    'SELECT ownedSetId FROM minifig_checks WHERE figNum = ?',
-    [figNum],
-  );
-  return rows.map(({ ownedSetId }) => ownedSetId);
+export function listSetIdsByMinifig(executor: SqlExecutor, figNum: string): Promise<string[]> {
+  return selectIds(executor, 'SELECT ownedSetId AS id FROM minifig_checks WHERE figNum = ?', [figNum]);
 }

@@ -29,15 +29,17 @@ const COLUMNS = [
   'createdAt',
 ] as const;
 
+type SetFlags = Pick<OwnedSet, 'isCustom' | 'hasInstructions' | 'hasBox' | 'isFavorite' | 'isReserved'>;
+
+/** Converts `row` in place, because copying its fields costs as much as the query on an interpreter. */
 function toOwnedSet(row: SqlRow<OwnedSet>): OwnedSet {
-  return {
-    ...row,
+  return Object.assign<Omit<OwnedSet, keyof SetFlags>, SetFlags>(row, {
     isCustom: row.isCustom === 1,
     hasInstructions: row.hasInstructions === 1,
     hasBox: row.hasBox === 1,
     isFavorite: row.isFavorite === 1,
     isReserved: row.isReserved === 1,
-  };
+  });
 }
 
 /** `condition` is constant SQL. The result includes wishlist rows, oldest first. */
@@ -46,7 +48,7 @@ export async function selectOwnedSets(
   condition = 'true',
   parameters: SqlParameters = [],
 ): Promise<OwnedSet[]> {
-  // The plus sign stops SQLite from scanning a whole collection's date index only to avoid the sort.
+  // The plus sign stops SQLite from scanning the whole date index only to avoid the sort.
   const rows = await executor.getAll<SqlRow<OwnedSet>>(
     `SELECT ${COLUMNS.join(', ')} FROM owned_sets WHERE ${condition} ORDER BY +createdAt, rowid`,
     parameters,

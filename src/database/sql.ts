@@ -24,18 +24,23 @@ export async function insertRows<Column extends string>(
   rows: readonly Record<NoInfer<Column>, ColumnValue>[],
   conflictColumn?: NoInfer<Column>,
 ): Promise<void> {
-  const values = columns.map((column) => `value ->> '${column}'`);
+  const values = columns.map((_column, index) => `record ->> '$[${index}]'`);
   const assignments = columns
     .filter((column) => column !== conflictColumn)
     .map((column) => `${column} = excluded.${column}`);
   const upsertClause = conflictColumn
     ? `ON CONFLICT (${conflictColumn}) DO UPDATE SET ${assignments.join(', ')}`
     : '';
+  // LIMIT stops SQLite from flattening the subquery, which would parse a row's JSON again for each column.
   // "WHERE true" resolves SQLite's parsing ambiguity between a join's ON and ON CONFLICT.
   const sql = `INSERT INTO ${table} (${columns.join(', ')})
-    SELECT ${values.join(', ')} FROM json_each(?) WHERE true ${upsertClause}`;
+    SELECT ${values.join(', ')} FROM (SELECT jsonb(value) AS record FROM json_each(?) LIMIT -1 OFFSET 0)
+    WHERE true ${upsertClause}`;
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    await executor.run(sql, [JSON.stringify(rows.slice(start, start + ROWS_PER_STATEMENT))]);
+    const records = rows
+      .slice(start, start + ROWS_PER_STATEMENT)
+      .map((row) => columns.map((column) => row[column]));
+    await executor.run(sql, [JSON.stringify(records)]);
   }
 }
 
@@ -48,4 +53,18 @@ export async function getRequiredRow<Row>(
   const row = await executor.getFirst<Row>(sql, parameters);
   if (!row) throw new Error(`Expected a row from: ${sql}`);
   return row;
+}
+
+/** Returns the column `id` of a query as one JSON value, which reaches JS faster than an object for each row. */
+export async function selectIds(
+  executor: SqlExecutor,
+  sql: string,
+  parameters: SqlParameters,
+): Promise<string[]> {
+  const { json } = await getRequiredRow<{ json: string }>(
+    executor,
+    `SELECT json_group_array(id) AS json FROM (${sql})`,
+    parameters,
+  );
+  return JSON.parse(json) as string[];
 }
