@@ -1,5 +1,6 @@
 import type { Collection } from '../domain/collection';
 import type { SqlExecutor } from '../platform/sqlite';
+import { ITEM_TABLES } from './itemEditRepository';
 import { insertRows } from './sql';
 
 const COLUMNS = ['id', 'name', 'colorHex', 'createdAt'] as const;
@@ -25,7 +26,7 @@ export async function deleteCollectionRow(
        AND setNum IN (SELECT setNum FROM owned_sets WHERE collectionId = ? AND buildState = 'wanted')`,
     [id, targetId],
   );
-  for (const table of ['owned_sets', 'owned_minifigs']) {
+  for (const table of ITEM_TABLES) {
     if (targetId === null) await transaction.run(`DELETE FROM ${table} WHERE collectionId = ?`, [id]);
     else await transaction.run(`UPDATE ${table} SET collectionId = ? WHERE collectionId = ?`, [targetId, id]);
   }

@@ -5,6 +5,7 @@ import type { ImportedIds } from '../domain/import/importPlan';
 import { isCatalogFigNum } from '../domain/import/itemNumber';
 import type { SetIdentity } from '../domain/ownedItemFactory';
 import type { SqlExecutor } from '../platform/sqlite';
+import { deleteItemRows } from './itemEditRepository';
 import { selectJsonValues } from './sql';
 
 /** Returns every variant of each set number, and each figure, in two statements. */
@@ -50,11 +51,7 @@ export function listExistingCopies(executor: SqlExecutor): Promise<ExistingCopie
 
 /** Deletes the items, and each location and collection that holds nothing else. */
 export async function deleteImportedRows(transaction: SqlExecutor, ids: ImportedIds): Promise<void> {
-  for (const table of ['owned_sets', 'owned_minifigs']) {
-    await transaction.run(`DELETE FROM ${table} WHERE id IN ${selectJsonValues()}`, [
-      JSON.stringify(ids.itemIds),
-    ]);
-  }
+  await deleteItemRows(transaction, ids.itemIds);
   await transaction.run(
     `WITH RECURSIVE retained (id) AS (
        SELECT locationId FROM owned_sets UNION SELECT locationId FROM owned_minifigs

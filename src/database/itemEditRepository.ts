@@ -3,7 +3,7 @@ import type { Condition, OwnedBuildState } from '../domain/item';
 import type { SqlExecutor } from '../platform/sqlite';
 import { selectJsonValues } from './sql';
 
-const ITEM_TABLES = ['owned_sets', 'owned_minifigs'] as const;
+export const ITEM_TABLES = ['owned_sets', 'owned_minifigs'] as const;
 const ID_CONDITION = `id IN ${selectJsonValues()}`;
 
 export interface SharedItemFields {

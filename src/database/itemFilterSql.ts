@@ -37,7 +37,7 @@ function matchTextLocationOrTheme(term: string): SqlCondition {
   const { sql, parameters } = matchTerm('searchText', term);
   const matchingThemes = `(SELECT themeId FROM catalog.themes CROSS JOIN catalog.theme_ancestors ON ancestorId = id WHERE ${sql})`;
   const alternatives = [
-    sql,
+    matchTerm('i.searchText', term).sql,
     `i.locationId IN ${selectLocationSubtrees(sql)}`,
     `i.themeId IN ${matchingThemes}`,
   ];
@@ -88,10 +88,11 @@ export function selectMatchedMinifigName(query: string): SqlCondition {
     'AND',
   );
   return {
-    sql: `iif(${directMatch.sql}, NULL, (
-      SELECT m.name FROM minifig_checks c CROSS JOIN catalog.minifigs m ON m.figNum = c.figNum
+    sql: `(
+      SELECT iif(${directMatch.sql}, NULL, m.name)
+      FROM minifig_checks c CROSS JOIN catalog.minifigs m ON m.figNum = c.figNum
       WHERE c.ownedSetId = i.id AND ${nameMatch.sql} ORDER BY m.searchRank LIMIT 1
-    ))`,
+    )`,
     parameters: [...directMatch.parameters, ...nameMatch.parameters],
   };
 }
@@ -109,7 +110,8 @@ export function buildItemCondition(filter: ItemFilter): SqlCondition {
     filter.locationId,
   );
   addCondition(`i.id IN ${selectJsonValues()}`, filter.ids && JSON.stringify(filter.ids));
-  addCondition('i.collectionId = ?', filter.collectionId);
+  // One collection holds most rows, so the plus sign leaves the choice of an index to the other conditions.
+  addCondition('+i.collectionId = ?', filter.collectionId);
   addCondition('i.kind = ?', filter.kind);
   addCondition('i.number = ?', filter.number);
   addCondition(

@@ -3,6 +3,7 @@ import { normalizeSearchText } from '../domain/text';
 import type { SqlExecutor } from '../platform/sqlite';
 import { buildItemCondition, selectMatchedMinifigName } from './itemFilterSql';
 import { selectFirstPhotoPath } from './photoRepository';
+import { selectIds } from './sql';
 
 export interface PageRange {
   offset: number;
@@ -60,10 +61,23 @@ export function listItems(
   );
 }
 
-export async function listItemIds(executor: SqlExecutor, filter: ItemFilter): Promise<string[]> {
+export function listItemIds(executor: SqlExecutor, filter: ItemFilter): Promise<string[]> {
   const { sql, parameters } = buildItemCondition(filter);
-  const rows = await executor.getAll<{ id: string }>(`SELECT id FROM items i WHERE ${sql}`, parameters);
-  return rows.map(({ id }) => id);
+  return selectIds(executor, `SELECT id FROM items i WHERE ${sql}`, parameters);
+}
+
+interface ItemCopyCount extends Pick<ItemSummary, 'kind' | 'number' | 'name'> {
+  copyCount: number;
+}
+
+/** Counts the copies of each set and figure, in name order. */
+export function countCopiesByItem(executor: SqlExecutor, filter: ItemFilter): Promise<ItemCopyCount[]> {
+  const { sql, parameters } = buildItemCondition(filter);
+  const keys = `${SORT_ORDERS.name}, kind, number, name`;
+  return executor.getAll(
+    `SELECT kind, number, name, count(*) AS copyCount FROM items i WHERE ${sql} GROUP BY ${keys} ORDER BY ${keys}`,
+    parameters,
+  );
 }
 
 export interface ThemeSetCount {

@@ -8,6 +8,7 @@ import {
   buildValuedItemsQuery,
   toValueTotals,
   VALUE_TOTALS_COLUMNS,
+  type ValuationColumns,
   type ValueTotalsRow,
 } from './valuationRepository';
 
@@ -19,7 +20,7 @@ const HIGHLIGHT_SCORES: Record<HighlightKind, string> = {
   bestGain: 'iif(valueCents > paidCents, valueCents - paidCents, NULL)',
 };
 
-interface HighlightReference {
+interface HighlightRow extends ValuationColumns {
   kind: HighlightKind;
   id: string;
   year: number | null;
@@ -34,7 +35,8 @@ export async function getValueStats(
 ) {
   const valuedItems = buildValuedItemsQuery(filter, currency);
   const highlightQueries = Object.entries(HIGHLIGHT_SCORES).map(
-    ([kind, score]) => `SELECT '${kind}' AS kind, id, year, max(${score}) AS score FROM valued`,
+    ([kind, score]) =>
+      `SELECT '${kind}' AS kind, id, year, paidCents, valueCents, isConverted, isOwnValue, max(${score}) AS score FROM valued`,
   );
   const row = await getRequiredRow<ValueTotalsRow & Record<'monthsJson' | 'highlightsJson', string>>(
     executor,
@@ -49,7 +51,10 @@ export async function getValueStats(
          FROM (SELECT month, total(paidCents) AS paid, total(valueCents) AS value FROM valued GROUP BY month)
        ) AS monthsJson,
        (
-         SELECT json_group_array(json_object('kind', kind, 'id', id, 'year', year))
+         SELECT json_group_array(json_object(
+           'kind', kind, 'id', id, 'year', year, 'paidCents', paidCents, 'valueCents', valueCents,
+           'isConverted', isConverted, 'isOwnValue', isOwnValue
+         ))
          FROM (${highlightQueries.join(' UNION ALL ')}) WHERE score IS NOT NULL
        ) AS highlightsJson
      FROM valued`,
@@ -58,7 +63,7 @@ export async function getValueStats(
   return {
     totals: toValueTotals(row, currency),
     monthlyValues: JSON.parse(row.monthsJson) as MonthlyValue[],
-    highlightReferences: JSON.parse(row.highlightsJson) as HighlightReference[],
+    highlightRows: JSON.parse(row.highlightsJson) as HighlightRow[],
   };
 }
 
@@ -81,11 +86,14 @@ export async function countContainedMinifigs(
   executor: SqlExecutor,
   collectionId: string | undefined,
 ): Promise<number> {
-  // Listing the excluded sets is much faster than a join, because there are usually few of them.
+  // A sum over a join reads every set, whereas the total needs no join and the excluded sets are usually few.
   const { minifigCount } = await getRequiredRow<{ minifigCount: number }>(
     executor,
-    `SELECT total(presentCount) AS minifigCount FROM minifig_checks
-     WHERE ownedSetId NOT IN (SELECT id FROM owned_sets WHERE buildState = 'wanted' OR collectionId <> ?)`,
+    `SELECT (SELECT total(presentCount) FROM minifig_checks) - total(presentCount) AS minifigCount
+     FROM minifig_checks WHERE ownedSetId IN (
+       SELECT id FROM owned_sets WHERE buildState = 'wanted'
+       UNION ALL SELECT id FROM owned_sets WHERE collectionId IN (SELECT id FROM collections WHERE id <> ?)
+     )`,
     [collectionId ?? null],
   );
   return minifigCount;

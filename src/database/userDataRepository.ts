@@ -58,14 +58,15 @@ export function getUserDataCounts(
 ): Promise<UserDataCounts & { changedItemCount: number }> {
   return getRequiredRow(
     executor,
-    `SELECT
-       (SELECT count(*) FROM owned_sets WHERE buildState <> 'wanted') AS setCount,
+    // An unconditional count reads no rows, so the sets are counted by subtraction.
+    `SELECT wishlistSetCount,
+       (SELECT count(*) FROM owned_sets) - wishlistSetCount AS setCount,
        (SELECT count(*) FROM owned_minifigs) AS minifigCount,
-       (SELECT count(*) FROM owned_sets WHERE buildState = 'wanted') AS wishlistSetCount,
        (SELECT count(*) FROM collections) AS collectionCount,
        (SELECT count(*) FROM locations) AS locationCount,
        (SELECT count(*) FROM photos) AS photoCount,
-       (SELECT count(*) FROM changed_items) AS changedItemCount`,
+       (SELECT count(*) FROM changed_items) AS changedItemCount
+     FROM (SELECT count(*) AS wishlistSetCount FROM owned_sets WHERE buildState = 'wanted')`,
   );
 }
 

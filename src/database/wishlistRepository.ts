@@ -7,10 +7,15 @@ import { listCollections } from './collectionRepository';
 import { selectFirstPhotoPath } from './photoRepository';
 import type { SqlRow } from './sql';
 
-interface WishlistRow extends SqlRow<Omit<WishlistEntry, 'retailPrice' | 'owningCollection'>> {
+interface WishlistRow extends SqlRow<
+  Omit<WishlistEntry, 'collectionName' | 'retailPrice' | 'owningCollection'>
+> {
   retailPriceCents: string;
   owningCollectionId: string | null;
 }
+
+const SELECT_OWNERS =
+  "SELECT collectionId FROM owned_sets WHERE setNum = o.setNum AND buildState <> 'wanted'";
 
 /** Returns one collection's wishlist, or every collection's for null, in name order. Prices are in `currency`. */
 export async function listWishlistEntries(
@@ -22,15 +27,12 @@ export async function listWishlistEntries(
   const collections = await listCollections(executor);
   const rows = await executor.getAll<WishlistRow>(
     `SELECT o.id, o.setNum, o.name, o.imageUrl, o.collectionId, o.createdAt, o.isFavorite, o.isReserved,
-       c.name AS collectionName, s.retireDate, coalesce(s.retailPriceCents, '{}') AS retailPriceCents,
+       s.retireDate, coalesce(s.retailPriceCents, '{}') AS retailPriceCents,
        ${selectFirstPhotoPath('o.id')} AS photoPath,
-       (SELECT coalesce(max(collectionId) FILTER (WHERE collectionId = c.id), min(collectionId))
-        FROM owned_sets WHERE setNum = o.setNum AND buildState <> 'wanted') AS owningCollectionId
-     FROM collections c
-     CROSS JOIN owned_sets o ON o.collectionId = c.id AND o.buildState = 'wanted'
-     LEFT JOIN catalog.sets s ON s.setNum = o.setNum
-     WHERE c.id = coalesce(?, c.id)
-     ORDER BY o.nameSortKey, o.numberSortKey, c.name`,
+       coalesce((${SELECT_OWNERS} AND collectionId = o.collectionId), (${SELECT_OWNERS})) AS owningCollectionId
+     FROM owned_sets o LEFT JOIN catalog.sets s ON s.setNum = o.setNum
+     WHERE o.buildState = 'wanted' AND o.collectionId = coalesce(?, o.collectionId)
+     ORDER BY o.nameSortKey, o.numberSortKey, (SELECT name FROM collections WHERE id = o.collectionId)`,
     [collectionId],
   );
   const collectionsById = new Map<string | null, Collection>(
@@ -51,7 +53,7 @@ export async function listWishlistEntries(
     imageUrl: row.imageUrl,
     photoPath: row.photoPath,
     collectionId: row.collectionId,
-    collectionName: row.collectionName,
+    collectionName: collectionsById.get(row.collectionId)?.name ?? '',
     createdAt: row.createdAt,
     retireDate: row.retireDate,
     isFavorite: row.isFavorite === 1,

@@ -60,17 +60,26 @@ export async function listActiveYears(
   currentYear: number,
 ): Promise<number[]> {
   const { sql, parameters } = buildItemCondition(filter);
-  // A UTC month spans at most two local years, so its first and last instants name both.
-  const rows = await executor.getAll<{ first: string; last: string; builtYears: string }>(
-    `SELECT min(createdAt) AS first, max(createdAt) AS last,
-       json_group_array(DISTINCT CAST(substr(builtAt, 1, 4) AS INTEGER)) FILTER (WHERE builtAt IS NOT NULL) AS builtYears
-     FROM set_items i WHERE ${sql} GROUP BY substr(createdAt, 1, 7)`,
+  const builtYears = await executor.getAll<{ year: string }>(
+    `SELECT DISTINCT substr(builtAt, 1, 4) AS year FROM set_items i WHERE builtAt NOT NULL AND ${sql}`,
     parameters,
   );
-  const years = rows.flatMap(({ first, last, builtYears }) => [
-    new Date(first).getFullYear(),
-    new Date(last).getFullYear(),
-    ...(JSON.parse(builtYears) as number[]),
-  ]);
-  return [...new Set([currentYear, ...years])].sort((left, right) => right - left);
+
+  async function findFirstAddedYear(minCreatedAt: string): Promise<number | null> {
+    const row = await executor.getFirst<{ createdAt: string }>(
+      `SELECT createdAt FROM set_items i WHERE ${sql} AND createdAt >= ? ORDER BY createdAt LIMIT 1`,
+      [...parameters, minCreatedAt],
+    );
+    return row && new Date(row.createdAt).getFullYear();
+  }
+
+  // Each year takes one search of the date index. The search wraps around after the year 9999.
+  const addedYears = new Set<number>();
+  let year = await findFirstAddedYear('');
+  while (year !== null && !addedYears.has(year)) {
+    addedYears.add(year);
+    year = await findFirstAddedYear(getMonthStart(year + 1, 0));
+  }
+  const years = new Set([currentYear, ...addedYears, ...builtYears.map((row) => Number(row.year))]);
+  return [...years].sort((left, right) => right - left);
 }

@@ -1,9 +1,14 @@
 import type { Database } from '../connection';
 import { INITIAL_SCHEMA } from './001-initialSchema';
 import { ADD_PAIRINGS_AUDITS_AND_GIFTS } from './002-addPairingsAuditsAndGifts';
+import { ADD_COVERING_INDEXES } from './003-addCoveringIndexes';
 
 /** Append only: the index of a migration plus one is the `user_version` that it produces. */
-export const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA, ADD_PAIRINGS_AUDITS_AND_GIFTS];
+export const MIGRATIONS: readonly string[] = [
+  INITIAL_SCHEMA,
+  ADD_PAIRINGS_AUDITS_AND_GIFTS,
+  ADD_COVERING_INDEXES,
+];
 
 export class NewerDatabaseError extends Error {
   override name = 'NewerDatabaseError';

@@ -1,4 +1,4 @@
-import { listItems } from '../../database/itemRepository';
+import { countCopiesByItem } from '../../database/itemRepository';
 import type { ItemFilter } from '../../domain/itemList';
 import { formatSetNumber } from '../../domain/setNumber';
 import { getTranslator } from '../../i18n';
@@ -19,10 +19,10 @@ export async function createCollectionText(
   headingLines: readonly string[],
 ): Promise<string> {
   const minifigLabel = getTranslator(context.settings.getState().language)('common.minifig');
-  const items = await listItems(context.database, filter, 'name');
+  const items = await countCopiesByItem(context.database, filter);
   const itemLines = items.map(
-    ({ kind, name, number }) =>
-      `• ${joinDetails([name, kind === 'set' && number ? formatSetNumber(number) : minifigLabel])}`,
+    ({ kind, name, number, copyCount }) =>
+      `• ${copyCount > 1 ? `${copyCount} × ` : ''}${joinDetails([name, kind === 'set' && number ? formatSetNumber(number) : minifigLabel])}`,
   );
   return createShareText(context, [...headingLines, '', ...itemLines]);
 }

@@ -1,7 +1,7 @@
 import { countSetsByRootTheme, listItems } from '../../database/itemRepository';
 import { countItemsByLocation } from '../../database/locationRepository';
 import { countContainedMinifigs, countSetsByBuildState, getValueStats } from '../../database/statsRepository';
-import { getItemValuation } from '../../database/valuationRepository';
+import { toValuation } from '../../database/valuationRepository';
 import type { ItemFilter } from '../../domain/itemList';
 import { accumulateValues, selectFullestLocation, type Stats } from '../../domain/stats';
 import { getToday, type AppContext } from '../AppContext';
@@ -15,19 +15,18 @@ export function loadStats(
 ): Promise<Stats> {
   const utcOffsetMinutes = -context.getCurrentTime().getTimezoneOffset();
   return context.database.runExclusive(async (executor) => {
-    const { totals, monthlyValues, highlightReferences } = await getValueStats(
+    const { totals, monthlyValues, highlightRows } = await getValueStats(
       executor,
       filter,
       currency,
       utcOffsetMinutes,
     );
 
-    const highlights: Stats['highlights'] = [];
-    for (const { kind, id, year } of highlightReferences) {
-      const [item] = await listItems(executor, { ids: [id] }, 'name');
-      const valuation = await getItemValuation(executor, id, currency);
-      if (item && valuation) highlights.push({ kind, item, year, ...valuation });
-    }
+    const items = await listItems(executor, { ids: highlightRows.map(({ id }) => id) }, 'name');
+    const highlights = highlightRows.flatMap((row) => {
+      const item = items.find(({ id }) => id === row.id);
+      return item ? { kind: row.kind, item, year: row.year, ...toValuation(row, currency) } : [];
+    });
 
     return {
       totals,

@@ -2,6 +2,7 @@ import { createTestContext, type TestContext } from '../../../../test/createTest
 import { addCollection, addLocation, addMinifig, addSet } from '../../../../test/factories';
 import { setTimeZone } from '../../../../test/setup/timeZone';
 import { getExchangeRates } from '../../../database/catalog/catalogReferenceRepository';
+import { saveOwnedSets } from '../../../database/ownedSetRepository';
 import { getYearSummary, listActiveYears } from '../../../database/yearSummaryRepository';
 import { listMilestones, selectNextMilestone } from '../../../domain/stats';
 import { loadStats } from '../loadStats';
@@ -48,6 +49,16 @@ describe('stats', () => {
     const { totals } = await loadStats(context, { collectionId: context.collectionId }, 'USD');
 
     expect(totals.pieceCount).toBe(878);
+  });
+
+  test('the contained figures exclude other collections, and a set that moved to the wishlist', async () => {
+    await addSet(context, '21325-1');
+    await addSet(context, '75192-1', { collectionId: await addCollection(context, 'Kid A') });
+    await saveOwnedSets(context.database, [{ ...(await addSet(context, '21325-1')), buildState: 'wanted' }]);
+
+    const stats = await loadStats(context, { collectionId: context.collectionId }, 'USD');
+
+    expect(stats.containedMinifigCount).toBe(4);
   });
 
   test('totals convert each currency, and the gain covers only items with both amounts', async () => {
@@ -106,6 +117,16 @@ describe('stats', () => {
     ]);
   });
 
+  test('a highlight has the amounts of its item', async () => {
+    await addSet(context, 'A-1', { pricePaidCents: 100, ownValueCents: 200 });
+    await addSet(context, 'B-1', { pricePaidCents: 900, ownValueCents: 950 });
+
+    expect((await loadAllStats()).highlights).toMatchObject([
+      { kind: 'mostValuable', paid: { cents: 900 }, value: { cents: 950, isApproximate: false } },
+      { kind: 'bestGain', paid: { cents: 100 }, value: { cents: 200, isApproximate: false } },
+    ]);
+  });
+
   test.each([
     [{ setCount: 10, pieceCount: 100 }, 50],
     [{ setCount: 12, pieceCount: 9_000 }, 10_000],
@@ -120,25 +141,27 @@ describe('year summary', () => {
     beforeEach(() => setTimeZone(timeZone));
 
     test.each([
-      ['31 December', [2025, 11, 31, 23, 30], 2025, 11],
-      ['1 January', [2026, 0, 1, 0, 30], 2026, 0],
-    ] as const)(
+      ['31 December', '2025-12-31T23:30', 2025, 11],
+      ['1 January', '2026-01-01T00:30', 2026, 0],
+    ])(
       'a set added on %s belongs to its local year and month',
       async (_date, localTime, year, monthIndex) => {
         await addSet(context, '10281-1', {
-          createdAt: new Date(
-            localTime[0],
-            localTime[1],
-            localTime[2],
-            localTime[3],
-            localTime[4],
-          ).toISOString(),
+          createdAt: new Date(localTime).toISOString(),
         });
 
         expect((await getYearSummary(context.database, {}, year)).addedSetCountByMonth[monthIndex]).toBe(1);
         expect(await listActiveYears(context.database, {}, 2027)).toEqual([2027, year]);
       },
     );
+  });
+
+  test('the active years are those with an added or a built set', async () => {
+    for (const year of [2019, 2022, 2022, 9999])
+      await addSet(context, 'A-1', { createdAt: `${year}-06-01T00:00:00.000Z` });
+    await addSet(context, 'A-1', { builtAt: '2020-06-01', createdAt: '2019-01-02T00:00:00.000Z' });
+
+    expect(await listActiveYears(context.database, {}, 2027)).toEqual([9999, 2027, 2022, 2020, 2019]);
   });
 
   test('the biggest build is the largest set built in that year', async () => {
