@@ -6,11 +6,17 @@ export interface Html {
 /** Null, undefined and false render nothing, so that `condition && html` works. */
 type HtmlValue = Html | string | number | null | undefined | false | HtmlValue[];
 
+const SPECIAL_CHARACTER_PATTERN = /[&<>"']/g;
+
+function escapeCharacter(character: string): string {
+  return `&#${character.charCodeAt(0)};`;
+}
+
 function renderValue(value: HtmlValue): string {
-  if (value === null || value === undefined || value === false) return '';
-  if (Array.isArray(value)) return value.map(renderValue).join('');
-  if (typeof value === 'object') return value.markup;
-  return String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  if (typeof value === 'string') return value.replace(SPECIAL_CHARACTER_PATTERN, escapeCharacter);
+  if (typeof value === 'number') return String(value);
+  if (!value) return '';
+  return Array.isArray(value) ? value.map(renderValue).join('') : value.markup;
 }
 
 /** Escapes each interpolated string for element content or a quoted attribute. Nested templates stay markup. */

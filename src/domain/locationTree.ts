@@ -45,6 +45,28 @@ export function flattenNodes(roots: readonly LocationNode[]): LocationNode[] {
   return nodes;
 }
 
+/** The fields are listed, because spreading `location` is several times slower on an interpreter. */
+function createNode(location: Location, { setCount, minifigCount }: ItemCounts = NO_ITEMS): LocationNode {
+  return {
+    id: location.id,
+    name: location.name,
+    parentId: location.parentId,
+    icon: location.icon,
+    sortOrder: location.sortOrder,
+    lastCheckedAt: location.lastCheckedAt,
+    setCount,
+    minifigCount,
+    directItemCount: setCount + minifigCount,
+    path: location.name,
+    depth: 0,
+    children: [],
+  };
+}
+
+function findParent(nodesById: LocationTree['nodesById'], { parentId }: Location): LocationNode | undefined {
+  return parentId === null ? undefined : nodesById.get(parentId);
+}
+
 /** `locations` must be in sibling display order. */
 export function buildLocationTree(
   locations: readonly Location[],
@@ -52,26 +74,21 @@ export function buildLocationTree(
 ): LocationTree {
   const countsById = new Map(itemCounts.map((counts) => [counts.locationId, counts]));
   const nodesById = new Map<string, LocationNode>();
-  for (const location of locations) {
-    const { setCount, minifigCount } = countsById.get(location.id) ?? NO_ITEMS;
-    const directItemCount = setCount + minifigCount;
-    const node = { setCount, minifigCount, directItemCount, path: location.name, depth: 0, children: [] };
-    nodesById.set(location.id, Object.assign(node, location));
-  }
-  const getParent = ({ parentId }: Location) => (parentId === null ? undefined : nodesById.get(parentId));
+  for (const location of locations)
+    nodesById.set(location.id, createNode(location, countsById.get(location.id)));
 
   const roots: LocationNode[] = [];
-  for (const node of nodesById.values()) (getParent(node)?.children ?? roots).push(node);
+  for (const node of nodesById.values()) (findParent(nodesById, node)?.children ?? roots).push(node);
 
   const nodes = flattenNodes(roots);
   for (const node of nodes) {
-    const parent = getParent(node);
+    const parent = findParent(nodesById, node);
     if (!parent) continue;
     node.path = formatLocationPath([parent.path, node.name]);
     node.depth = parent.depth + 1;
   }
   for (const node of [...nodes].reverse()) {
-    const parent = getParent(node);
+    const parent = findParent(nodesById, node);
     if (!parent) continue;
     parent.setCount += node.setCount;
     parent.minifigCount += node.minifigCount;
@@ -91,9 +108,9 @@ export function listChildren(tree: LocationTree, parentId: string | null): Locat
 
 /** Returns the ancestors of `location`, starting at its root. */
 export function listAncestors({ nodesById }: LocationTree, location: Location): LocationNode[] {
-  const getParent = ({ parentId }: Location) => (parentId === null ? undefined : nodesById.get(parentId));
   const ancestors: LocationNode[] = [];
-  for (let parent = getParent(location); parent; parent = getParent(parent)) ancestors.push(parent);
+  for (let parent = findParent(nodesById, location); parent; parent = findParent(nodesById, parent))
+    ancestors.push(parent);
   return ancestors.reverse();
 }
 

@@ -1,5 +1,5 @@
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
-import { addLocation, addSet } from '../../../../test/factories';
+import { addLocation, addPhoto, addSet } from '../../../../test/factories';
 import { listTableRows } from '../../../../test/listTableRows';
 import { createInventoryDocument } from '../insurance/printInventory';
 
@@ -9,10 +9,12 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function listInventoryLines(): Promise<string[]> {
-  const request = { filter: {}, scopeName: 'All collections', includesPhotos: false };
-  return listTableRows((await createInventoryDocument(context, request)).body.markup);
+async function createMarkup(includesPhotos = false): Promise<string> {
+  const request = { filter: {}, scopeName: 'All collections', includesPhotos };
+  return (await createInventoryDocument(context, request)).body.markup;
 }
+
+const listInventoryLines = async () => listTableRows(await createMarkup());
 
 test.each([
   ['no amounts', {}, '– –'],
@@ -37,4 +39,25 @@ test('a location without prices does not hide the total of the others', async ()
     'Subtotal – –',
     'Total $5.00 –',
   ]);
+});
+
+test('a price without an exchange rate appears as entered, in parentheses', async () => {
+  await addSet(context, 'MOC-1', { pricePaidCents: 500, currency: 'ARS' });
+
+  expect(await listInventoryLines()).toContain('MOC Set MOC-1 New (ARS 5.00) –');
+});
+
+test('a location that continues on the next page repeats its heading', async () => {
+  for (let index = 0; index < 30; index += 1) await addSet(context, 'MOC-1');
+
+  expect((await listInventoryLines()).filter((line) => line.startsWith('Unassigned'))).toEqual([
+    'Unassigned · 30 sets',
+    'Unassigned · continued',
+  ]);
+});
+
+test.each([true, false])('a photo is inlined only on request: %s', async (includesPhotos) => {
+  await addPhoto(context, (await addSet(context, 'MOC-1')).id);
+
+  expect((await createMarkup(includesPhotos)).includes('<img src="data:')).toBe(includesPhotos);
 });
