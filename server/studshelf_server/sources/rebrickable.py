@@ -1,8 +1,9 @@
 """Joins Rebrickable's tables into sets with their minifigures."""
 
 from collections import Counter, defaultdict
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
+from graphlib import CycleError, TopologicalSorter
 
 from studshelf_server.sources.errors import SourceError
 from studshelf_server.sources.fetch import SourceFile
@@ -35,6 +36,10 @@ def parse_rebrickable_files(files: Mapping[str, SourceFile]) -> RebrickableCatal
     referenced_ids |= {row.parent_id for row in themes.values() if row.parent_id is not None}
     if missing_ids := referenced_ids - themes.keys():
         raise SourceError(f"{files['themes'].name} lacks the referenced theme {min(missing_ids)}.")
+    # The app rejects a whole bundle that fails one of these checks.
+    check_theme_cycles(files["themes"].name, themes.values())
+    check_unique_numbers(files["sets"].name, sets)
+    check_unique_numbers(files["minifigs"].name, minifigs)
 
     inventories = Inventories(
         parse_table(files["inventories"], InventoryRow),
@@ -43,10 +48,23 @@ def parse_rebrickable_files(files: Mapping[str, SourceFile]) -> RebrickableCatal
             for row in parse_table(files["inventory_minifigs"], InventoryMinifigRow)
             if row.fig_num in minifigs and row.quantity > 0
         ],
-        parse_table(files["inventory_sets"], InventorySetRow),
+        [row for row in parse_table(files["inventory_sets"], InventorySetRow) if row.quantity > 0],
     )
     quantities = {set_num: inventories.count_minifigs(set_num) for set_num in sets}
     return RebrickableCatalog(themes, sets, minifigs, quantities)
+
+
+def check_theme_cycles(file_name: str, themes: Iterable[ThemeRow]) -> None:
+    try:
+        TopologicalSorter({row.id: [row.parent_id] for row in themes}).prepare()
+    except CycleError as error:
+        raise SourceError(f"{file_name} has the parent_id cycle {error.args[1]}.") from error
+
+
+def check_unique_numbers(file_name: str, numbers: Iterable[str]) -> None:
+    [(number, row_count)] = Counter(map(str.lower, numbers)).most_common(1)
+    if row_count > 1:
+        raise SourceError(f"{file_name} has {row_count} rows for {number} that differ in case.")
 
 
 class Inventories:

@@ -11,7 +11,7 @@ from pydantic import BeforeValidator, Field, TypeAdapter, ValidationError
 from studshelf_server.sources.errors import SourceError
 from studshelf_server.sources.fetch import SourceFile
 
-Key = Annotated[str, Field(min_length=1)]
+NonEmptyText = Annotated[str, Field(min_length=1)]
 Count = Annotated[int, Field(ge=0, lt=2**31)]
 EMPTY_AS_NONE = BeforeValidator(lambda cell: cell or None)
 
@@ -23,8 +23,8 @@ class ThemeRow(NamedTuple):
 
 
 class SetRow(NamedTuple):
-    set_num: Key
-    name: str
+    set_num: NonEmptyText
+    name: NonEmptyText
     year: Count
     theme_id: Count
     num_parts: Count
@@ -32,7 +32,7 @@ class SetRow(NamedTuple):
 
 
 class MinifigRow(NamedTuple):
-    fig_num: Key
+    fig_num: NonEmptyText
     name: str
     img_url: str
 
@@ -40,18 +40,18 @@ class MinifigRow(NamedTuple):
 class InventoryRow(NamedTuple):
     id: Count
     version: Count
-    set_num: Key
+    set_num: NonEmptyText
 
 
 class InventoryMinifigRow(NamedTuple):
     inventory_id: Count
-    fig_num: Key
+    fig_num: NonEmptyText
     quantity: Count
 
 
 class InventorySetRow(NamedTuple):
     inventory_id: Count
-    set_num: Key
+    set_num: NonEmptyText
     quantity: Count
 
 

@@ -45,6 +45,15 @@ def test_cyclic_subsets_count_each_set_once():
     assert catalog.minifig_quantities["42115-1"] == {"fig-1": 1}
 
 
+def test_subset_with_quantity_0_adds_no_figure():
+    assert list(parse_tables(inventory_sets="1,42115-1,0").minifig_quantities["10281-1"]) == []
+
+
+def test_theme_cycle_is_refused():
+    with pytest.raises(SourceError, match="parent_id cycle"):
+        parse_tables(themes="1,Botanicals,2\n2,Technic,1")
+
+
 def test_unknown_figure_is_omitted_from_a_set():
     assert parse_tables(inventory_minifigs="2,fig-9,1").minifig_quantities["42115-1"] == {}
 
@@ -56,6 +65,8 @@ def test_unknown_figure_is_omitted_from_a_set():
         ("1-1,Name,2020", "sets.csv, line 2: expected 6 cells, found 3"),
         ("1-1,Name,soon,1,5,", "sets.csv, line 2: invalid value 'soon'"),
         ("1-1,Name,2020,7,5,", "themes.csv lacks the referenced theme 7"),
+        ("1-1,,2020,1,5,", "sets.csv, line 2: invalid value ''"),
+        ("a1-1,Name,2020,1,5,\nA1-1,Name,2020,1,5,", "2 rows for a1-1 that differ in case"),
     ],
 )
 def test_irregular_table_is_refused(rows, expected_message):
