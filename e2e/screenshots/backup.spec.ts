@@ -37,3 +37,13 @@ defineTour('backup and restore', { demo: true }, async ({ app, page, t, capture 
   await app.getText(t('backup.restore.undoTitle')).waitFor();
   await capture('restore-undo');
 });
+
+defineTour('first backup', {}, async ({ app, t, capture }) => {
+  await app.press(t('onboarding.skip'));
+  await app.press(t('common.settings'));
+  await app.press(matchPrefix(t('backup.backUpNow')));
+  await capture('backup-first');
+  await downloadFile(app, t('backup.shareFile'));
+  await app.getText(t('backup.shared.title')).waitFor();
+  await capture('backup-shared');
+});

@@ -25,6 +25,13 @@ const WANT_LIST = `<INVENTORY>
   <ITEM><ITEMTYPE>P</ITEMTYPE><ITEMID>3001</ITEMID></ITEM>
 </INVENTORY>`;
 
+const PROBLEM_CSV = `Set;Name;Qty;Price;Collection
+75192;Millennium Falcon;1;1.234;Kid A
+10281;Bonsai Tree;1000;;
+21325;Medieval Blacksmith;1;-5;
+21318;Tree House;0;;
+;Lighthouse;1;;`;
+
 async function openImport(app: AppDriver, t: TFunction): Promise<void> {
   await app.press(t('onboarding.importOrRestore'));
   await app.press(matchPrefix(t('onboarding.import')));
@@ -63,7 +70,7 @@ defineTour('import', {}, async ({ app, page, t, capture }) => {
   await app.getText('Bonsai Tree').waitFor();
 });
 
-defineTour('import of other files', {}, async ({ app, t, capture }) => {
+defineTour('import of other files', {}, async ({ app, page, t, capture }) => {
   const chooseAnotherLabel = t('importExport.import.chooseAnotherFile');
   await openImport(app, t);
   await chooseFile(
@@ -80,6 +87,13 @@ defineTour('import of other files', {}, async ({ app, t, capture }) => {
   await capture('import-no-number-column');
   await chooseFile(app, chooseAnotherLabel, createFile('Wanted.xml', WANT_LIST));
   await capture('import-want-list');
+  await chooseFile(app, chooseAnotherLabel, createFile('prices.csv', PROBLEM_CSV));
+  await capture('import-amount-question');
+  await app.press(t('importExport.import.showAll'));
+  await capture('import-skipped-rows');
+  await page.mouse.click(10, 10);
+  await app.press(matchPrefix(t('importExport.import.fields.currency')));
+  await capture('import-currency');
 });
 
 defineTour('export', { demo: true }, async ({ app, t, capture }) => {

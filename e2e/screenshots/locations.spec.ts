@@ -102,3 +102,31 @@ defineTour('location audit', { demo: true }, async ({ app, t, capture }) => {
   await app.press(t('common.done'));
   await capture('location-checked');
 });
+
+defineTour('location without items', {}, async ({ app, page, t, capture }) => {
+  await app.press(t('onboarding.skip'));
+  await app.press(t('common.tabs.locations'));
+  await app.press(t('locations.addFirst'));
+  await app.enterText(t('common.name'), 'Cellar');
+  await app.press(t('locations.form.create', { count: 1 }));
+  await app.press(matchPrefix('Cellar,'));
+  await app.press(t('locations.move.itemsIn'));
+  await capture('location-item-picker-empty');
+  await app.press(t('common.close'));
+
+  await app.press(t('locations.detail.audit'));
+  await capture('audit-empty');
+  await app.scanCode(SAMPLE_CODES.bonsaiTree);
+  await app.getText(t('locations.audit.scan.unowned')).waitFor();
+  await app.press(t('locations.audit.finish'));
+  await capture('audit-unowned');
+  await app.press(t('common.done'));
+
+  await app.press(t('common.more'));
+  await app.press(t('locations.move.location'));
+  await capture('location-parent-picker');
+  await page.mouse.click(10, 10);
+  await app.press(t('common.more'));
+  await app.press(t('locations.deletion.action'));
+  await capture('location-deletion-empty');
+});
