@@ -1,21 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import type { ListRowProps } from '../../components/ListRow';
 import { ItemImage } from '../../components/items/ItemImage';
-import type { ImportEntry } from '../../domain/import/importPlan';
+import type { ImportEntry, ImportOptions } from '../../domain/import/importPlan';
 import { formatLocationPath } from '../../domain/location';
 import { formatSetNumber } from '../../domain/setNumber';
+import { useImportPlan, type OpenedFile } from '../../hooks/useImport';
 import { useFormatters } from '../../hooks/useSettings';
 import { joinDetails } from '../../i18n/descriptions';
 import { RowListSheet } from './RowList';
 
-export function EntryListSheet({ entries }: { entries: readonly ImportEntry[] }) {
+/** Queries the plan itself, because it can open before the plan for the latest `options` is computed. */
+export function EntryListSheet({ openedFile, options }: { openedFile: OpenedFile; options: ImportOptions }) {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormatters();
+  const entries = useImportPlan(openedFile, options).data?.entries ?? [];
 
   function getRowProps({ identity, buildState, copyCount, details }: ImportEntry): ListRowProps {
     const { pricePaidCents, currency, purchaseDate, collectionName, locationPath } = details;
     const isSet = identity.kind === 'set';
     const { name, imageUrl } = isSet ? identity.set : identity.minifig;
+    const copyDetails = joinDetails([
+      isSet ? formatSetNumber(identity.set.setNum) : t('common.minifig'),
+      isSet && t(`common.buildState.${buildState}`),
+      pricePaidCents !== null && formatMoney({ cents: pricePaidCents, currency }),
+      isSet && purchaseDate && formatDate(purchaseDate),
+    ]);
+    const placement = joinDetails([collectionName, formatLocationPath(locationPath)]);
     return {
       leading: (
         <ItemImage
@@ -27,14 +37,7 @@ export function EntryListSheet({ entries }: { entries: readonly ImportEntry[] })
       ),
       isTitleStrong: true,
       title: copyCount > 1 ? `${copyCount} × ${name}` : name,
-      subtitle: joinDetails([
-        isSet ? formatSetNumber(identity.set.setNum) : t('common.minifig'),
-        isSet && t(`common.buildState.${buildState}`),
-        pricePaidCents !== null && formatMoney({ cents: pricePaidCents, currency }),
-        isSet && purchaseDate && formatDate(purchaseDate),
-        collectionName,
-        formatLocationPath(locationPath),
-      ]),
+      subtitle: [copyDetails, placement].filter(Boolean).join('\n'),
     };
   }
 

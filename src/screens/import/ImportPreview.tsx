@@ -80,7 +80,7 @@ export function ImportPreview({
                     })
                   : undefined
               }
-              onPress={() => openSheet(<EntryListSheet entries={plan.entries} />)}
+              onPress={() => openSheet(<EntryListSheet openedFile={openedFile} options={options} />)}
             />
           </RowGroup>
         )}

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { pressControl, renderApp } from '../../../../test/renderApp';
 import { selectOwnedSets } from '../../../database/ownedSetRepository';
@@ -64,6 +64,14 @@ it('imports an ambiguous date only after the user selects the date order', async
   await pressControl('July 3, 2025');
   await confirmImport('Import 1 item');
   expect(await selectOwnedSets(database)).toMatchObject([{ purchaseDate: '2025-07-03' }]);
+});
+
+it('updates an entry list that opens before the answer is applied', async () => {
+  await openFile('Number,Date\n10281,03/07/2025');
+  const entriesButton = await screen.findByLabelText('See what will be added');
+  fireEvent.press(screen.getByLabelText('July 3, 2025'));
+  fireEvent.press(entriesButton);
+  expect(await screen.findByText('10281 · Built · Jul 3, 2025')).toBeOnTheScreen();
 });
 
 it('lets the user assign the number column', async () => {
