@@ -30,7 +30,7 @@ export function AuditChecklist({ node, audit, expectedItems, onFinish }: AuditCh
   const expectedCount = expectedItems.length;
   const unexpectedCount = misplacedItems.length + unownedItems.length;
   const progress = joinDetails([
-    t('locations.audit.progress', { foundCount, expectedCount }),
+    expectedCount > 0 && t('locations.audit.progress', { foundCount, expectedCount }),
     unexpectedCount > 0 && t('locations.audit.unexpected', { count: unexpectedCount }),
   ]);
 
@@ -65,8 +65,10 @@ export function AuditChecklist({ node, audit, expectedItems, onFinish }: AuditCh
         ListEmptyComponent={<AppText color="textMuted">{t('locations.audit.nothingExpected')}</AppText>}
       />
       <BottomBar>
-        <AppText variant="labelStrong">{progress}</AppText>
-        <ProgressBar fraction={foundCount / Math.max(1, expectedCount)} accessibilityLabel={progress} />
+        {progress !== '' && <AppText variant="labelStrong">{progress}</AppText>}
+        {expectedCount > 0 && (
+          <ProgressBar fraction={foundCount / expectedCount} accessibilityLabel={progress} />
+        )}
         <Button label={t('locations.audit.finish')} onPress={onFinish} style={{ marginTop: spacing.xs }} />
       </BottomBar>
     </>

@@ -55,10 +55,9 @@ export function AuditResults({ node, audit, onResume }: AuditResultsProps) {
   const groups = useAuditFindings(node, audit);
   const rows = groups.flatMap((group) => group.findings.map((finding) => ({ group, finding })));
   const { foundCount, missingItems } = audit.report;
-  const progress = t('locations.audit.progress', {
-    foundCount,
-    expectedCount: foundCount + missingItems.length,
-  });
+  const expectedCount = foundCount + missingItems.length;
+  const progress =
+    expectedCount > 0 ? t('locations.audit.progress', { foundCount, expectedCount }) : undefined;
 
   return (
     <>
