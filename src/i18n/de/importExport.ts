@@ -6,12 +6,12 @@ export const importExport: Translation<typeof english> = {
     title: 'Importieren',
     start: {
       title: 'Sammlung übernehmen',
-      message: 'Du siehst eine Vorschau, bevor etwas hinzugefügt wird.',
+      message: 'Vor dem Import siehst du eine Vorschau.',
       spreadsheet: 'Deine eigene Tabelle',
       spreadsheetHint: 'Excel oder CSV, mit einer Spalte für Setnummern',
       sites: 'Brickset, Rebrickable, BrickEconomy',
       sitesHint: 'Der CSV-Export deiner Sets',
-      wantListHint: 'Der XML-Download; die Sets kommen auf deine Wunschliste',
+      wantListHint: 'Die XML-Datei; ihre Sets werden zu Wünschen',
     },
     chooseFile: 'Datei wählen',
     chooseAnotherFile: 'Andere Datei wählen',
@@ -171,7 +171,7 @@ export const importExport: Translation<typeof english> = {
     wantList: {
       title: 'BrickLink-Wunschliste',
       hint: 'Deine Wunschliste als XML',
-      usage: 'Kopiere das XML und füge es bei BrickLink unter Want › Upload ein.',
+      usage: 'Kopiere das XML und füge es bei BrickLink unter Want\u00a0›\u00a0Upload ein.',
       empty: 'Setze zuerst ein Set auf deine Wunschliste.',
     },
     nothing: 'Nichts zu exportieren',

@@ -166,7 +166,7 @@ export const importExport = {
     wantList: {
       title: 'BrickLink wanted list',
       hint: 'XML of your wishlist',
-      usage: 'Copy the XML, then paste it on BrickLink under Want › Upload.',
+      usage: 'Copy the XML, then paste it on BrickLink under Want\u00a0›\u00a0Upload.',
       empty: 'Put a set on your wishlist first.',
     },
     nothing: 'Nothing to export',
