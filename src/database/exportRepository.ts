@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '../platform/sqlite';
-import type { SqlRow } from './sql';
+import { selectIds, type SqlRow } from './sql';
 
 export interface SetCopyCount {
   setNum: string;
@@ -10,6 +10,15 @@ export interface SetCopyCount {
 
 /** A condition on an item table, for the parameter `$collectionId`. Null selects every collection. */
 export const IN_EXPORTED_COLLECTION = '($collectionId IS NULL OR collectionId = $collectionId)';
+
+/** Includes the wishlist rows, in the order of `selectOwnedSets`. */
+export function listExportedSetIds(executor: SqlExecutor, collectionId: string | null): Promise<string[]> {
+  return selectIds(
+    executor,
+    `SELECT id FROM owned_sets WHERE ${IN_EXPORTED_COLLECTION} ORDER BY +createdAt, rowid`,
+    { collectionId },
+  );
+}
 
 /** Counts the copies of each set among the owned rows or the wishlist rows, in number order. */
 export async function countCopiesBySet(

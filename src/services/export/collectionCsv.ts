@@ -38,9 +38,9 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Excel converts a number such as 6848-1 to January 6848. */
 const DATE_LIKE_PATTERN = /^(\d{1,2}|19\d\d|[2-9]\d{3})-([1-9]|1[0-2])$/;
 
-interface CollectionCsvInput {
-  sets: readonly OwnedSet[];
-  minifigs: readonly OwnedMinifig[];
+const LINE_END = '\r\n';
+
+interface CsvWriterOptions {
   collections: readonly Collection[];
   locations: readonly Location[];
   language: Language;
@@ -57,7 +57,7 @@ function listPathNames(locationsById: ReadonlyMap<string | null, Location>, id: 
 const formatFlag = (flag: boolean) => (flag ? 'yes' : 'no');
 
 /** Writes one row for each copy, with the separators that Excel expects in `language`. */
-export function buildCollectionCsv({ sets, minifigs, collections, locations, language }: CollectionCsvInput) {
+export function createCsvWriter({ collections, locations, language }: CsvWriterOptions) {
   const [delimiter, decimalSeparator] = language === 'en' ? [',', '.'] : [';', ','];
   const collectionNames = new Map(collections.map(({ id, name }) => [id, name]));
   const locationsById = new Map(locations.map((location) => [location.id, location]));
@@ -98,7 +98,20 @@ export function buildCollectionCsv({ sets, minifigs, collections, locations, lan
     fig_number: minifig.figNum,
   });
 
-  const data = [...sets.map(toSetRow), ...minifigs.map(toMinifigRow)];
-  const csv = Papa.unparse({ fields: [...COLUMNS], data }, { delimiter, escapeFormulae: FORMULA_PATTERN });
-  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+  const parts = [BYTE_ORDER_MARK, COLUMNS.join(delimiter), LINE_END];
+  function appendRows(data: CsvRow[]): void {
+    if (data.length === 0) return;
+    const csv = Papa.unparse(
+      { fields: [...COLUMNS], data },
+      { delimiter, header: false, escapeFormulae: FORMULA_PATTERN },
+    );
+    // Unlike concatenation, join copies the text, which releases the fragments that it was built from.
+    parts.push([csv, LINE_END].join(''));
+  }
+
+  return {
+    appendSets: (sets: readonly OwnedSet[]) => appendRows(sets.map(toSetRow)),
+    appendMinifigs: (minifigs: readonly OwnedMinifig[]) => appendRows(minifigs.map(toMinifigRow)),
+    getText: () => parts.join(''),
+  };
 }

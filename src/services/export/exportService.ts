@@ -1,13 +1,18 @@
 import { countItemsByCollection, listCollections } from '../../database/collectionRepository';
-import { countCopiesBySet, IN_EXPORTED_COLLECTION, type SetCopyCount } from '../../database/exportRepository';
+import {
+  countCopiesBySet,
+  IN_EXPORTED_COLLECTION,
+  listExportedSetIds,
+  type SetCopyCount,
+} from '../../database/exportRepository';
 import { loadCatalogExcerpt } from '../../database/importRepository';
 import { listLocations } from '../../database/locationRepository';
 import { selectOwnedMinifigs } from '../../database/ownedMinifigRepository';
-import { selectOwnedSets } from '../../database/ownedSetRepository';
+import { listOwnedSetsByIds } from '../../database/ownedSetRepository';
 import { getBaseNumberKey } from '../../domain/import/identifyItem';
 import { isSeries } from '../../domain/import/selectVariant';
 import { getToday, type AppContext } from '../AppContext';
-import { buildCollectionCsv } from './collectionCsv';
+import { createCsvWriter } from './collectionCsv';
 import { buildSetListCsv, buildWantListXml } from './siteLists';
 
 export const EXPORT_FORMATS = ['collectionCsv', 'setList', 'wantList'] as const;
@@ -36,6 +41,9 @@ const FILE_TYPES: Record<ExportFormat, { stem: string; extension: string; mimeTy
 
 /** Numbers that start with a letter, such as `fig-` numbers, are Rebrickable's own. */
 const BRICKLINK_NUMBER_PATTERN = /^\d.*-\d+$/;
+
+/** Bounds the memory of an export, and the time that the JS thread spends between two statements. */
+const SETS_PER_BATCH = 500;
 
 function getFileName(context: AppContext, format: ExportFormat): string {
   const { stem, extension } = FILE_TYPES[format];
@@ -66,19 +74,32 @@ export async function previewExport(context: AppContext, request: ExportRequest)
   return { fileName, omittedSets: [], copyCount };
 }
 
+function buildCollectionCsv(
+  { database, settings }: AppContext,
+  collectionId: string | null,
+): Promise<string> {
+  return database.runExclusive(async (executor) => {
+    const writer = createCsvWriter({
+      collections: await listCollections(executor),
+      locations: await listLocations(executor),
+      language: settings.getState().language,
+    });
+    const setIds = await listExportedSetIds(executor, collectionId);
+    for (let start = 0; start < setIds.length; start += SETS_PER_BATCH) {
+      writer.appendSets(await listOwnedSetsByIds(executor, setIds.slice(start, start + SETS_PER_BATCH)));
+    }
+    writer.appendMinifigs(await selectOwnedMinifigs(executor, IN_EXPORTED_COLLECTION, { collectionId }));
+    return writer.getText();
+  });
+}
+
 export async function buildExportText(context: AppContext, request: ExportRequest): Promise<string> {
   const { format, collectionId } = request;
   if (format !== 'collectionCsv') {
     const { listedSets } = await selectListedSets(context, request);
     return format === 'setList' ? buildSetListCsv(listedSets) : buildWantListXml(listedSets);
   }
-  const tables = await context.database.runExclusive(async (executor) => ({
-    sets: await selectOwnedSets(executor, IN_EXPORTED_COLLECTION, { collectionId }),
-    minifigs: await selectOwnedMinifigs(executor, IN_EXPORTED_COLLECTION, { collectionId }),
-    collections: await listCollections(executor),
-    locations: await listLocations(executor),
-  }));
-  return buildCollectionCsv({ ...tables, language: context.settings.getState().language });
+  return buildCollectionCsv(context, collectionId);
 }
 
 export async function deliverExport(

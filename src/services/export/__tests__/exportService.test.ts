@@ -5,7 +5,7 @@ import { importText, planImport } from '../../../../test/importFixtures';
 import { listCollections } from '../../../database/collectionRepository';
 import { loadLocationTree } from '../../../database/locationRepository';
 import { selectOwnedMinifigs } from '../../../database/ownedMinifigRepository';
-import { selectOwnedSets } from '../../../database/ownedSetRepository';
+import { saveOwnedSets, selectOwnedSets } from '../../../database/ownedSetRepository';
 import { toCalendarDate } from '../../../domain/dates';
 import { BUILD_STATES, CONDITIONS } from '../../../domain/item';
 import { MAX_AMOUNT_CENTS } from '../../../domain/limits';
@@ -104,6 +104,21 @@ describe('collection CSV', () => {
     await context.settings.updateSettings({ language: 'de' });
     await addSet(context, '10281-1', { pricePaidCents: 4999 });
     expect(await exportAll(context, 'collectionCsv')).toContain(';49,99;');
+  });
+
+  it('lists more than one batch of sets, each once and oldest first', async () => {
+    const context = await createTestContext();
+    const template = await addSet(context, '10281-1', { notes: 'newest' });
+    const olderSets = Array.from({ length: 600 }, (_, index) => ({
+      ...template,
+      id: context.createId(),
+      notes: `note ${index}`,
+      createdAt: new Date(2020, 0, index).toISOString(),
+    }));
+    await saveOwnedSets(context.database, olderSets);
+    expect((await exportAll(context, 'collectionCsv')).match(/note \d+|newest/g)).toEqual(
+      [...olderSets, template].map(({ notes }) => notes),
+    );
   });
 
   it('holds only the chosen collection', async () => {
