@@ -7,6 +7,7 @@ import {
   buildValuedItemsQuery,
   toValueTotals,
   VALUE_TOTALS_COLUMNS,
+  VALUE_TOTALS_INPUTS,
   type ValuationColumns,
   type ValueTotalsRow,
 } from './valuationRepository';
@@ -29,11 +30,15 @@ export function listInventoryRows(
   filter: ItemFilter,
   currency: string,
 ): Promise<InventoryRow[]> {
-  const { sql, parameters } = buildValuedItemsQuery(filter, currency);
+  const columns = 'kind, number, name, condition, locationId, pricePaidCents, ownValueCents, currency';
+  const { sql, parameters } = buildValuedItemsQuery(
+    `${columns}, numberSortKey, nameSortKey, ${selectFirstPhotoPath('i.id')} AS photoPath`,
+    filter,
+    currency,
+  );
   return executor.getAll(
-    `SELECT kind, number, name, condition, locationId, paidCents, valueCents, isConverted, isOwnValue,
-       pricePaidCents, ownValueCents, currency, ${selectFirstPhotoPath('valued.id')} AS photoPath
-     FROM ${sql} valued ORDER BY kind DESC, numberSortKey, nameSortKey`,
+    `SELECT ${columns}, photoPath, paidCents, valueCents, isConverted, isOwnValue
+     FROM ${sql} ORDER BY kind DESC, numberSortKey, nameSortKey`,
     parameters,
   );
 }
@@ -44,7 +49,7 @@ export async function getTotalsByLocation(
   filter: ItemFilter,
   currency: string,
 ): Promise<Map<string | null, ValueTotals>> {
-  const { sql, parameters } = buildValuedItemsQuery(filter, currency);
+  const { sql, parameters } = buildValuedItemsQuery(`${VALUE_TOTALS_INPUTS}, locationId`, filter, currency);
   const rows = await executor.getAll<ValueTotalsRow & { locationId: string | null }>(
     `SELECT locationId, ${VALUE_TOTALS_COLUMNS} FROM ${sql} GROUP BY locationId`,
     parameters,

@@ -8,6 +8,7 @@ import {
   buildValuedItemsQuery,
   toValueTotals,
   VALUE_TOTALS_COLUMNS,
+  VALUE_TOTALS_INPUTS,
   type ValuationColumns,
   type ValueTotalsRow,
 } from './valuationRepository';
@@ -33,18 +34,19 @@ export async function getValueStats(
   currency: string,
   utcOffsetMinutes: number,
 ) {
-  const valuedItems = buildValuedItemsQuery(filter, currency);
+  const month = `substr(coalesce(purchaseDate, date(createdAt, '${utcOffsetMinutes} minutes')), 1, 7)`;
+  const valuedItems = buildValuedItemsQuery(
+    `${VALUE_TOTALS_INPUTS}, year, ${month} AS month, id`,
+    filter,
+    currency,
+  );
   const highlightQueries = Object.entries(HIGHLIGHT_SCORES).map(
     ([kind, score]) =>
       `SELECT '${kind}' AS kind, id, year, paidCents, valueCents, isConverted, isOwnValue, max(${score}) AS score FROM valued`,
   );
   const row = await getRequiredRow<ValueTotalsRow & Record<'monthsJson' | 'highlightsJson', string>>(
     executor,
-    `WITH valued AS MATERIALIZED (
-       SELECT id, buildState, year, numParts, pricePaidCents, paidCents, valueCents, isConverted, isOwnValue,
-         substr(coalesce(purchaseDate, date(createdAt, ?)), 1, 7) AS month
-       FROM ${valuedItems.sql}
-     )
+    `WITH valued AS MATERIALIZED ${valuedItems.sql}
      SELECT ${VALUE_TOTALS_COLUMNS},
        (
          SELECT json_group_array(json_object('month', month, 'paidCents', paid, 'valueCents', value) ORDER BY month)
@@ -58,7 +60,7 @@ export async function getValueStats(
          FROM (${highlightQueries.join(' UNION ALL ')}) WHERE score IS NOT NULL
        ) AS highlightsJson
      FROM valued`,
-    [`${utcOffsetMinutes} minutes`, ...valuedItems.parameters],
+    valuedItems.parameters,
   );
   return {
     totals: toValueTotals(row, currency),

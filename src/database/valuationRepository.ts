@@ -4,7 +4,7 @@ import type { SqlExecutor } from '../platform/sqlite';
 import { buildItemCondition, type SqlCondition } from './itemFilterSql';
 import { getRequiredRow } from './sql';
 
-/** The columns that `buildValuedItemsQuery` adds to those of the `items` view. */
+/** The columns that `buildValuedItemsQuery` always selects. */
 export interface ValuationColumns {
   paidCents: number | null;
   valueCents: number | null;
@@ -30,25 +30,25 @@ function convertAmount(cents: string, currency: string): string {
   return `iif(${currency} = ${TARGET_CURRENCY}, ${cents}, CAST(${cents} * (${factor}) + 0.5 AS INTEGER))`;
 }
 
+const ESTIMATE_CENTS = convertAmount(ESTIMATE_USD_CENTS, "'USD'");
+
 /**
  * The only implementation of the valuation rules. Returns a subquery of the items that match `filter`, with
- * their amounts in `currency`. The used resale estimate applies to every set that is not sealed.
+ * their amounts in `currency`. The used resale estimate applies to every set that is not sealed. `columns` is
+ * constant SQL on the `items` view, and should name no more than the caller reads.
  */
-export function buildValuedItemsQuery(filter: ItemFilter, currency: string): SqlCondition {
+export function buildValuedItemsQuery(columns: string, filter: ItemFilter, currency: string): SqlCondition {
   const condition = buildItemCondition(filter);
+  // LIMIT stops SQLite from flattening the subquery, which would recompute each amount at every use.
   const sql = `(
-    SELECT i.*, i.currency <> ${TARGET_CURRENCY} AS isConverted, i.ownValueCents IS NOT NULL AS isOwnValue,
+    WITH target (currency) AS (SELECT ?)
+    SELECT i.currency <> ${TARGET_CURRENCY} AS isConverted, i.ownValueCents IS NOT NULL AS isOwnValue,
       ${convertAmount('i.pricePaidCents', 'i.currency')} AS paidCents,
-      ${convertAmount(ESTIMATE_USD_CENTS, "'USD'")} AS estimateCents,
-      iif(i.ownValueCents IS NULL, ${convertAmount(ESTIMATE_USD_CENTS, "'USD'")}, ${convertAmount('i.ownValueCents', 'i.currency')}) AS valueCents
-    FROM items i WHERE ${condition.sql}
-    -- LIMIT stops SQLite from flattening the subquery, which would recompute each amount at every use.
-    LIMIT -1 OFFSET 0
+      iif(i.ownValueCents IS NULL, ${ESTIMATE_CENTS}, ${convertAmount('i.ownValueCents', 'i.currency')}) AS valueCents,
+      ${columns}
+    FROM items i WHERE ${condition.sql} LIMIT -1 OFFSET 0
   )`;
-  return {
-    sql: `(WITH target (currency) AS (SELECT ?) SELECT * FROM ${sql})`,
-    parameters: [currency, ...condition.parameters],
-  };
+  return { sql, parameters: [currency, ...condition.parameters] };
 }
 
 export function toValuation(row: ValuationColumns, currency: string): Valuation {
@@ -69,7 +69,11 @@ export async function getItemValuation(
   id: string,
   currency: string,
 ): Promise<ItemValuation | null> {
-  const { sql, parameters } = buildValuedItemsQuery({ ids: [id] }, currency);
+  const { sql, parameters } = buildValuedItemsQuery(
+    `${ESTIMATE_CENTS} AS estimateCents`,
+    { ids: [id] },
+    currency,
+  );
   const row = await executor.getFirst<ValuationColumns & { estimateCents: number | null }>(
     `SELECT * FROM ${sql}`,
     parameters,
@@ -82,9 +86,12 @@ export async function getItemValuation(
 
 const IS_APPROXIMATE_VALUE = 'isConverted OR NOT isOwnValue';
 
+/** The columns that `VALUE_TOTALS_COLUMNS` needs from `buildValuedItemsQuery`. */
+export const VALUE_TOTALS_INPUTS = 'numParts, pricePaidCents, buildState NOT NULL AS isSet';
+
 const TOTAL_EXPRESSIONS = {
   itemCount: 'count(*)',
-  setCount: 'count(buildState)',
+  setCount: 'total(isSet)',
   pieceCount: 'total(numParts)',
   totalPaidCents: 'total(paidCents)',
   totalValueCents: 'total(valueCents)',
@@ -142,7 +149,7 @@ export async function getValueTotals(
   filter: ItemFilter,
   currency: string,
 ): Promise<ValueTotals> {
-  const { sql, parameters } = buildValuedItemsQuery(filter, currency);
+  const { sql, parameters } = buildValuedItemsQuery(VALUE_TOTALS_INPUTS, filter, currency);
   const row = await getRequiredRow<ValueTotalsRow>(
     executor,
     `SELECT ${VALUE_TOTALS_COLUMNS} FROM ${sql}`,
