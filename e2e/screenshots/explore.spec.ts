@@ -12,8 +12,10 @@ defineTour('themes', { demo: true }, async ({ app, t, capture }) => {
   await app.enterText(t('explore.search.placeholder'), 'zeppelin');
   await capture('explore-search-no-result');
   await app.enterText(t('explore.search.placeholder'), 'ideas');
+  await app.getText(t('explore.search.sets')).waitFor();
   await capture('explore-search');
   await app.enterText(t('explore.search.placeholder'), 'tree house');
+  await app.getText('Friendship Tree House').waitFor();
   await app.press(t('explore.actions.changeWishlist', { name: 'Tree House' }));
   await capture('explore-choose-wishlist');
   await app.page.mouse.click(10, 10);
@@ -21,6 +23,8 @@ defineTour('themes', { demo: true }, async ({ app, t, capture }) => {
 
   await app.press(t('explore.themes.all'));
   await capture('all-themes');
+  await app.enterText(t('explore.themes.find'), 'zeppelin');
+  await capture('all-themes-no-result');
   await app.enterText(t('explore.themes.find'), 'star wars');
   await app.press(matchPrefix('Star Wars'));
   await capture('theme');

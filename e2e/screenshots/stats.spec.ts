@@ -5,11 +5,17 @@ defineTour('stats', { demo: true }, async ({ app, t, capture }) => {
   await app.press(t('common.tabs.stats'));
   await app.getText(t('stats.topThemes')).waitFor();
   await capture('stats');
-  await app.getText(t('stats.milestones.title')).evaluate((heading) => heading.scrollIntoView());
-  await capture('stats-highlights');
+  for (const [name, title] of [
+    ['stats-top-themes', t('stats.topThemes')],
+    ['stats-milestones', t('stats.milestones.title')],
+  ] as const) {
+    await app.getText(title).evaluate((heading) => heading.scrollIntoView());
+    await capture(name);
+  }
 
   await app.press(matchPrefix(t('stats.year.title')));
   await app.press(/^\d{4}$/);
+  await capture('year-picker');
   await app.press(String(new Date().getFullYear() - 1));
   await capture('year-summary');
   await app.press(t('common.back'));
@@ -27,6 +33,8 @@ defineTour('stats of a small collection', {}, async ({ app, t, capture }) => {
   await app.press(t('common.save'));
   await app.press(t('common.done'));
   await capture('stats-one-set');
+  await app.press(matchPrefix(t('stats.year.title')));
+  await capture('year-summary-one-set');
 });
 
 defineTour('sharing', { demo: true }, async ({ app, t, capture }) => {

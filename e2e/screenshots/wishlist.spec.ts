@@ -10,7 +10,7 @@ defineTour('wishlist', { demo: true }, async ({ app, page, t, capture }) => {
   await page.mouse.click(10, 10);
 
   await app.press(t('wishlist.notices.title'));
-  await capture('wishlist-news');
+  await capture('wishlist-notices');
   await app.press(t('common.back'));
 
   await app.press(t('wishlist.moreActions', { name: 'Tree House' }));
@@ -34,10 +34,23 @@ defineTour('wishlist', { demo: true }, async ({ app, page, t, capture }) => {
   await capture('gift-list-preview-one-set');
 });
 
+defineTour('wishlist of one collection', { demo: true }, async ({ app, page, t, capture }) => {
+  await app.press(matchPrefix(t('common.tabs.wishlist')));
+  await app.press(t('wishlist.switch', { name: t('common.allCollections') }));
+  await app.press(matchPrefix('Kid B'));
+  await capture('wishlist-one-collection');
+
+  await app.press(t('wishlist.moreActions', { name: 'Tree House' }));
+  await app.press(t('wishlist.reserved'));
+  await page.mouse.click(10, 10);
+  await app.press(t('wishlist.gift.share'));
+  await capture('gift-list-one-collection');
+});
+
 defineTour('empty wishlist', {}, async ({ app, t, capture }) => {
   await app.press(t('onboarding.skip'));
   await app.press(t('common.tabs.wishlist'));
   await capture('wishlist-empty');
   await app.press(t('wishlist.notices.title'));
-  await capture('wishlist-news-empty');
+  await capture('wishlist-notices-empty');
 });

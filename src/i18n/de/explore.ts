@@ -34,7 +34,7 @@ export const explore: Translation<typeof english> = {
     addToWishlist: '{{name}} auf die Wunschliste setzen',
     changeWishlist: '{{name}} steht auf der Wunschliste',
     chooseWishlist: 'Auf wessen Wunschliste?',
-    tapToRemove: 'Steht hier drauf. Zum Entfernen tippen.',
+    tapToRemove: 'Auf dieser Liste. Zum Entfernen tippen.',
   },
   queue: {
     title: 'Bauliste',
@@ -42,7 +42,7 @@ export const explore: Translation<typeof english> = {
     setCount_other: '{{count, number}} Sets warten',
     emptyTitle: 'Nichts zu bauen',
     emptyMessage: 'Versiegelte und zerlegte Sets reihen sich hier ein.',
-    selectRandom: 'Wähl eins für mich',
+    selectRandom: 'Wähl für mich',
     selectAgain: 'Ein anderes wählen',
     selecting: 'Wird gemischt…',
     randomSetTitle: 'Dein nächster Bau',

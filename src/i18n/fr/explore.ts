@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const explore: Translation<typeof english> = {
   subtitle: 'Tous les thèmes, hors ligne',
   search: {
-    placeholder: 'Chercher dans le catalogue',
+    placeholder: 'Chercher un set',
     sets: 'Sets',
     noResultTitle: 'Absent du catalogue',
     noResultMessage: 'Aucun set ne correspond à « {{query}} ». Essayez son numéro ou moins de mots.',
@@ -18,7 +18,7 @@ export const explore: Translation<typeof english> = {
     all: 'Tous les thèmes',
     find: 'Chercher un thème',
     noResultTitle: 'Aucun thème ne porte ce nom',
-    progress: 'Vous en avez {{ownedSetCount, number}} sur {{setCount, number}}',
+    progress: 'Possédés : {{ownedSetCount, number}} sur {{setCount, number}}',
     missingTitle: 'Ce thème n’est plus dans le catalogue',
   },
   filters: {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -36,11 +37,20 @@ function NoResults({ query }: { query: string }) {
   );
 }
 
+/** `resolvedQuery` is the text that produced the data of `searchQuery`. It lags `query` while a search runs. */
+function useResolvedSearch(query: string) {
+  const deferredQuery = useDeferredValue(query.trim());
+  const searchQuery = useCatalogSearch(deferredQuery);
+  const [resolvedQuery, setResolvedQuery] = useState(deferredQuery);
+  if (!searchQuery.isPlaceholderData && resolvedQuery !== deferredQuery) setResolvedQuery(deferredQuery);
+  return { searchQuery, resolvedQuery };
+}
+
 export function CatalogSearchResults({ query, themes }: { query: string; themes: readonly ThemeProgress[] }) {
   const { t } = useTranslation();
-  const searchQuery = useCatalogSearch(query);
+  const { searchQuery, resolvedQuery } = useResolvedSearch(query);
   const listings = searchQuery.data ?? [];
-  const matchingThemes = searchThemes(themes, query).slice(0, MAX_THEME_RESULT_COUNT);
+  const matchingThemes = searchThemes(themes, resolvedQuery).slice(0, MAX_THEME_RESULT_COUNT);
 
   const header = matchingThemes.length > 0 && (
     <Column gap="sm" style={styles.themes}>
@@ -62,11 +72,11 @@ export function CatalogSearchResults({ query, themes }: { query: string; themes:
   return (
     <CatalogListingList
       listings={listings}
-      scrollResetKey={query}
+      scrollResetKey={resolvedQuery}
       ListHeaderComponent={<Column style={styles.header}>{header}</Column>}
       ListFooterComponent={footer || null}
       ListEmptyComponent={
-        <QueryView query={searchQuery}>{() => <NoResults query={query.trim()} />}</QueryView>
+        <QueryView query={searchQuery}>{() => <NoResults query={resolvedQuery} />}</QueryView>
       }
     />
   );

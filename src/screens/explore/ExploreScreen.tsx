@@ -28,8 +28,8 @@ export function ExploreScreen() {
 
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.explore')} subtitle={t('explore.subtitle')} />
       <View style={[CONTENT_STYLE, { paddingHorizontal: 0 }]}>
+        <TabHeader title={t('common.tabs.explore')} subtitle={t('explore.subtitle')} />
         <FindField label={t('explore.search.placeholder')} query={query} onChangeQuery={setQuery} />
       </View>
       <QueryView query={themesQuery}>{renderBody}</QueryView>

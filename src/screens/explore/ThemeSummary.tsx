@@ -6,6 +6,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Column, Row } from '../../components/Stack';
 import { ItemImage } from '../../components/items/ItemImage';
 import type { ThemeProgress } from '../../domain/themeProgress';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { SubThemeCard } from './SubThemeCard';
 
 interface ThemeSummaryProps {
@@ -15,6 +16,7 @@ interface ThemeSummaryProps {
 
 export function ThemeSummary({ theme, subThemes }: ThemeSummaryProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const { ownedSetCount, setCount } = theme;
   const progressLabel = t('explore.themes.progress', { ownedSetCount, setCount });
   return (
@@ -24,7 +26,7 @@ export function ThemeSummary({ theme, subThemes }: ThemeSummaryProps) {
           <ItemImage seed={theme.name} imageUrl={theme.imageUrl} size={64} />
           <Column fills gap="sm">
             {!!theme.parentName && <AppText variant="label">{theme.parentName}</AppText>}
-            <AppText variant="heading">{progressLabel}</AppText>
+            <AppText variant={isNarrow ? 'section' : 'heading'}>{progressLabel}</AppText>
             <ProgressBar fraction={ownedSetCount / setCount} accessibilityLabel={theme.name} />
           </Column>
         </Row>

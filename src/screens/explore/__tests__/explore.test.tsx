@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildSetRecord } from '../../../../dev/catalog-server/bundleFactory';
 import { launchWithCatalog, updateToCatalog } from '../../../../test/catalogFixtures';
 import { createTestContext } from '../../../../test/createTestContext';
@@ -37,6 +37,18 @@ it('adds a set from a theme', async () => {
   await pressControl('Back');
 
   expect(await screen.findByText('1 of 3 owned')).toBeOnTheScreen();
+});
+
+it('does not report a missing result for a search that is still running', async () => {
+  await renderApp((await createTestContext()).fakes);
+  await pressControl('Explore');
+  await enterText('Search the catalog', 'zeppelin');
+  await screen.findByText(/^No set matches “zeppelin”/);
+
+  fireEvent.changeText(screen.getByLabelText('Search the catalog'), 'bonsai');
+
+  expect(screen.queryByText(/^No set matches “bonsai”/)).toBeNull();
+  expect(await screen.findByText('Bonsai Tree')).toBeOnTheScreen();
 });
 
 it('requests the notifications permission only when a set is wishlisted', async () => {
