@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { matchPrefix } from '../support/AppDriver';
 import { defineTour } from '../support/defineTour';
 
@@ -34,17 +35,20 @@ defineTour('wishlist', { demo: true }, async ({ app, page, t, capture }) => {
   await capture('gift-list-preview-one-set');
 });
 
-defineTour('wishlist of one collection', { demo: true }, async ({ app, page, t, capture }) => {
+defineTour('wishlist of one collection', { demo: true }, async ({ app, t, capture }) => {
   await app.press(matchPrefix(t('common.tabs.wishlist')));
   await app.press(t('wishlist.switch', { name: t('common.allCollections') }));
-  await app.press(matchPrefix('Kid B'));
+  await app.press(matchPrefix(t('onboarding.defaultCollectionName')));
   await capture('wishlist-one-collection');
 
-  await app.press(t('wishlist.moreActions', { name: 'Tree House' }));
-  await app.press(t('wishlist.reserved'));
-  await page.mouse.click(10, 10);
+  for (const name of ['Hogwarts Castle', 'Roses']) {
+    await app.press(t('wishlist.moreActions', { name }));
+    await app.press(t('wishlist.reserved'));
+    await expect(app.getControl(t('wishlist.reserved'))).toBeChecked();
+    await app.getControl(t('common.close')).click({ position: { x: 10, y: 10 } });
+  }
   await app.press(t('wishlist.gift.share'));
-  await capture('gift-list-one-collection');
+  await capture('gift-list-all-reserved');
 });
 
 defineTour('empty wishlist', {}, async ({ app, t, capture }) => {

@@ -48,7 +48,7 @@ export const settings: Translation<typeof english> = {
     centralBank: 'Europäische Zentralbank',
     ratesCredit: 'Wechselkurse',
     iconsCredit: 'Symbole, unter CC BY 4.0',
-    estimates: 'Wiederverkaufswerte und Auslauftermine sind Schätzungen.',
+    estimates: 'Wiederverkaufswerte und Auslaufdaten sind Schätzungen.',
     trademark:
       'LEGO® ist eine Marke der LEGO Gruppe, die Studshelf weder sponsert noch autorisiert oder unterstützt. Diese App steht in keiner Verbindung zur LEGO Gruppe.',
   },

@@ -13,7 +13,7 @@ export const wishlist: Translation<typeof english> = {
   switch: 'Wunschliste wechseln: {{name}}',
   retailTotal: '{{amount}} UVP',
   addWish: 'Wunsch hinzufügen',
-  emptyTitle: 'Noch keine Wünsche',
+  emptyTitle: 'Keine Wünsche',
   emptyMessage:
     'Sammle hier deine Wunschsets. Du siehst, wann eins ausläuft, und kannst der Familie eine Geschenkliste schicken.',
   browseThemes: 'Themen durchstöbern',
@@ -41,7 +41,7 @@ export const wishlist: Translation<typeof english> = {
     twoNames: '{{first}} und {{second}}',
     moreNames: '{{first}}, {{second}} und weitere',
     unseen: 'Neu',
-    reportedOn: 'Gemeldet am {{date}}',
+    reportedOn: 'Stand: {{date}}',
     explanation: 'Auslaufdaten sind Schätzungen und kommen mit dem wöchentlichen Katalog-Update.',
     emptyTitle: 'Keine Neuigkeiten',
     emptyMessage: 'Bekommt ein Wunschset ein neues Auslaufdatum, erfährst du es hier.',

@@ -17,7 +17,7 @@ export const explore: Translation<typeof english> = {
     other: 'Autres thèmes',
     all: 'Tous les thèmes',
     find: 'Chercher un thème',
-    noResultTitle: 'Aucun thème ne porte ce nom',
+    noResultTitle: 'Aucun thème trouvé',
     progress: 'Possédés : {{ownedSetCount, number}} sur {{setCount, number}}',
     missingTitle: 'Ce thème n’est plus dans le catalogue',
   },

@@ -38,7 +38,7 @@ export const settings: Translation<typeof english> = {
     },
   },
   about: {
-    title: 'À propos de Studshelf',
+    title: 'À propos',
     version: 'Version {{version}}',
     privacyTitle: 'Votre collection reste sur cet appareil',
     privacyMessage:

@@ -17,7 +17,7 @@ export const stats: Translation<typeof english> = {
   value: 'Valeur',
   paid: 'Payé',
   collectionValue: 'Valeur de la collection',
-  approximateCollectionValue: 'Valeur approx. de la collection',
+  approximateCollectionValue: 'Valeur approximative',
   paidAmount: 'Payé {{amount}}',
   gainLabel: 'Gain ou perte : {{gain}}',
   unvalued_one: '{{count, number}} article non évalué.',
@@ -29,7 +29,7 @@ export const stats: Translation<typeof english> = {
     'Graphique : de {{start}} à {{end}}, la valeur a atteint {{value}} et le montant payé {{paid}}.',
   setUnit_one: 'set',
   setUnit_other: 'sets',
-  topThemes: 'Thèmes favoris',
+  topThemes: 'Thèmes principaux',
   highlights: {
     title: 'Records',
     largest: 'Plus grand set',

@@ -13,7 +13,7 @@ export const wishlist: Translation<typeof english> = {
   switch: 'Changer de liste d’envies : {{name}}',
   retailTotal: '{{amount}} en magasin',
   addWish: 'Ajouter une envie',
-  emptyTitle: 'Aucune envie pour l’instant',
+  emptyTitle: 'Aucune envie',
   emptyMessage:
     'Gardez ici les sets qui vous font envie. Vous verrez quand l’un d’eux va être retiré, et pourrez envoyer une liste de cadeaux à vos proches.',
   browseThemes: 'Parcourir les thèmes',

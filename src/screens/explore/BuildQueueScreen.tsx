@@ -43,7 +43,8 @@ export function BuildQueueScreen({ navigation }: ScreenProps<'BuildQueue'>) {
   const selection = useItemSelection();
   const previousRandomSetId = useSetting('previousRandomSetId');
   const [collectionId, setCollectionId] = useState<string>();
-  const { setCount = 0, pieceCount = 0 } = useBuildQueueTotals(collectionId).data ?? {};
+  const { data: totals } = useBuildQueueTotals(collectionId);
+  const { setCount = 0, pieceCount = 0 } = totals ?? {};
 
   function getCaption({ id, locationName }: ItemSummary) {
     const location = locationName ?? t('common.unassigned');
@@ -74,7 +75,7 @@ export function BuildQueueScreen({ navigation }: ScreenProps<'BuildQueue'>) {
   );
 
   return (
-    <Screen>
+    <Screen hasPattern={totals?.setCount === 0}>
       <ScreenHeader title={t('explore.queue.title')} />
       <ItemList
         filter={getBuildQueueFilter(collectionId)}

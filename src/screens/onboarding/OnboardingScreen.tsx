@@ -65,9 +65,9 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
         <Column align="center" justify="flex-end" style={styles.introduction}>
           <Illustration name="shelf" size={Math.min(width * 0.74, height * (height < 700 ? 0.24 : 0.35))} />
           <Wordmark fontSize={40} />
-          <AppText color="textMuted" isCentered style={styles.tagline}>
+          <AppText color="textMuted" isCentered style={isNarrow ? styles.narrowTagline : styles.tagline}>
             {t('onboarding.tagline')}
-            {isNarrow ? ' ' : '\n'}
+            {'\n'}
             {t('onboarding.privacy')}
           </AppText>
         </Column>
@@ -111,6 +111,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   body: { maxWidth: 460, paddingHorizontal: spacing.xl, gap: spacing.xl },
   introduction: { flexGrow: 1 },
   tagline: { fontSize: 16, lineHeight: 24 },
+  narrowTagline: { fontSize: 14, lineHeight: 21 },
   languages: { gap: 10 },
   language: {
     flexGrow: 1,

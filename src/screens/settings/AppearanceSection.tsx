@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card, RowGroup } from '../../components/Card';
 import { ColorPicker } from '../../components/ColorPicker';
 import { SectionHeader } from '../../components/Headers';
@@ -39,7 +40,12 @@ export function AppearanceSection() {
           value={themeMode}
           onChange={(mode) => updateSettings({ themeMode: mode })}
         />
-        <ColorPicker colorHex={accentHex} onChange={(colorHex) => updateSettings({ accentHex: colorHex })} />
+        <View style={{ marginHorizontal: -spacing.sm }}>
+          <ColorPicker
+            colorHex={accentHex}
+            onChange={(colorHex) => updateSettings({ accentHex: colorHex })}
+          />
+        </View>
       </Card>
       <RowGroup>
         <ListRow

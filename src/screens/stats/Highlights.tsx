@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { ItemImage } from '../../components/items/ItemImage';
 import { getItemImageProps } from '../../components/items/itemPresentation';
 import { useOpenItem } from '../../components/items/useOpenItem';
+import { roundMoney } from '../../domain/money';
 import type { Stats } from '../../domain/stats';
 import { calculateGain } from '../../domain/valuation';
 import { useLocationPath } from '../../hooks/useLocations';
@@ -43,7 +44,7 @@ export function Highlights({ highlights, fullestLocation }: Pick<Stats, 'highlig
     if (kind === 'largest') return t('common.pieceCount', { count: item.numParts ?? 0 });
     if (kind === 'oldest') return year;
     const amount = kind === 'mostValuable' ? value : calculateGain(paid, value);
-    return amount && formatAmount(amount);
+    return amount && formatAmount(amount.isApproximate ? roundMoney(amount) : amount);
   }
 
   return (

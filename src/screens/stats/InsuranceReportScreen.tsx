@@ -12,7 +12,7 @@ import { useScopeName } from '../../hooks/useCollectionName';
 import { useValueTotals } from '../../hooks/useItems';
 import { usePrintInventory } from '../../hooks/useReports';
 import { useFormatters } from '../../hooks/useSettings';
-import { describeItemCounts, describeOmissions } from '../../i18n/descriptions';
+import { describeItemCounts, describeOmissions, joinDetails } from '../../i18n/descriptions';
 import type { ScreenProps } from '../../navigation/types';
 
 export function InsuranceReportScreen({ route: { params: filter } }: ScreenProps<'InsuranceReport'>) {
@@ -38,9 +38,8 @@ export function InsuranceReportScreen({ route: { params: filter } }: ScreenProps
               <ListRow icon="layer-group" title={scopeName} subtitle={describeItemCounts(t, totals)} />
               <ListRow
                 icon="coins"
-                title={t('stats.value')}
-                subtitle={describeOmissions(t, totals)}
-                value={formatAmount(totals.value)}
+                title={formatAmount(totals.value)}
+                subtitle={joinDetails([t('stats.value'), describeOmissions(t, totals)])}
               />
               <SwitchRow
                 icon="camera"

@@ -47,6 +47,6 @@ export function TopThemes({ topThemes }: Pick<Stats, 'topThemes'>) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.xs },
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { width: '32%' },
+  name: { width: '38%' },
   count: { minWidth: 40, textAlign: 'right' },
 });

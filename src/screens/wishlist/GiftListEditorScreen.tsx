@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScreenHeader } from '../../components/Headers';
 import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
+import { Screen, ScrollBody } from '../../components/Screen';
 import { listGiftCandidates } from '../../domain/giftList';
 import { abbreviateText } from '../../domain/text';
 import { sortWishlist, type WishlistEntry } from '../../domain/wishlist';
@@ -24,17 +24,19 @@ export function GiftListEditorScreen({ route, navigation }: ScreenProps<'GiftLis
     const reservedCount = entries.length - candidates.length;
     if (!candidates[0]) {
       return (
-        <EmptyState
-          icon="gift"
-          title={t('wishlist.gift.emptyTitle')}
-          message={t('wishlist.gift.reserved', { count: reservedCount })}
-        >
-          <Button
-            variant="secondary"
-            label={t('wishlist.notices.backToWishlist')}
-            onPress={() => navigation.goBack()}
-          />
-        </EmptyState>
+        <ScrollBody>
+          <EmptyState
+            icon="gift"
+            title={t('wishlist.gift.emptyTitle')}
+            message={t('wishlist.gift.reserved', { count: reservedCount })}
+          >
+            <Button
+              variant="secondary"
+              label={t('wishlist.notices.backToWishlist')}
+              onPress={() => navigation.goBack()}
+            />
+          </EmptyState>
+        </ScrollBody>
       );
     }
     const defaultTitle = collectionId

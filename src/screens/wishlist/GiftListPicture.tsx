@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, IconTile } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { ItemImage } from '../../components/items/ItemImage';
@@ -9,7 +9,7 @@ import type { WishlistEntry } from '../../domain/wishlist';
 import { useAppContext } from '../../hooks/useAppContext';
 import { joinDetails } from '../../i18n/descriptions';
 import { describeGiftEntry } from '../../services/wishlist/giftListText';
-import { radius } from '../../theme/tokens';
+import { radius, spacing } from '../../theme/tokens';
 
 /** A page with more entries than this has smaller pictures. */
 const MAX_ENTRIES_WITH_LARGE_PICTURES = 5;
@@ -39,7 +39,7 @@ function GiftEntry({ giftList, entry, pictureSize }: EntryProps) {
             {details}
           </PictureText>
           {!!(recipient || retirement) && (
-            <Row wraps style={styles.annotations}>
+            <View style={styles.annotations}>
               {!!recipient && (
                 <PictureText variant="captionStrong" color="accentText" numberOfLines={1}>
                   {recipient}
@@ -50,7 +50,7 @@ function GiftEntry({ giftList, entry, pictureSize }: EntryProps) {
                   {retirement}
                 </PictureText>
               )}
-            </Row>
+            </View>
           )}
         </Column>
         {entry.isFavorite && <Icon name="star" color="accentText" />}
@@ -102,6 +102,6 @@ export function GiftListPicture({ giftList, pages, pageIndex }: GiftListPictureP
 const styles = StyleSheet.create({
   fullWidthPicture: { height: 220, borderRadius: radius.card },
   text: { gap: 2 },
-  annotations: { rowGap: 2 },
+  annotations: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2, columnGap: spacing.sm },
   entries: { gap: 10 },
 });

@@ -171,6 +171,17 @@ describe('the gift list', () => {
     expect([...sharing.sharedTexts, ...sharing.copiedTexts]).toEqual([expectedText, expectedText]);
   });
 
+  it('explains an empty list when every set is reserved', async () => {
+    const context = await createTestContext();
+    await addSet(context, '10281-1', { buildState: 'wanted', isReserved: true });
+    await openWishlist(context);
+
+    await pressControl('Share gift list');
+
+    expect(await screen.findByText('1 set is left off, because someone is buying it')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Preview')).toBeNull();
+  });
+
   it('shares a long list as one picture after another', async () => {
     const setNums = Array.from({ length: 11 }, (_, index) => `MOC${index + 1}-1`);
     const { sharing } = await openWishlist(await createTestContext(), setNums);
