@@ -27,6 +27,7 @@ defineTour('set detail', { demo: true, offline: true }, async ({ app, page, t, c
   await chooseFile(app, t('items.photos.sources.photoLibrary'), PHOTO_PATHS);
   await app.getControl(t('items.photos.open', { number: 2 })).waitFor();
   await app.press(t('common.buildState.storage'));
+  await app.getControl(t('common.undo')).waitFor();
   await scrollBy(page, 2_000);
   await capture('set-detail-end');
 
@@ -80,7 +81,7 @@ defineTour('item editor', { camera: 'denied' }, async ({ app, page, t, capture }
 
   await app.press(matchPrefix(t('items.editor.currency')));
   await capture('item-editor-currency');
-  await app.press('GBP');
+  await app.press(matchPrefix('EUR'));
 
   await app.press(t('items.photos.add'));
   await app.press(t('items.photos.sources.camera'));
@@ -124,7 +125,7 @@ defineTour('catalog set and wish', {}, async ({ app, t, capture }) => {
   await app.enterText(t('explore.search.placeholder'), '71043');
   await app.press(matchPrefix('Hogwarts Castle'));
   await capture('catalog-set-detail');
-  await app.press(t('common.buildState.wanted'));
+  await app.press(t('items.detail.addWish'));
   await app.press(matchPrefix(t('items.detail.onWishlist')));
   await capture('set-detail-wish');
   await app.press(t('common.edit'));

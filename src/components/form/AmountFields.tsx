@@ -2,6 +2,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ItemFormValues } from '../../domain/itemFormSchemas';
 import { useExchangeRates } from '../../hooks/useCatalog';
+import { useSetting } from '../../hooks/useSettings';
+import { getCurrencyName } from '../../i18n/currencyNames';
 import { TextButton } from '../Button';
 import { OptionSheet } from '../sheets/OptionSheet';
 import { useOpenSheet } from '../sheets/SheetHost';
@@ -18,11 +20,14 @@ export function AmountFields() {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { data: rates = {} } = useExchangeRates();
+  const language = useSetting('language');
+  const displayCurrency = useSetting('currency');
   const { field } = useController<ItemFormValues, 'currency'>({ name: 'currency' });
 
   function promptCurrency() {
-    const options = [...new Set([field.value, ...Object.keys(rates)])].map((currency) => ({
-      title: currency,
+    const currencies = new Set([field.value, displayCurrency, ...Object.keys(rates)]);
+    const options = [...currencies].map((currency) => ({
+      title: `${currency} · ${getCurrencyName(currency, language)}`,
       isSelected: currency === field.value,
       onPress: () => field.onChange(currency),
     }));

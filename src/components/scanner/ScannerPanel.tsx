@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenSystemSettings, usePermission } from '../../hooks/usePermission';
 import { DarkThemeScope } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
+import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconTile, type IconName } from '../Icon';
@@ -25,9 +26,10 @@ function CameraUnavailableCard({
   onAction,
   isCompact,
 }: CameraUnavailableCardProps) {
+  if (isCompact) return <Banner icon={icon} title={title} actionLabel={actionLabel} onPress={onAction} />;
   return (
-    <Card style={[{ alignItems: 'center', justifyContent: 'center' }, !isCompact && { minHeight: 300 }]}>
-      {!isCompact && <IconTile name={icon} size={64} />}
+    <Card style={{ alignItems: 'center', justifyContent: 'center', minHeight: 300 }}>
+      <IconTile name={icon} size={64} />
       <AppText role="heading" variant="section" isCentered>
         {title}
       </AppText>

@@ -53,6 +53,7 @@ export const items = {
   detail: {
     addNext: 'Add next',
     addCopy: 'Add another copy',
+    addWish: 'Wanted',
     deleteTitle: 'Delete “{{name}}”?',
     noBox: 'No box',
     noInstructions: 'No instructions',

@@ -56,6 +56,7 @@ export const items: Translation<typeof english> = {
   detail: {
     addNext: 'Otro más',
     addCopy: 'Añadir otro ejemplar',
+    addWish: 'Lo quiero',
     deleteTitle: '¿Eliminar «{{name}}»?',
     noBox: 'Sin caja',
     noInstructions: 'Sin instrucciones',
@@ -102,8 +103,8 @@ export const items: Translation<typeof english> = {
       photoLibrary: 'Elegir de la galería',
     },
     denied: {
-      camera: 'El acceso a la cámara está desactivado',
-      photoLibrary: 'El acceso a las fotos está desactivado',
+      camera: 'Sin acceso a la cámara',
+      photoLibrary: 'Sin acceso a las fotos',
     },
     deniedMessage: 'Permítelo en Ajustes o añade la foto de la otra forma.',
     failed: 'No se pudo leer la foto. Prueba con otra.',

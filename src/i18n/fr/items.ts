@@ -57,6 +57,7 @@ export const items: Translation<typeof english> = {
   detail: {
     addNext: 'Un autre',
     addCopy: 'Ajouter un exemplaire',
+    addWish: 'Je le veux',
     deleteTitle: 'Supprimer « {{name}} » ?',
     noBox: 'Sans boîte',
     noInstructions: 'Sans notice',
@@ -127,7 +128,7 @@ export const items: Translation<typeof english> = {
     namePlaceholder: 'Ou nommez votre propre figurine',
     clear: 'Choisir une autre figurine',
     searchLabel: 'Nom ou numéro de figurine',
-    searchTitle: 'De quelle figurine s’agit-il ?',
+    searchTitle: 'Quelle figurine ?',
     searchMessage: 'Les noms du catalogue sont en anglais, comme « knight » ou « pirate ».',
     noMatchMessage: 'Essayez moins de mots, ou fermez et nommez la figurine vous-même.',
     inYourSets: 'Dans vos sets',

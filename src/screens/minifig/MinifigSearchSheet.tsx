@@ -24,6 +24,7 @@ export function MinifigSearchSheet({ initialQuery, onSelect }: MinifigSearchShee
       entries={searchQuery.data ?? []}
       getRowProps={({ figNum, name, imageUrl }) => ({
         title: name,
+        isTitleStrong: true,
         subtitle: figNum,
         leading: <ItemImage kind="minifig" seed={figNum} imageUrl={imageUrl} size={48} />,
       })}

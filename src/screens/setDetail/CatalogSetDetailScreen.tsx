@@ -9,6 +9,7 @@ import { RelatedItems } from '../../components/detail/RelatedItems';
 import { RetirementBadge } from '../../components/items/RetirementBadge';
 import { useOpenItem } from '../../components/items/useOpenItem';
 import { useDefaultCollection } from '../../hooks/useCollections';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useCatalogSetDetails } from '../../hooks/useItemDetails';
 import { useWish } from '../../hooks/useItemForms';
 import { useAddToWishlist } from '../../hooks/useWishlist';
@@ -21,6 +22,7 @@ function CatalogSetView({ catalogSet, catalogMinifigs }: CatalogSetDetails) {
   const { setNum, imageUrl, retireDate } = catalogSet;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const openItem = useOpenItem();
   const addToWishlist = useAddToWishlist();
   const collection = useDefaultCollection();
@@ -32,14 +34,14 @@ function CatalogSetView({ catalogSet, catalogMinifigs }: CatalogSetDetails) {
         <Button
           fills
           variant="secondary"
-          icon="heart"
-          label={t('common.buildState.wanted')}
+          icon={isNarrow ? undefined : 'heart'}
+          label={t('items.detail.addWish')}
           onPress={() => collection && addToWishlist.run({ catalogSet, collectionId: collection.id })}
         />
       )}
       <Button
         fills
-        icon="plus"
+        icon={isNarrow ? undefined : 'plus'}
         label={t('common.add')}
         onPress={() => navigation.navigate('ItemEditor', { mode: 'catalog', setNum })}
       />

@@ -33,7 +33,7 @@ export function MinifigTileContent({ minifig }: { minifig: CatalogMinifig }) {
   return (
     <>
       <ItemImage kind="minifig" seed={minifig.figNum} imageUrl={minifig.imageUrl} size={56} />
-      <AppText variant="captionStrong" isCentered numberOfLines={2} style={styles.name}>
+      <AppText variant="captionStrong" isCentered numberOfLines={3} style={styles.name}>
         {minifig.name}
       </AppText>
     </>

@@ -67,6 +67,20 @@ describe('the Item Editor', () => {
     expect(screen.queryByText(/%/)).toBeNull();
   });
 
+  it('stores an amount in the currency that is picked by name', async () => {
+    const context = await openAddScreen();
+    await openEditor('10281');
+    await enterText('Price paid', '40');
+
+    await pressControl('Currency, USD, Price paid');
+    await pressControl('EUR · Euros');
+    await saveNewItem();
+
+    expect(await selectOwnedSets(context.database)).toMatchObject([
+      { pricePaidCents: 4_000, currency: 'EUR' },
+    ]);
+  });
+
   it('keeps the form after a failed write, and saves it at the next attempt', async () => {
     const context = await openAddScreen();
     await openEditor('10281');
