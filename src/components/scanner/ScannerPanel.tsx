@@ -26,7 +26,7 @@ function CameraUnavailableCard({
   onAction,
   isCompact,
 }: CameraUnavailableCardProps) {
-  if (isCompact) return <Banner icon={icon} title={title} actionLabel={actionLabel} onPress={onAction} />;
+  if (isCompact) return <Banner icon={icon} title={title} message={actionLabel} onPress={onAction} />;
   return (
     <Card style={{ alignItems: 'center', justifyContent: 'center', minHeight: 300 }}>
       <IconTile name={icon} size={64} />
