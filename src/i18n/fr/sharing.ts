@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const sharing: Translation<typeof english> = {
   sharePicture: 'Partager l’image',
   sharePage: 'Partager l’image {{pageNumber}} sur {{pageCount}}',
-  shareText: 'Envoyer le texte',
+  shareText: 'Texte seul',
   copyText: 'Copier',
   copied: 'Copié',
   page: 'Image {{pageNumber}} sur {{pageCount}}',
