@@ -239,6 +239,23 @@ describe('checking a location', () => {
     expect(await getSetLocationId(context, blacksmith)).toBe(binId);
   });
 
+  test('a scanned set without a location is described as such', async () => {
+    await addSet(context, '21325-1');
+    await openAudit();
+
+    await scanCode(context.fakes, BLACKSMITH_BARCODE);
+
+    expect(await screen.findByText('Has no location yet')).toBeOnTheScreen();
+  });
+
+  test('a missing set can be marked as found from the results', async () => {
+    await openAudit();
+
+    await pressControls('Finish check', 'Bonsai Tree, 10281', 'It’s here after all');
+
+    expect(await findHeading('Everything is in its place')).toBeOnTheScreen();
+  });
+
   test('one tap unassigns a missing set', async () => {
     await openAudit();
 

@@ -42,7 +42,8 @@ export function AuditChecklist({ node, audit, expectedItems, onFinish }: AuditCh
         renderItem={({ item, index }) => (
           <GroupedRow isFirst={index === 0} isLast={index === expectedCount - 1}>
             <ItemRow
-              item={item}
+              // The check mark of the built badge would read as "found".
+              item={{ ...item, buildState: null }}
               {...getItemCaption(item, node.id)}
               isSelected={!missingIds.has(item.id)}
               onPress={audit.toggleItem}

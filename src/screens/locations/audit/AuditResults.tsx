@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button, TextButton } from '../../../components/Button';
 import { GroupedRow } from '../../../components/Card';
@@ -9,7 +10,6 @@ import { SectionHeader } from '../../../components/Headers';
 import { ListRow } from '../../../components/ListRow';
 import { BottomBar, ScrollBody } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenList';
-import { Row } from '../../../components/Stack';
 import { ItemImage } from '../../../components/items/ItemImage';
 import type { LocationNode } from '../../../domain/locationTree';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
@@ -18,7 +18,7 @@ import { spacing } from '../../../theme/tokens';
 import { useAuditFindings, type Finding, type FindingGroup } from './useAuditFindings';
 
 function FindingRow({ group, finding }: { group: FindingGroup; finding: Finding }) {
-  const { findings, title, fixAll } = group;
+  const { findings, title, hint, fixAll } = group;
   const { name, details, image, fix, onPress } = finding;
   const isNarrow = useIsNarrowScreen();
   const isFirst = finding === findings[0];
@@ -27,6 +27,11 @@ function FindingRow({ group, finding }: { group: FindingGroup; finding: Finding 
       {isFirst && (
         <View style={styles.groupHeader}>
           <SectionHeader title={title} action={findings.length > 1 ? fixAll : undefined} />
+          {!!hint && (
+            <AppText variant="label" color="textMuted">
+              {hint}
+            </AppText>
+          )}
         </View>
       )}
       <GroupedRow isFirst={isFirst} isLast={finding === findings.at(-1)}>
@@ -84,16 +89,15 @@ export function AuditResults({ node, audit, onResume }: AuditResultsProps) {
           }
         />
       )}
+      {/* The second tap of a double tap on the checklist's button hits the lower one, so that one discards nothing. */}
       <BottomBar>
-        <Row wraps>
-          <Button fills variant="secondary" label={t('locations.audit.resume')} onPress={onResume} />
-          <Button fills label={t('common.done')} onPress={() => navigation.goBack()} />
-        </Row>
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+        <TextButton label={t('locations.audit.resume')} onPress={onResume} />
       </BottomBar>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  groupHeader: { paddingVertical: spacing.md },
+  groupHeader: { gap: spacing.xs, paddingVertical: spacing.md },
 });

@@ -18,8 +18,10 @@ const SCAN_APPEARANCE = {
 
 function ScanBanner({ scan }: { scan: AuditScan }) {
   const { t } = useTranslation();
-  const path = useLocationPath(scan.status === 'unowned' ? null : scan.item.locationId);
-  const message = t(`locations.audit.scan.${scan.status}`, { path });
+  const locationId = scan.status === 'unowned' ? null : scan.item.locationId;
+  const path = useLocationPath(locationId);
+  const messageKey = scan.status === 'misplaced' && locationId === null ? 'unassigned' : scan.status;
+  const message = t(`locations.audit.scan.${messageKey}`, { path });
   useAnnouncement(`${scan.item.name}: ${message}`);
   return <Banner {...SCAN_APPEARANCE[scan.status]} title={scan.item.name} message={message} />;
 }

@@ -31,6 +31,7 @@ export interface Finding {
 
 export interface FindingGroup {
   title: string;
+  hint?: string;
   findings: Finding[];
   fixAll?: Fix;
 }
@@ -113,6 +114,7 @@ export function useAuditFindings(node: LocationNode, { report, toggleItem }: Loc
     },
     {
       title: t('locations.audit.missing'),
+      hint: t('locations.audit.missingHint'),
       fixAll: createMove(t('locations.audit.unassignAll'), missingItems, unassigned),
       findings: missingItems.map((item) => ({
         ...describeOwnedItem(item),

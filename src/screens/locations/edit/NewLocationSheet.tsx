@@ -13,6 +13,7 @@ import {
   parseLocationCount,
 } from '../../../domain/locationNames';
 import type { LocationNode } from '../../../domain/locationTree';
+import { abbreviateText } from '../../../domain/text';
 import { useCreateLocations, useLocationTree } from '../../../hooks/useLocations';
 import { showToast } from '../../../store/toastStore';
 import { IconPicker } from './IconPicker';
@@ -50,7 +51,7 @@ export function NewLocationSheet({ parent }: { parent: LocationNode | null }) {
   return (
     <Sheet
       title={t('locations.form.newTitle')}
-      subtitle={parent ? t('locations.form.parent', { path: parent.path }) : undefined}
+      subtitle={parent ? t('locations.form.parent', { name: abbreviateText(parent.name) }) : undefined}
       footer={<Button label={t('locations.form.create', { count: count ?? 1 })} onPress={handleSave} />}
     >
       <Row align="flex-start">
