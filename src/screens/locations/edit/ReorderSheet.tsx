@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../../components/Button';
-import { GroupedRow } from '../../../components/Card';
+import { GroupedRow, RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Stack';
 import { Sheet } from '../../../components/sheets/Sheet';
@@ -11,6 +11,9 @@ import type { Location } from '../../../domain/location';
 import { useAppContext } from '../../../hooks/useAppContext';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useReorderLocations } from '../../../hooks/useLocations';
+
+/** Up to this many rows, the sheet fits its content. A longer list is virtualized. */
+const MAX_STATIC_ROW_COUNT = 8;
 
 interface ReorderSheetProps {
   parentId: string | null;
@@ -69,22 +72,32 @@ export function ReorderSheet({ parentId, locations }: ReorderSheetProps) {
     </Row>
   );
 
+  const renderRow = (location: Location, index: number) => (
+    <ListRow
+      key={location.id}
+      icon={isNarrow ? undefined : location.icon}
+      title={location.name}
+      action={<Row gap="none">{renderButtons(location, index)}</Row>}
+    />
+  );
+  const isVirtualized = locations.length > MAX_STATIC_ROW_COUNT;
+
   return (
-    <Sheet title={t('locations.reorder.title')} hasOwnList footer={footer}>
-      <FlashList
-        data={orderedLocations}
-        keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === lastIndex}>
-            <ListRow
-              icon={isNarrow ? undefined : item.icon}
-              title={item.name}
-              action={<Row gap="none">{renderButtons(item, index)}</Row>}
-            />
-          </GroupedRow>
-        )}
-      />
+    <Sheet title={t('locations.reorder.title')} hasOwnList={isVirtualized} footer={footer}>
+      {isVirtualized ? (
+        <FlashList
+          data={orderedLocations}
+          keyExtractor={({ id }) => id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item, index }) => (
+            <GroupedRow isFirst={index === 0} isLast={index === lastIndex}>
+              {renderRow(item, index)}
+            </GroupedRow>
+          )}
+        />
+      ) : (
+        <RowGroup>{orderedLocations.map(renderRow)}</RowGroup>
+      )}
     </Sheet>
   );
 }
