@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { QueryView } from '../../../components/QueryView';
 import { Column } from '../../../components/Stack';
 import { useLocationLabel } from '../../../hooks/useLocationLabels';
 import type { LocationLabel } from '../../../services/labels/locationLabel';
@@ -52,14 +53,14 @@ function LabelContent({
 /** Uses the light theme in both modes, as paper does. */
 export function LabelPreview({ locationId }: { locationId: string }) {
   const { accentHex } = useTheme();
-  const { data: label } = useLocationLabel(locationId);
+  const labelQuery = useLocationLabel(locationId);
   return (
     <ThemeContext value={getTheme(false, accentHex)}>
       <Card
-        accessible
+        accessible={labelQuery.isSuccess}
         style={{ minHeight: MIN_HEIGHT, flexDirection: 'row', gap: 0, paddingRight: spacing.xs }}
       >
-        {label && <LabelContent label={label} />}
+        <QueryView query={labelQuery}>{(label) => <LabelContent label={label} />}</QueryView>
       </Card>
     </ThemeContext>
   );
