@@ -27,6 +27,11 @@ defineTour('first locations', {}, async ({ app, t, capture }) => {
   await capture('location-all-children');
   await app.press(matchPrefix('Bin 5,'));
   await capture('location-long-breadcrumb');
+  await app.press(t('common.back'));
+  await app.press(t('common.more'));
+  await app.press(t('locations.reorder.title'));
+  await capture('locations-reorder-series');
+  await app.press(t('common.save'));
   await app.press(t('common.tabs.locations'));
   await capture('locations-series');
 });
@@ -69,6 +74,7 @@ defineTour('location labels', { demo: true }, async ({ app, t, capture }) => {
   await app.press(t('locations.labels.title'));
   await capture('labels-menu');
   await app.press(t('locations.labels.printMany'));
+  await app.getText(t('locations.labels.hint')).waitFor();
   await capture('labels');
   await app.press(t('common.close'));
   await app.press(matchPrefix('Bin 3,'));
@@ -94,6 +100,9 @@ defineTour('location audit', { demo: true }, async ({ app, t, capture }) => {
   await app.press(t('locations.audit.finish'));
   await app.getControl(t('locations.audit.resume')).waitFor();
   await capture('audit-results');
+  await app.press(matchPrefix('Colosseum,'));
+  await capture('audit-missing-menu');
+  await app.page.mouse.click(10, 10);
   await app.press(matchPrefix(t('locations.audit.moveHere')));
   await app.getControl(t('common.undo')).waitFor();
   await app.press(t('locations.audit.unassignAll'));
