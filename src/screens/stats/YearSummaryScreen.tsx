@@ -10,12 +10,31 @@ import { PictureFrame } from '../../components/sharing/PictureFrame';
 import { PicturePreview } from '../../components/sharing/PicturePreview';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
+import type { ItemFilter } from '../../domain/itemList';
 import type { YearSummary } from '../../domain/stats';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useSharePicture } from '../../hooks/useSharing';
 import { useActiveYears, useYearSummary } from '../../hooks/useStats';
 import type { ScreenProps } from '../../navigation/types';
 import { YearSummaryContent } from './YearSummaryContent';
+
+interface YearPickerSheetProps {
+  filter: ItemFilter;
+  selectedYear: number;
+  onSelect: (year: number) => void;
+}
+
+/** Reads the years itself, because it can open before they are loaded. */
+function YearPickerSheet({ filter, selectedYear, onSelect }: YearPickerSheetProps) {
+  const { t } = useTranslation();
+  const { data: years = [selectedYear] } = useActiveYears(filter);
+  const options = years.map((year) => ({
+    title: String(year),
+    isSelected: year === selectedYear,
+    onPress: () => onSelect(year),
+  }));
+  return <OptionSheet title={t('stats.year.choose')} options={options} />;
+}
 
 export function YearSummaryScreen({ navigation, route: { params: filter } }: ScreenProps<'YearSummary'>) {
   const { t } = useTranslation();
@@ -26,14 +45,8 @@ export function YearSummaryScreen({ navigation, route: { params: filter } }: Scr
   const { data: years = [] } = useActiveYears(filter);
   const summaryQuery = useYearSummary(filter, year);
 
-  function promptYear() {
-    const options = years.map((option) => ({
-      title: String(option),
-      isSelected: option === year,
-      onPress: () => setYear(option),
-    }));
-    openSheet(<OptionSheet title={t('stats.year.choose')} options={options} />);
-  }
+  const promptYear = () =>
+    openSheet(<YearPickerSheet filter={filter} selectedYear={year} onSelect={setYear} />);
 
   function renderSummary(summary: YearSummary) {
     if (summary.addedSetCount + summary.builtSetCount === 0) {

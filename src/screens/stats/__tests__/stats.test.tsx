@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { addCollection, addLocation, addMinifig, addPhoto, addSet } from '../../../../test/factories';
 import { pressControl, renderApp } from '../../../../test/renderApp';
@@ -66,6 +66,16 @@ test('the summary of a year without added sets omits the piece count', async () 
 
   expect(await screen.findByText('set built')).toBeOnTheScreen();
   expect(screen.queryByText('pieces added')).toBeNull();
+});
+
+test('a year picker that opens before the years are loaded lists them afterwards', async () => {
+  await addSet(context, '10281-1', { buildState: 'built', builtAt: '2022-05-01' });
+  await openStats();
+
+  fireEvent.press(await screen.findByLabelText(/^Your year in bricks/));
+  fireEvent.press(screen.getByLabelText('2027'));
+
+  expect(await screen.findByLabelText('2022')).toBeOnTheScreen();
 });
 
 test('the insurance PDF inlines a photo when photos are included', async () => {
