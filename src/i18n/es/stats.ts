@@ -17,7 +17,7 @@ export const stats: Translation<typeof english> = {
   value: 'Valor',
   paid: 'Pagado',
   collectionValue: 'Valor de la colección',
-  approximateCollectionValue: 'Valor aprox. de la colección',
+  approximateCollectionValue: 'Valor aproximado',
   paidAmount: 'Pagado {{amount}}',
   gainLabel: 'Ganancia o pérdida: {{gain}}',
   unvalued_one: '{{count, number}} artículo sin valorar.',
