@@ -1,7 +1,7 @@
-import { Text, type TextProps } from 'react-native';
-import { useTheme } from '../theme/ThemeContext';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { createThemedStyles } from '../theme/ThemeContext';
 import type { ColorName } from '../theme/palettes';
-import { typography, type TextVariant } from '../theme/tokens';
+import { mapTokens, typography, type TextVariant } from '../theme/tokens';
 
 export const MAX_FONT_SCALE = 1.6;
 
@@ -12,17 +12,16 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', color = 'text', isCentered, style, ...props }: AppTextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        typography[variant],
-        { color: colors[color], flexShrink: 1 },
-        isCentered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[variantStyles[variant], colorStyles[color], isCentered && styles.centered, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const variantStyles = StyleSheet.create(mapTokens(typography, (font) => ({ ...font, flexShrink: 1 })));
+const useColorStyles = createThemedStyles(({ colors }) => mapTokens(colors, (color) => ({ color })));

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme/ThemeContext';
+import { createThemedStyles } from '../theme/ThemeContext';
 import { getTint, type ColorName } from '../theme/palettes';
-import { radius, spacing } from '../theme/tokens';
+import { mapTokens, radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -12,9 +12,9 @@ interface BadgeProps {
 }
 
 export function Badge({ label, icon, color = 'textMuted' }: BadgeProps) {
-  const { colors } = useTheme();
+  const tintStyles = useTintStyles();
   return (
-    <View style={[styles.badge, { backgroundColor: getTint(colors, color) }]}>
+    <View style={[styles.badge, tintStyles[color]]}>
       {icon && <Icon name={icon} size={10} color={color} />}
       {!!label && (
         <AppText variant="captionStrong" color={color} style={styles.label}>
@@ -24,6 +24,10 @@ export function Badge({ label, icon, color = 'textMuted' }: BadgeProps) {
     </View>
   );
 }
+
+const useTintStyles = createThemedStyles(({ colors }) =>
+  mapTokens(colors, (_value, name) => ({ backgroundColor: getTint(colors, name) })),
+);
 
 const styles = StyleSheet.create({
   badge: {

@@ -14,6 +14,8 @@ export const useCardStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   padded: { padding: 14, gap: spacing.md },
+  joinedAbove: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
   divider: { height: 1, backgroundColor: colors.border },
   hero: { borderRadius: radius.hero, padding: spacing.lg, overflow: 'hidden' },
 }));
@@ -38,23 +40,20 @@ export function RowGroup({ children }: PropsWithChildren) {
   );
 }
 
+interface GroupedRowProps {
+  isFirst: boolean;
+  isLast: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Draws one row of a virtualized list so that the rows together look like a RowGroup. */
-export function GroupedRow({
-  isFirst,
-  isLast,
-  children,
-}: PropsWithChildren<{ isFirst: boolean; isLast: boolean }>) {
+export function GroupedRow({ isFirst, isLast, style, children }: PropsWithChildren<GroupedRowProps>) {
   const styles = useCardStyles();
-  const topRadius = isFirst ? radius.card : 0;
-  const bottomRadius = isLast ? radius.card : 0;
-  const edges = {
-    borderTopLeftRadius: topRadius,
-    borderTopRightRadius: topRadius,
-    borderBottomLeftRadius: bottomRadius,
-    borderBottomRightRadius: bottomRadius,
-    borderBottomWidth: isLast ? 1 : 0,
-  };
-  return <View style={[styles.card, edges]}>{children}</View>;
+  return (
+    <View style={[styles.card, !isFirst && styles.joinedAbove, !isLast && styles.joinedBelow, style]}>
+      {children}
+    </View>
+  );
 }
 
 interface HeroCardProps {

@@ -1,17 +1,27 @@
-import { View, type FlexStyle, type ViewProps } from 'react-native';
-import { spacing } from '../theme/tokens';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { mapTokens, spacing } from '../theme/tokens';
 
 interface StackProps extends ViewProps {
-  gap?: keyof typeof spacing | 'none';
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  gap?: keyof typeof gapStyles;
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the remaining space along the parent's main axis. */
   fills?: boolean;
 }
 
 export function Column({ gap = 'md', align, justify, fills, style, ...props }: StackProps) {
-  const layout = { gap: gap === 'none' ? 0 : spacing[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, fills && { flex: 1 }, style]} {...props} />;
+  return (
+    <View
+      style={[
+        gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        fills && styles.filling,
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
 
 export function Row({
@@ -21,12 +31,28 @@ export function Row({
   style,
   ...props
 }: StackProps & { wraps?: boolean }) {
-  return (
-    <Column
-      gap={gap}
-      align={align}
-      style={[{ flexDirection: 'row' }, wraps && { flexWrap: 'wrap' }, style]}
-      {...props}
-    />
-  );
+  return <Column gap={gap} align={align} style={[styles.row, wraps && styles.wrapping, style]} {...props} />;
 }
+
+const gapStyles = StyleSheet.create(mapTokens({ ...spacing, none: 0 }, (gap) => ({ gap })));
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-around': { justifyContent: 'space-around' },
+  'space-between': { justifyContent: 'space-between' },
+});
+
+const styles = StyleSheet.create({
+  filling: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
+});

@@ -42,3 +42,13 @@ export const GRADIENTS = { navy: ['#2B3F6B', '#16213B'], blue: ['#2563EB', '#1E3
 
 /** Catalog pictures have white backgrounds, so their panel is white in both modes. */
 export const PICTURE_BACKGROUND = '#FFFFFF';
+
+/** Derives one value, such as a style, from each token of a group. */
+export function mapTokens<Name extends string, Token, Value>(
+  tokens: Record<Name, Token>,
+  deriveValue: (token: Token, name: Name) => Value,
+): Record<Name, Value> {
+  const names = Object.keys(tokens) as Name[];
+  const entries = names.map((name) => [name, deriveValue(tokens[name], name)]);
+  return Object.fromEntries(entries) as Record<Name, Value>;
+}
