@@ -15,5 +15,5 @@ test('a barcode scanned offline opens the prefilled editor with a placeholder pi
   expect(await screen.findByLabelText('Save')).toBeOnTheScreen();
   expect(screen.getByText('Bonsai Tree')).toBeOnTheScreen();
   expect(screen.getByText(/^10281 · .*2021 · 878 pieces$/)).toBeOnTheScreen();
-  expect(screen.getByTestId('item-placeholder')).toBeOnTheScreen();
+  expect(await screen.findByTestId('item-placeholder')).toBeOnTheScreen();
 });
