@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '../../domain/dates';
 import { getRetirementStatus } from '../../domain/retirement';
-import { useAppContext } from '../../hooks/useAppContext';
+import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useSettings';
-import { getToday } from '../../services/AppContext';
 import { Badge } from '../Badge';
 
 /** Retirement dates are estimates, so the label names only the month. Returns null without a date. */
 export function useRetirementHint(retireDate: CalendarDate | null) {
   const { t } = useTranslation();
   const { formatMonthYear } = useFormatters();
-  const context = useAppContext();
+  const today = useToday();
   if (retireDate === null) return null;
-  const status = getRetirementStatus(retireDate, getToday(context));
+  const status = getRetirementStatus(retireDate, today);
   return { status, label: t(`wishlist.retirement.${status}`, { month: formatMonthYear(retireDate) }) };
 }
 

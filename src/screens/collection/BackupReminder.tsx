@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { countAllItems } from '../../domain/backupFormat';
 import { isBackupDue } from '../../domain/backupReminder';
-import { useAppContext } from '../../hooks/useAppContext';
 import { useUserDataCounts } from '../../hooks/useBackup';
+import { useClockValue } from '../../hooks/useClock';
 import { useFormatters, useSetting } from '../../hooks/useSettings';
 import { joinDetails } from '../../i18n/descriptions';
 import { spacing } from '../../theme/tokens';
@@ -13,15 +13,15 @@ import { spacing } from '../../theme/tokens';
 export function BackupReminder() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getCurrentTime } = useAppContext();
   const { formatDate } = useFormatters();
   const lastBackupAt = useSetting('lastBackupAt');
   const { data: counts } = useUserDataCounts();
-  if (!counts) return null;
-
-  const { changedItemCount } = counts;
-  if (!isBackupDue({ lastBackupAt, changedItemCount, itemCount: countAllItems(counts) }, getCurrentTime()))
-    return null;
+  const changedItemCount = counts?.changedItemCount ?? 0;
+  const itemCount = counts ? countAllItems(counts) : 0;
+  const isDue = useClockValue(({ getCurrentTime }) =>
+    isBackupDue({ lastBackupAt, changedItemCount, itemCount }, getCurrentTime()),
+  );
+  if (!isDue) return null;
 
   const message = lastBackupAt
     ? joinDetails([
