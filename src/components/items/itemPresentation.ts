@@ -30,11 +30,16 @@ function describeItemNumber(t: TFunction, { kind, number }: ItemSummary): string
   return kind === 'set' ? formatSetNumber(number) : t('common.minifig');
 }
 
-/** Returns, for example, "10281 · 878 pcs". */
+function describeMatchedMinifig(t: TFunction, { matchedMinifigName }: ItemSummary): string | null {
+  return matchedMinifigName && t('collection.find.withMinifig', { name: matchedMinifigName });
+}
+
+/** Returns, for example, "10281 · 878 pcs", or "75192 · with Chewbacca" for a search result. */
 export function describeItem(t: TFunction, item: ItemSummary): string {
   return joinDetails([
     describeItemNumber(t, item),
-    item.numParts && t('common.shortPieceCount', { count: item.numParts }),
+    describeMatchedMinifig(t, item) ??
+      (item.numParts && t('common.shortPieceCount', { count: item.numParts })),
   ]);
 }
 
@@ -50,7 +55,13 @@ export function getItemTouchableProps(
   return {
     role: isSelected === undefined ? ('button' as const) : ('checkbox' as const),
     'aria-checked': isSelected,
-    accessibilityLabel: [item.name, describeItemNumber(t, item), caption, buildStateLabel]
+    accessibilityLabel: [
+      item.name,
+      describeItemNumber(t, item),
+      describeMatchedMinifig(t, item),
+      caption,
+      buildStateLabel,
+    ]
       .filter(Boolean)
       .join(', '),
     onPress: () => onPress(item),

@@ -46,6 +46,7 @@ export const collection: Translation<typeof english> = {
     shopCheck: 'Schachtel im Laden prüfen',
     locations: 'Orte',
     items: 'In allen Sammlungen',
+    withMinifig: 'mit {{name}}',
     noResultTitle: 'Nichts gefunden',
     noResultMessage: 'Keines deiner Sets und keine Figur passt zu „{{query}}“.',
     searchCatalog: 'Im Katalog suchen',

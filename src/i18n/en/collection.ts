@@ -43,6 +43,7 @@ export const collection = {
     shopCheck: 'Check a box in the shop',
     locations: 'Locations',
     items: 'In all your collections',
+    withMinifig: 'with {{name}}',
     noResultTitle: 'Nothing found',
     noResultMessage: 'None of your sets or figures matches “{{query}}”.',
     searchCatalog: 'Search the catalog',

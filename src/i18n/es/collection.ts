@@ -46,6 +46,7 @@ export const collection: Translation<typeof english> = {
     shopCheck: 'Comprobar una caja en la tienda',
     locations: 'Lugares',
     items: 'En todas tus colecciones',
+    withMinifig: 'con {{name}}',
     noResultTitle: 'No se ha encontrado nada',
     noResultMessage: 'Ninguno de tus sets o figuras coincide con «{{query}}».',
     searchCatalog: 'Buscar en el catálogo',

@@ -46,6 +46,7 @@ export const collection: Translation<typeof english> = {
     shopCheck: 'Vérifier une boîte en magasin',
     locations: 'Lieux',
     items: 'Dans toutes vos collections',
+    withMinifig: 'avec {{name}}',
     noResultTitle: 'Aucun résultat',
     noResultMessage: 'Aucun de vos sets ou figurines ne correspond à « {{query}} ».',
     searchCatalog: 'Chercher dans le catalogue',
