@@ -62,5 +62,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: `0 6px 20px ${colors.backdrop}`,
   },
   passive: { pointerEvents: 'none' },
-  message: { paddingVertical: 14 },
+  message: { marginVertical: 14 },
 }));
