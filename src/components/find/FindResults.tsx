@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ItemSummary } from '../../domain/itemList';
 import { searchLocations } from '../../domain/locationTree';
@@ -21,7 +21,7 @@ const MAX_LOCATION_RESULT_COUNT = 3;
 
 const SORT = 'name';
 
-const MatchList = memo(function MatchList({ searchQuery }: { searchQuery: string }) {
+function MatchList({ searchQuery }: { searchQuery: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const selection = useItemSelection();
@@ -30,8 +30,8 @@ const MatchList = memo(function MatchList({ searchQuery }: { searchQuery: string
   const locations = searchLocations(tree?.nodes ?? [], searchQuery, MAX_LOCATION_RESULT_COUNT);
 
   // An action must never apply to selected items that the new query hides.
-  const { endSelection } = selection;
-  useEffect(endSelection, [endSelection, searchQuery]);
+  const endSelection = useEffectEvent(selection.endSelection);
+  useEffect(() => endSelection(), [searchQuery]);
 
   function getCaption({ locationId, collectionName }: ItemSummary) {
     const path = locationId === null ? t('common.unassigned') : tree?.nodesById.get(locationId)?.path;
@@ -73,6 +73,7 @@ const MatchList = memo(function MatchList({ searchQuery }: { searchQuery: string
       sort={SORT}
       layout="list"
       selection={selection}
+      scrollResetKey={searchQuery}
       header={locationResults}
       itemsHeader={itemsHeader}
       getCaption={getCaption}
@@ -91,14 +92,13 @@ const MatchList = memo(function MatchList({ searchQuery }: { searchQuery: string
       }
     />
   );
-});
+}
 
 /** Lists the locations and the items, from every collection, that match `query`. */
 export function FindResults({ query }: { query: string }) {
-  const searchQuery = query.trim();
-  const { isPlaceholderData } = usePagedItems({ searchQuery }, SORT);
+  const { isPlaceholderData } = usePagedItems({ searchQuery: query }, SORT);
   // The list receives a query only when its rows have loaded, so that a keystroke renders it once.
-  const [loadedQuery, setLoadedQuery] = useState(searchQuery);
-  if (!isPlaceholderData && loadedQuery !== searchQuery) setLoadedQuery(searchQuery);
+  const [loadedQuery, setLoadedQuery] = useState(query);
+  if (!isPlaceholderData && loadedQuery !== query) setLoadedQuery(query);
   return <MatchList searchQuery={loadedQuery} />;
 }

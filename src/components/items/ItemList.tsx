@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import type { ItemFilter, ItemSort } from '../../domain/itemList';
 import { useBackButton } from '../../hooks/useBackButton';
 import { usePagedItems } from '../../hooks/useItems';
@@ -19,7 +19,7 @@ export function ItemList({ filter, sort, selectionBar, emptyState, ...appearance
   const { selectedIds, selectAll, endSelection } = appearance.selection;
   const query = usePagedItems(filter, sort);
   const { data: items, isError, hasNextPage, fetchNextPage } = query;
-  const loadNextPage = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
+  const loadNextPage = () => void fetchNextPage({ cancelRefetch: false });
 
   useBackButton(useIsFocused() && selectedIds && !selectionBar ? endSelection : null);
 

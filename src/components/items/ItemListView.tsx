@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ItemLayout, ItemSummary } from '../../domain/itemList';
@@ -7,7 +7,7 @@ import { useAppContext } from '../../hooks/useAppContext';
 import type { ItemSelection } from '../../hooks/useItemSelection';
 import { spacing } from '../../theme/tokens';
 import { GroupedRow } from '../Card';
-import { useListProps } from '../useListProps';
+import { useListProps, type ListOptions } from '../useListProps';
 import { ItemCard } from './ItemCard';
 import { ItemRow } from './ItemRow';
 import type { ItemViewProps } from './itemPresentation';
@@ -20,7 +20,7 @@ const CARD_MARGIN = spacing.md / 2;
 
 type ItemCaption = Pick<ItemViewProps, 'caption' | 'captionIcon'>;
 
-export interface ItemListAppearance {
+export interface ItemListAppearance extends Pick<ListOptions, 'scrollResetKey'> {
   layout: ItemLayout;
   selection: ItemSelection;
   header?: ReactNode;
@@ -36,25 +36,24 @@ interface ItemListViewProps extends ItemListAppearance {
   onEndReached?: () => void;
 }
 
-/** It is memoized, so that a change of focus or fetch status does not lay the list out again. */
-export const ItemListView = memo(function ItemListView(props: ItemListViewProps) {
+export function ItemListView(props: ItemListViewProps) {
   const { items, layout, selection, header, itemsHeader, emptyState, getCaption, onEndReached } = props;
   const { selectedIds, toggleItem } = selection;
   const { t } = useTranslation();
   const { haptics } = useAppContext();
   const { width } = useWindowDimensions();
-  const listProps = useListProps(spacing.lg - CARD_MARGIN, true);
+  const listProps = useListProps<ItemSummary>(spacing.lg - CARD_MARGIN, {
+    hasFloatingButton: true,
+    scrollResetKey: props.scrollResetKey,
+  });
   const openItem = useOpenItem();
   const isGrid = layout === 'grid';
   const columnCount = isGrid ? Math.max(2, Math.floor(width / TARGET_CARD_WIDTH)) : 1;
 
-  const selectItem = useCallback(
-    ({ id }: ItemSummary) => {
-      haptics.playFeedback('selection');
-      toggleItem(id);
-    },
-    [haptics, toggleItem],
-  );
+  function selectItem({ id }: ItemSummary) {
+    haptics.playFeedback('selection');
+    toggleItem(id);
+  }
 
   function renderItem({ item, index }: { item: ItemSummary; index: number }) {
     const viewProps: ItemViewProps = {
@@ -68,11 +67,13 @@ export const ItemListView = memo(function ItemListView(props: ItemListViewProps)
     };
     if (isGrid) return <ItemCard {...viewProps} />;
     return (
-      <View style={[styles.inset, index === 0 && styles.firstRow]}>
-        <GroupedRow isFirst={index === 0} isLast={index === items.length - 1}>
-          <ItemRow {...viewProps} />
-        </GroupedRow>
-      </View>
+      <GroupedRow
+        isFirst={index === 0}
+        isLast={index === items.length - 1}
+        style={[styles.row, index === 0 && styles.firstRow]}
+      >
+        <ItemRow {...viewProps} />
+      </GroupedRow>
     );
   }
 
@@ -96,9 +97,10 @@ export const ItemListView = memo(function ItemListView(props: ItemListViewProps)
       {...listProps}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: CARD_MARGIN },
-  firstRow: { paddingTop: CARD_MARGIN },
+  row: { marginHorizontal: CARD_MARGIN },
+  firstRow: { marginTop: CARD_MARGIN },
 });

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Headers';
 import { QueryView } from '../../components/QueryView';
 import { Screen, ScrollBody } from '../../components/Screen';
-import { FindField } from '../../components/find/FindField';
 import { FindResults } from '../../components/find/FindResults';
+import { FindScope } from '../../components/find/FindScope';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { countItems, sumItemCounts } from '../../domain/locationTree';
 import { useCollectionCounts, useCollections, useOpenCollection } from '../../hooks/useCollections';
@@ -48,7 +47,6 @@ export function CollectionScreen() {
   const collectionsQuery = useCollections();
   const countsQuery = useCollectionCounts();
   const collection = useOpenCollection();
-  const [query, setQuery] = useState('');
 
   const allCounts = countsQuery.data ?? [];
   const counts = sumItemCounts(
@@ -58,11 +56,12 @@ export function CollectionScreen() {
   const hasAnyItems = countItems(sumItemCounts(allCounts)) > 0;
   const title = collection?.name ?? t('common.allCollections');
 
-  function renderBody() {
-    if (hasAnyItems && query.trim() !== '') return <FindResults query={query} />;
-    if (itemCount === 0) return <EmptyCollection />;
-    return <CollectionItems key={collection?.id} collectionId={collection?.id} itemCount={itemCount} />;
-  }
+  const body =
+    itemCount === 0 ? (
+      <EmptyCollection />
+    ) : (
+      <CollectionItems key={collection?.id} collectionId={collection?.id} itemCount={itemCount} />
+    );
 
   const actions = (
     <>
@@ -95,10 +94,16 @@ export function CollectionScreen() {
               }}
               actions={actions}
             />
-            {hasAnyItems && (
-              <FindField label={t('collection.find.placeholder')} query={query} onChangeQuery={setQuery} />
+            {hasAnyItems ? (
+              <FindScope
+                label={t('collection.find.placeholder')}
+                renderResults={(query) => <FindResults query={query} />}
+              >
+                {body}
+              </FindScope>
+            ) : (
+              body
             )}
-            {renderBody()}
           </>
         )}
       </QueryView>

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { addCollection, addLocation, addMinifig, addSet } from '../../../../test/factories';
 import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
@@ -55,7 +56,7 @@ describe('views', () => {
 
   test('an edit renders only the affected row again', async () => {
     await renderApp(context.fakes);
-    await screen.findByText('Millennium Falcon');
+    await waitFor(() => expect(screen.getAllByTestId('item-placeholder')).toHaveLength(2));
     // Every render of a row selects its placeholder.
     const selectPlaceholder = jest.spyOn(placeholders, 'selectPlaceholder');
 
@@ -79,6 +80,35 @@ describe('views', () => {
     await enterText('Find a set, figure or location', 'blacksmith');
 
     expect(await screen.findByText(/Playroom › Shelf B · Kid A/)).toBeOnTheScreen();
+  });
+
+  test('Find names the figure through which a set matches', async () => {
+    await renderApp(context.fakes);
+
+    await enterText('Find a set, figure or location', 'chewbacca');
+
+    expect(await screen.findByText(/^75192 · with Chewbacca/)).toBeOnTheScreen();
+  });
+
+  test("Android's back button ends a search", async () => {
+    await renderApp(context.fakes);
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await enterText('Find a set, figure or location', 'falcon');
+    await waitUntilHidden('Bonsai Tree');
+
+    act(() => void addEventListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(await screen.findByText('Bonsai Tree')).toBeOnTheScreen();
+  });
+
+  test('a filter outlasts a search', async () => {
+    await renderApp(context.fakes);
+    await pressControl('Built');
+    await enterText('Find a set, figure or location', 'falcon');
+
+    await pressControl('Clear');
+
+    expect(await screen.findByLabelText('Built')).toBeSelected();
   });
 });
 

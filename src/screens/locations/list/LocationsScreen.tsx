@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
@@ -8,8 +7,8 @@ import { TabHeader } from '../../../components/Headers';
 import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { Screen, ScrollBody } from '../../../components/Screen';
-import { FindField } from '../../../components/find/FindField';
 import { FindResults } from '../../../components/find/FindResults';
+import { FindScope } from '../../../components/find/FindScope';
 import { OptionSheet } from '../../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../../components/sheets/SheetHost';
 import { countItems, sumItemCounts, type ItemCounts, type LocationTree } from '../../../domain/locationTree';
@@ -80,16 +79,9 @@ function LabelMenuButton() {
 function LocationsContent({ tree }: { tree: LocationTree }) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const [query, setQuery] = useState('');
   const hasLocations = tree.nodes.length > 0;
   const itemCount = countItems(sumItemCounts([...tree.roots, tree.unassignedCounts]));
   const promptNewLocation = () => openSheet(<NewLocationSheet parent={null} />);
-
-  function renderBody() {
-    if (!hasLocations)
-      return <NoLocations unassignedCounts={tree.unassignedCounts} onAdd={promptNewLocation} />;
-    return query.trim() === '' ? <LocationCardList tree={tree} /> : <FindResults query={query} />;
-  }
 
   return (
     <>
@@ -110,8 +102,13 @@ function LocationsContent({ tree }: { tree: LocationTree }) {
           </>
         }
       />
-      {hasLocations && <FindField label={t('locations.find')} query={query} onChangeQuery={setQuery} />}
-      {renderBody()}
+      {hasLocations ? (
+        <FindScope label={t('locations.find')} renderResults={(query) => <FindResults query={query} />}>
+          <LocationCardList tree={tree} />
+        </FindScope>
+      ) : (
+        <NoLocations unassignedCounts={tree.unassignedCounts} onAdd={promptNewLocation} />
+      )}
     </>
   );
 }
