@@ -13,11 +13,20 @@ const sharedOptions = {
   setupFilesAfterEnv: ['<rootDir>/test/setup/blockNetwork.ts', '<rootDir>/test/setup/timeZone.ts'],
 };
 
+/** Compiles components as Metro does, where `experiments.reactCompiler` in app.json sets this option. */
+function enableReactCompiler({ transform }) {
+  const [pattern, [transformer, { caller }]] = Object.entries(transform).find(
+    ([, [name]]) => name === 'babel-jest',
+  );
+  return { [pattern]: [transformer, { caller: { ...caller, supportsReactCompiler: true } }] };
+}
+
 function createPlatformProject(platform) {
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: enableReactCompiler(require(`jest-expo/${platform}/jest-preset`)),
     testMatch: ['**/*.test.tsx'],
     setupFilesAfterEnv: [...sharedOptions.setupFilesAfterEnv, '<rootDir>/test/setup/nativeModules.ts'],
   };

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { listItemIds } from '../database/itemRepository';
 import type { ItemFilter } from '../domain/itemList';
 import { toggleMember } from '../domain/toggleMember';
@@ -17,13 +17,11 @@ export function useItemSelection(): ItemSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const loadIds = useAsyncAction(({ database }, filter: ItemFilter) => listItemIds(database, filter));
 
-  const toggleItem = useCallback((id: string) => setSelectedIds((ids) => toggleMember(ids, id)), []);
-
   return {
     selectedIds,
     startSelection: () => setSelectedIds(new Set()),
-    endSelection: useCallback(() => setSelectedIds(null), []),
-    toggleItem,
+    endSelection: () => setSelectedIds(null),
+    toggleItem: (id) => setSelectedIds((ids) => toggleMember(ids, id)),
     selectAll: (filter) =>
       loadIds.run(filter, (ids) =>
         setSelectedIds((previousIds) => new Set([...(previousIds ?? []), ...ids])),

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Settings } from '../domain/settings';
 import { createFormatters, type Formatters } from '../i18n/formatters';
@@ -17,5 +16,5 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
 
 export function useFormatters(): Formatters {
   const language = useSetting('language');
-  return useMemo(() => createFormatters(language), [language]);
+  return createFormatters(language);
 }

@@ -4,7 +4,6 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { ToastHost } from '../components/ToastHost';
 import { SheetHost } from '../components/sheets/SheetHost';
@@ -18,13 +17,11 @@ export function AppNavigation() {
   const navigationRef = useNavigationContainerRef();
   const getScreenName = () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined);
 
-  const navigationTheme = useMemo(() => {
-    const baseTheme = isDark ? DarkTheme : DefaultTheme;
-    return {
-      ...baseTheme,
-      colors: { ...baseTheme.colors, background: colors.background, card: colors.surface },
-    };
-  }, [colors, isDark]);
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background, card: colors.surface },
+  };
 
   return (
     <NavigationContainer

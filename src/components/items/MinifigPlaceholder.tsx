@@ -1,4 +1,4 @@
-import { Fragment, memo } from 'react';
+import { Fragment } from 'react';
 import Svg, { Ellipse, G, Path, Polygon } from 'react-native-svg';
 import type { Placeholder } from '../../theme/placeholders';
 
@@ -37,11 +37,7 @@ function listFaces({ origin: [x, y, z], size: [width, depth, height] }: Block) {
 const [STUD_X, STUD_Y] = projectPoint([0, 1, 8]);
 const FACE_TRANSFORM = `matrix(0.866 0.5 0 1 ${projectPoint([0, 2.5, 6.55]).join(' ')}) scale(1.5)`;
 
-export const MinifigPlaceholder = memo(function MinifigPlaceholder({
-  placeholder,
-}: {
-  placeholder: Placeholder;
-}) {
+export function MinifigPlaceholder({ placeholder }: { placeholder: Placeholder }) {
   const getColor = (lightness: number) =>
     `hsl(${placeholder.hue}, ${placeholder.saturation}%, ${lightness}%)`;
   return (
@@ -71,4 +67,4 @@ export const MinifigPlaceholder = memo(function MinifigPlaceholder({
       </G>
     </Svg>
   );
-});
+}

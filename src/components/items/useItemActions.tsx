@@ -64,11 +64,11 @@ export function useItemActions(ids: readonly string[], onDone?: () => void) {
           }))}
         />,
       ),
-    promptDeletion: (title = t('collection.selection.deleteTitle', { count: ids.length })) =>
+    promptDeletion: (title?: string) =>
       openSheet(
         <ConfirmSheet
           isDestructive
-          title={title}
+          title={title ?? t('collection.selection.deleteTitle', { count: ids.length })}
           message={t('collection.selection.deleteMessage')}
           confirmLabel={t('common.delete')}
           onConfirm={() => deleteItems(ids, onDone)}
