@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ItemSummary } from '../../domain/itemList';
-import { searchLocations } from '../../domain/locationTree';
+import { searchLocations, type LocationTree } from '../../domain/locationTree';
 import { useCollections } from '../../hooks/useCollections';
 import { useItemSelection } from '../../hooks/useItemSelection';
 import { usePagedItems } from '../../hooks/useItems';
@@ -14,6 +14,7 @@ import { RowGroup } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { SectionHeader } from '../Headers';
 import { ListRow } from '../ListRow';
+import { QueryView } from '../QueryView';
 import { Column } from '../Stack';
 import { ItemList } from '../items/ItemList';
 
@@ -21,20 +22,19 @@ const MAX_LOCATION_RESULT_COUNT = 3;
 
 const SORT = 'name';
 
-function MatchList({ searchQuery }: { searchQuery: string }) {
+function MatchList({ searchQuery, tree }: { searchQuery: string; tree: LocationTree }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const selection = useItemSelection();
-  const { data: tree } = useLocationTree();
   const { data: collections = [] } = useCollections();
-  const locations = searchLocations(tree?.nodes ?? [], searchQuery, MAX_LOCATION_RESULT_COUNT);
+  const locations = searchLocations(tree.nodes, searchQuery, MAX_LOCATION_RESULT_COUNT);
 
   // An action must never apply to selected items that the new query hides.
   const endSelection = useEffectEvent(selection.endSelection);
   useEffect(() => endSelection(), [searchQuery]);
 
   function getCaption({ locationId, collectionName }: ItemSummary) {
-    const path = locationId === null ? t('common.unassigned') : tree?.nodesById.get(locationId)?.path;
+    const path = locationId === null ? t('common.unassigned') : tree.nodesById.get(locationId)?.path;
     return {
       caption: joinDetails([path, collections.length > 1 && collectionName]),
       captionIcon: 'map-marker-alt' as const,
@@ -96,9 +96,13 @@ function MatchList({ searchQuery }: { searchQuery: string }) {
 
 /** Lists the locations and the items, from every collection, that match `query`. */
 export function FindResults({ query }: { query: string }) {
-  const { isPlaceholderData } = usePagedItems({ searchQuery: query }, SORT);
+  const treeQuery = useLocationTree();
+  const { isPending, isPlaceholderData } = usePagedItems({ searchQuery: query }, SORT);
   // The list receives a query only when its rows have loaded, so that a keystroke renders it once.
-  const [loadedQuery, setLoadedQuery] = useState(query);
-  if (!isPlaceholderData && loadedQuery !== query) setLoadedQuery(query);
-  return <MatchList searchQuery={loadedQuery} />;
+  const [loadedQuery, setLoadedQuery] = useState<string | null>(null);
+  if (!isPending && !isPlaceholderData && loadedQuery !== query) setLoadedQuery(query);
+  if (loadedQuery === null) return null;
+  return (
+    <QueryView query={treeQuery}>{(tree) => <MatchList searchQuery={loadedQuery} tree={tree} />}</QueryView>
+  );
 }
