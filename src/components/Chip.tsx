@@ -1,10 +1,12 @@
-import type { PropsWithChildren } from 'react';
-import { ScrollView, View } from 'react-native';
+import { createContext, useContext, useRef, type PropsWithChildren } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { createThemedStyles } from '../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+const RevealChipContext = createContext<((event: LayoutChangeEvent) => void) | null>(null);
 
 interface ChipProps {
   label: string;
@@ -15,12 +17,14 @@ interface ChipProps {
 
 export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps) {
   const styles = useStyles();
+  const revealChip = useContext(RevealChipContext);
   const color = isSelected ? 'onAccent' : 'text';
   return (
     <Touchable
       accessibilityLabel={label}
       aria-selected={isSelected}
       onPress={() => onPress()}
+      onLayout={(event) => isSelected && revealChip?.(event)}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
@@ -33,18 +37,27 @@ export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps) {
   );
 }
 
-/** Scrolls horizontally from edge to edge, inside a parent that has the screen's padding. */
+/** Scrolls horizontally from edge to edge, inside a parent that has the screen's padding. It starts with the selected chip in view. */
 export function ChipRow({ children }: PropsWithChildren) {
   const styles = useStyles();
+  const { width: windowWidth } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const overflowWidth = layout.x + layout.width + spacing.lg - windowWidth;
+    if (overflowWidth > 0) scrollViewRef.current?.scrollTo({ x: overflowWidth, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <RevealChipContext value={revealChip}>{children}</RevealChipContext>
     </ScrollView>
   );
 }
