@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import shelfIllustration from '../../assets/images/illustration-shelf.png';
 import stackIllustration from '../../assets/images/illustration-stack.png';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import type { ColorName } from '../theme/palettes';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -45,9 +46,10 @@ export function EmptyState({
   message,
   children,
 }: PropsWithChildren<EmptyStateProps>) {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Column align="center" justify="center" style={styles.container}>
-      {illustration && <Illustration name={illustration} size={210} />}
+      {illustration && <Illustration name={illustration} size={isNarrow ? 130 : 210} />}
       {icon && <IconTile name={icon} size={64} color={iconColor} />}
       <AppText role="heading" variant={illustration ? 'title' : 'heading'} isCentered>
         {title}

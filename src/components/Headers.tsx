@@ -68,6 +68,7 @@ export function TabHeader({ title, subtitle, titleAction, actions }: TabHeaderPr
           variant={isNarrow ? 'heading' : 'title'}
           maxFontSizeMultiplier={MAX_TITLE_SCALE}
           numberOfLines={2}
+          style={isNarrow && styles.narrowTitle}
         >
           {title}
         </AppText>
@@ -117,6 +118,7 @@ export function SectionHeader({ title, action, trailing }: SectionHeaderProps) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
   actions: { minWidth: MIN_TOUCH_SIZE },
+  narrowTitle: { fontSize: 19 },
   titles: { flex: 1, gap: 2 },
   section: { minHeight: 24, marginTop: spacing.xs },
   // The touch target overlaps the gaps around the header, so that the header keeps its height.

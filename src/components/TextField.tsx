@@ -84,6 +84,7 @@ interface SearchFieldProps extends Omit<InputBoxProps, 'isInvalid' | 'leading'> 
 /** A Clear button replaces `trailing` while the field has text. */
 export function SearchField({ label, trailing, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const clearButton = (
     <IconButton
       isPlain
@@ -100,7 +101,7 @@ export function SearchField({ label, trailing, ...props }: SearchFieldProps) {
       autoCorrect={false}
       returnKeyType="search"
       leading={<Icon name="search" size={15} color="textMuted" />}
-      trailing={props.value === '' ? trailing : clearButton}
+      trailing={<View style={styles.searchButton}>{props.value === '' ? trailing : clearButton}</View>}
       {...props}
     />
   );
@@ -118,6 +119,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  // The button's touch target already has space around its icon.
+  searchButton: { marginLeft: -10 },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   // The box draws the focus ring, so the input draws none.

@@ -58,6 +58,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.switchTrack,
     backgroundColor: colors.border,
     boxShadow: `0 6px 20px ${colors.backdrop}`,
   },

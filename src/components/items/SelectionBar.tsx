@@ -36,7 +36,7 @@ export function SelectionBar({ ids, onSelectAll, onEnd }: SelectionBarProps) {
         </AppText>
         <TextButton label={t('collection.selection.selectAll')} onPress={onSelectAll} />
       </Row>
-      <Row gap="xs" wraps>
+      <Row gap="none" wraps style={styles.actions}>
         {actions.map(({ icon, label, color, run }) => (
           <Touchable
             key={icon}
@@ -59,9 +59,11 @@ export function SelectionBar({ ids, onSelectAll, onEnd }: SelectionBarProps) {
 const styles = StyleSheet.create({
   summary: { marginVertical: -spacing.sm, marginLeft: -spacing.md },
   count: { flex: 1 },
+  // The actions line up with the tab bar's five columns, unless a large font makes them wrap.
+  actions: { marginHorizontal: -spacing.lg },
   action: {
     flexGrow: 1,
-    minWidth: MIN_TOUCH_SIZE,
+    minWidth: '19.5%',
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -88,7 +88,7 @@ export const common: Translation<typeof english> = {
   },
   locationPicker: {
     search: 'Ort suchen oder anlegen',
-    hint: 'Tippe einen Namen, um ihn anzulegen, oder einen Pfad wie Dachboden > Kiste 3.',
+    hint: 'Tippe einen Namen, um ihn anzulegen, oder einen Pfad wie Dachboden\u00A0>\u00A0Kiste\u00A03.',
     create: '„{{path}}“ anlegen',
     addInside: 'Neuer Ort in {{name}}',
   },

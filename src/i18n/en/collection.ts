@@ -4,7 +4,7 @@ export const collection = {
   editNamed: 'Edit {{name}}',
   addSet: 'Add a set',
   emptyTitle: 'No sets yet',
-  emptyMessage: 'Scan a box or search the catalog.\nThe details fill in by themselves.',
+  emptyMessage: 'Scan a box or search the catalog. The details fill in by themselves.',
   noMatchTitle: 'Nothing matches',
   noMatchMessage: 'No item in this collection fits these filters.',
   clearFilters: 'Clear filters',

@@ -84,7 +84,7 @@ export const common = {
   },
   locationPicker: {
     search: 'Find or create a location',
-    hint: 'Type a name to create it, or a path such as Attic > Bin 3.',
+    hint: 'Type a name to create it, or a path such as Attic\u00A0>\u00A0Bin\u00A03.',
     create: 'Create “{{path}}”',
     addInside: 'New location in {{name}}',
   },

@@ -7,7 +7,7 @@ export const collection: Translation<typeof english> = {
   editNamed: 'Editar {{name}}',
   addSet: 'Añadir un set',
   emptyTitle: 'Aún no hay sets',
-  emptyMessage: 'Escanea una caja o busca en el catálogo.\nLos datos se rellenan solos.',
+  emptyMessage: 'Escanea una caja o busca en el catálogo. Los datos se rellenan solos.',
   noMatchTitle: 'Sin resultados',
   noMatchMessage: 'Nada de esta colección cumple estos filtros.',
   clearFilters: 'Quitar filtros',

@@ -88,7 +88,7 @@ export const common: Translation<typeof english> = {
   },
   locationPicker: {
     search: 'Buscar o crear un lugar',
-    hint: 'Escribe un nombre para crearlo, o una ruta como Trastero > Caja 3.',
+    hint: 'Escribe un nombre para crearlo, o una ruta como Trastero\u00A0>\u00A0Caja\u00A03.',
     create: 'Crear «{{path}}»',
     addInside: 'Nuevo lugar en {{name}}',
   },

@@ -7,7 +7,7 @@ export const collection: Translation<typeof english> = {
   editNamed: 'Modifier {{name}}',
   addSet: 'Ajouter un set',
   emptyTitle: 'Aucun set pour l’instant',
-  emptyMessage: 'Scannez une boîte ou cherchez dans le catalogue.\nLes détails se remplissent tout seuls.',
+  emptyMessage: 'Scannez une boîte ou cherchez dans le catalogue. Les détails se remplissent tout seuls.',
   noMatchTitle: 'Aucun résultat',
   noMatchMessage: 'Rien dans cette collection ne correspond à ces filtres.',
   clearFilters: 'Effacer les filtres',
@@ -19,7 +19,7 @@ export const collection: Translation<typeof english> = {
   sortTitle: 'Trier par',
   sortedBy: 'Trier par : {{sort}}',
   sorts: {
-    dateAdded: 'Date d’ajout',
+    dateAdded: 'Récents',
     name: 'Nom',
     number: 'Numéro',
     year: 'Année',

@@ -87,7 +87,7 @@ export const common: Translation<typeof english> = {
   },
   locationPicker: {
     search: 'Chercher ou créer un lieu',
-    hint: 'Saisissez un nom pour le créer, ou un chemin comme Grenier > Bac 3.',
+    hint: 'Saisissez un nom pour le créer, ou un chemin comme Grenier\u00A0>\u00A0Bac\u00A03.',
     create: 'Créer « {{path}} »',
     addInside: 'Nouveau lieu dans {{name}}',
   },

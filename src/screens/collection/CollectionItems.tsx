@@ -41,16 +41,19 @@ export function CollectionItems({ collectionId, itemCount }: CollectionItemsProp
     <>
       <BackupReminder />
       <FilterChips collectionId={collectionId} filter={chipFilter} onChange={changeFilter} />
-      <CollectionToolbar
-        sort={sort}
-        layout={layout}
-        onChangeSort={(itemSort) => updateSettings({ itemSort })}
-        onChangeLayout={(newLayout) =>
-          updateSettings({ layoutByCollection: { ...layoutByCollection, [layoutKey]: newLayout } })
-        }
-        onStartSelection={selection.selectedIds ? undefined : selection.startSelection}
-      />
     </>
+  );
+
+  const toolbar = (
+    <CollectionToolbar
+      sort={sort}
+      layout={layout}
+      onChangeSort={(itemSort) => updateSettings({ itemSort })}
+      onChangeLayout={(newLayout) =>
+        updateSettings({ layoutByCollection: { ...layoutByCollection, [layoutKey]: newLayout } })
+      }
+      onStartSelection={selection.selectedIds ? undefined : selection.startSelection}
+    />
   );
 
   return (
@@ -61,6 +64,7 @@ export function CollectionItems({ collectionId, itemCount }: CollectionItemsProp
         layout={layout}
         selection={selection}
         header={header}
+        itemsHeader={toolbar}
         emptyState={
           <EmptyState
             icon="filter"

@@ -44,6 +44,7 @@ export function DeleteCollectionButton({ collection }: { collection: Collection 
     const moveOptions = otherCollections.map(({ id, name, colorHex }) => ({
       leading: <CollectionSwatch colorHex={colorHex} />,
       title: t('collection.deletion.moveTo', { name }),
+      trailing: null,
       onPress: () => runDeletion(id),
     }));
     openSheet(
