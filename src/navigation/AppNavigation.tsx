@@ -16,6 +16,7 @@ export function AppNavigation() {
   const { colors, isDark } = useTheme();
   const navigationRef = useNavigationContainerRef();
   const getScreenName = () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined);
+  const trackScreenView = () => telemetry.track('screen_viewed', { screen: getScreenName() });
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationTheme = {
@@ -28,7 +29,8 @@ export function AppNavigation() {
       ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
-      onStateChange={() => telemetry.track('screen_viewed', { screen: getScreenName() })}
+      onReady={trackScreenView}
+      onStateChange={trackScreenView}
     >
       <ErrorBoundary onError={(error) => telemetry.captureError(error, { screen: getScreenName() })}>
         <SheetHost>
