@@ -35,13 +35,10 @@ function expectLabelledControls(): void {
 
 /** Waits for the one visible, enabled control with this accessibility label, and presses it. */
 export async function pressControl(label: string | RegExp): Promise<void> {
-  const control = await waitFor(() => {
-    const element = screen.getByLabelText(label);
-    expect(element).toBeEnabled();
-    return element;
-  });
+  await waitFor(() => expect(screen.getByLabelText(label)).toBeEnabled());
   expectLabelledControls();
-  fireEvent.press(control);
+  // A query result may have replaced the control since `waitFor` found it.
+  fireEvent.press(screen.getByLabelText(label));
 }
 
 export async function enterText(label: string | RegExp, text: string): Promise<void> {
