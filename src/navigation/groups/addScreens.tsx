@@ -7,7 +7,7 @@ import { MODAL_OPTIONS, Stack } from '../navigators';
 
 export type AddParamList = {
   Add: ({ tab?: 'scan' | 'number' | 'search'; query?: string } & NewItemDefaults) | undefined;
-  BatchScan: { locationId?: string | null } | undefined;
+  BatchScan: Pick<NewItemDefaults, 'collectionId' | 'locationId'> | undefined;
   OwnershipLookup: undefined;
   BarcodePairings: undefined;
 };

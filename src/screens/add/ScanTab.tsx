@@ -10,6 +10,7 @@ import { useAddLookup } from './useAddLookup';
 export function ScanTab({ options }: { options: NewItemDefaults }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { collectionId, locationId } = options;
   const { handleCode, notice, result } = useAddLookup(options);
   return (
     <ScrollBody>
@@ -22,7 +23,7 @@ export function ScanTab({ options }: { options: NewItemDefaults }) {
             icon="layer-group"
             title={t('add.scanSeveral')}
             onPress={() =>
-              navigation.dispatch(StackActions.replace('BatchScan', { locationId: options.locationId }))
+              navigation.dispatch(StackActions.replace('BatchScan', { collectionId, locationId }))
             }
           />
         </RowGroup>

@@ -79,14 +79,15 @@ function BatchScanContent({
 
 export function BatchScanScreen({ route, navigation }: ScreenProps<'BatchScan'>) {
   const { t } = useTranslation();
-  const collection = useDefaultCollection();
+  const defaultCollection = useDefaultCollection();
+  const collectionId = route.params?.collectionId ?? defaultCollection?.id;
   const locationId = route.params?.locationId ?? null;
   return (
     <Screen>
       <ScreenHeader isModal title={t('add.batch.title')} />
-      {collection ? (
+      {collectionId ? (
         <BatchScanContent
-          initialDestination={{ locationId, collectionId: collection.id }}
+          initialDestination={{ locationId, collectionId }}
           onSaved={() => navigation.goBack()}
         />
       ) : (
