@@ -35,7 +35,7 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const isNarrow = useIsNarrowScreen();
-  const color = CONTENT_COLORS[variant];
+  const color = isDisabled ? 'textMuted' : CONTENT_COLORS[variant];
   return (
     <Touchable
       accessibilityLabel={label}
@@ -45,6 +45,7 @@ export function Button({
       style={[
         styles.button,
         styles[variant],
+        isDisabled && styles.disabled,
         fills && styles.filling,
         isNarrow && styles.contentSized,
         style,
@@ -133,6 +134,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.buttonBorder },
   danger: { backgroundColor: colors.dangerFill },
+  // The label may say what enables the button, so it keeps its contrast.
+  disabled: { opacity: 1, backgroundColor: colors.track, borderColor: colors.track },
   textButton: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   textButtonLabel: { fontSize: 14 },
   iconButton: {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'accessibilityLabel'> {
   accessibilityLabel: string;
@@ -13,8 +13,10 @@ export function Touchable({ style, disabled, ...props }: TouchableProps) {
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && { opacity: 0.65 }, disabled && { opacity: 0.45 }]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ disabled: { opacity: 0.45 }, pressed: { opacity: 0.65 } });
