@@ -31,21 +31,30 @@ export function useMoveItems() {
   );
   const undo = useUserDataMutation(undoItemMove);
 
-  function offerUndo(ids: Ids, name: string, onDone?: () => void) {
+  function describeMove(count: number, { id, name }: Destination<string | null>, { wishMerge }: ItemMove) {
+    if (wishMerge?.wishes.length) return t('items.detail.wishMerged', { name });
+    if (id === null) return t('collection.selection.unassigned', { count });
+    return t('collection.selection.moved', { count, name });
+  }
+
+  function offerUndo(ids: Ids, destination: Destination<string | null>, onDone?: () => void) {
     return (itemMove: ItemMove) => {
-      const message = itemMove.wishMerge?.wishes.length
-        ? t('items.detail.wishMerged', { name })
-        : t('collection.selection.moved', { count: ids.length, name });
-      showToast({ message, onUndo: () => undo.run(itemMove) });
+      showToast({
+        message: describeMove(ids.length, destination, itemMove),
+        onUndo: () => undo.run(itemMove),
+      });
       onDone?.();
     };
   }
 
   return {
-    moveToLocation: (ids: Ids, { id, name }: Destination<string | null>, onDone?: () => void) =>
-      move.run((context) => moveItemsToLocation(context, ids, id), offerUndo(ids, name, onDone)),
-    moveToCollection: (ids: Ids, { id, name }: Destination<string>, onDone?: () => void) =>
-      move.run((context) => moveItemsToCollection(context, ids, id), offerUndo(ids, name, onDone)),
+    moveToLocation: (ids: Ids, location: Destination<string | null>, onDone?: () => void) =>
+      move.run((context) => moveItemsToLocation(context, ids, location.id), offerUndo(ids, location, onDone)),
+    moveToCollection: (ids: Ids, collection: Destination<string>, onDone?: () => void) =>
+      move.run(
+        (context) => moveItemsToCollection(context, ids, collection.id),
+        offerUndo(ids, collection, onDone),
+      ),
   };
 }
 

@@ -64,6 +64,8 @@ export const collection: Translation<typeof english> = {
     setCondition: 'Zustand festlegen',
     moved_one: 'Nach „{{name}}“ verschoben',
     moved_other: '{{count, number}} Objekte nach „{{name}}“ verschoben',
+    unassigned_one: 'Ort entfernt',
+    unassigned_other: 'Ort von {{count, number}} Objekten entfernt',
     changed_one: '{{count, number}} Objekt geändert',
     changed_other: '{{count, number}} Objekte geändert',
     deleteTitle_one: 'Dieses Objekt löschen?',

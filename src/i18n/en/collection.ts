@@ -61,6 +61,8 @@ export const collection = {
     setCondition: 'Set the condition',
     moved_one: 'Moved to {{name}}',
     moved_other: '{{count, number}} items moved to {{name}}',
+    unassigned_one: 'Location removed',
+    unassigned_other: 'Location removed from {{count, number}} items',
     changed_one: '{{count, number}} item changed',
     changed_other: '{{count, number}} items changed',
     deleteTitle_one: 'Delete this item?',

@@ -64,6 +64,8 @@ export const collection: Translation<typeof english> = {
     setCondition: 'Cambiar el estado de conservación',
     moved_one: 'Movido a {{name}}',
     moved_other: '{{count, number}} artículos movidos a {{name}}',
+    unassigned_one: 'Lugar quitado',
+    unassigned_other: 'Lugar quitado de {{count, number}} artículos',
     changed_one: '{{count, number}} artículo modificado',
     changed_other: '{{count, number}} artículos modificados',
     deleteTitle_one: '¿Eliminar este artículo?',

@@ -64,6 +64,8 @@ export const collection: Translation<typeof english> = {
     setCondition: 'Changer l’état de conservation',
     moved_one: 'Déplacé vers {{name}}',
     moved_other: '{{count, number}} articles déplacés vers {{name}}',
+    unassigned_one: 'Lieu retiré',
+    unassigned_other: 'Lieu retiré de {{count, number}} articles',
     changed_one: '{{count, number}} article modifié',
     changed_other: '{{count, number}} articles modifiés',
     deleteTitle_one: 'Supprimer cet article ?',
