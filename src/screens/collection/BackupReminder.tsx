@@ -6,6 +6,7 @@ import { countAllItems } from '../../domain/backupFormat';
 import { isBackupDue } from '../../domain/backupReminder';
 import { useUserDataCounts } from '../../hooks/useBackup';
 import { useClockValue } from '../../hooks/useClock';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useFormatters, useSetting } from '../../hooks/useSettings';
 import { joinDetails } from '../../i18n/descriptions';
 import { spacing } from '../../theme/tokens';
@@ -14,6 +15,7 @@ export function BackupReminder() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   const lastBackupAt = useSetting('lastBackupAt');
   const { data: counts } = useUserDataCounts();
   const changedItemCount = counts?.changedItemCount ?? 0;
@@ -26,7 +28,7 @@ export function BackupReminder() {
   const message = lastBackupAt
     ? joinDetails([
         t('backup.reminder.last', { date: formatDate(lastBackupAt) }),
-        t('backup.changes', { count: changedItemCount }),
+        !isNarrow && t('backup.changes', { count: changedItemCount }),
       ])
     : t('backup.reminder.never');
   return (
