@@ -2,7 +2,7 @@ import { openCollectionDatabase } from '../database/openCollectionDatabase';
 import type { Services } from '../platform/Services';
 import { createSettingsStore } from '../store/settingsStore';
 import type { AppContext } from './AppContext';
-import { applyPendingSettings, removeBackupLeftovers } from './backup/restoreRecovery';
+import { applyPendingSettings, removeTemporaryBackupFiles } from './backup/restoreRecovery';
 import { attachCatalog } from './catalog/attachCatalog';
 import { removeUnreferencedPhotoFiles } from './photos/photoFiles';
 import { applyCurrentScreen } from './telemetry/applyCurrentScreen';
@@ -37,7 +37,7 @@ export async function runLaunchTasks(context: AppContext): Promise<void> {
   const tasks = [
     context.files.excludeFromCloudBackup(),
     removeUnreferencedPhotoFiles(context),
-    removeBackupLeftovers(context),
+    removeTemporaryBackupFiles(context),
   ];
   await Promise.all(
     tasks.map((task) => task.catch((error: unknown) => context.telemetry.captureError(error))),

@@ -14,7 +14,7 @@ import { extractBackup, type BackupRefusal } from './extractBackup';
 import {
   applyPendingSettings,
   PENDING_SETTINGS_KEY,
-  removeBackupLeftovers,
+  removeTemporaryBackupFiles,
   UNDO_FILE_KEY,
 } from './restoreRecovery';
 import { writeBackupFile } from './writeBackupFile';
@@ -122,6 +122,6 @@ export async function restoreBackup(
     return { status: 'restored' };
   } finally {
     // The next launch repeats a cleanup that fails here.
-    await Promise.allSettled([removeUnreferencedPhotoFiles(context), removeBackupLeftovers(context)]);
+    await Promise.allSettled([removeUnreferencedPhotoFiles(context), removeTemporaryBackupFiles(context)]);
   }
 }

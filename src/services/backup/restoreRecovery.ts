@@ -23,7 +23,7 @@ export async function applyPendingSettings({ database, settings, telemetry }: Ap
 }
 
 /** Removes the temporary files, and each undo file but the current one. */
-export async function removeBackupLeftovers(context: AppContext): Promise<void> {
+export async function removeTemporaryBackupFiles(context: AppContext): Promise<void> {
   const undoFileName = await getAppState(context.database, UNDO_FILE_KEY);
   const directoryUri = getUndoDirectoryUri(context);
   for (const fileName of await context.files.listDirectory(directoryUri)) {
