@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { bindNumbersToUnits } from '../i18n/descriptions';
 import type { ColorName } from '../theme/palettes';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -50,7 +51,7 @@ function RowContent({
           </AppText>
           {!!subtitle && (
             <AppText variant="caption" color="textMuted">
-              {subtitle}
+              {bindNumbersToUnits(subtitle)}
             </AppText>
           )}
         </View>

@@ -8,6 +8,11 @@ export function joinDetails(parts: readonly (string | number | null | undefined 
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Prevents a line break between a number and the word that follows it, as in "2,164 pieces". */
+export function bindNumbersToUnits(text: string): string {
+  return text.replace(/(\d) (?!·)/g, '$1\u00A0');
+}
+
 /** Returns, for example, "128 sets · 46 minifigures". */
 export function describeItemCounts(t: TFunction, { setCount, minifigCount }: ItemCounts): string {
   const description = joinDetails([

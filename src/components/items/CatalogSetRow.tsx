@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CatalogSet } from '../../domain/catalog';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { describeSet } from '../../i18n/descriptions';
+import { bindNumbersToUnits, describeSet } from '../../i18n/descriptions';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -42,7 +42,7 @@ export function CatalogSetRow({ catalogSet, isOwned, hidesTheme, actions, onPres
             {name}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {describeSet(t, { ...catalogSet, themeName: null })}
+            {bindNumbersToUnits(describeSet(t, { ...catalogSet, themeName: null }))}
           </AppText>
           {(isOwned || !!themeName) && (
             <Row wraps style={styles.lastLine}>

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SetMatch } from '../../domain/scanResult';
-import { describeSet } from '../../i18n/descriptions';
+import { bindNumbersToUnits, describeSet } from '../../i18n/descriptions';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Column, Row } from '../Stack';
@@ -20,7 +20,7 @@ export function SetMatchCard({ match, children }: PropsWithChildren<{ match: Set
             {name}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {describeSet(t, { setNum, themeName: catalogSet?.themeName, numParts })}
+            {bindNumbersToUnits(describeSet(t, { setNum, themeName: catalogSet?.themeName, numParts }))}
           </AppText>
         </Column>
       </Row>
