@@ -82,7 +82,7 @@ interface SearchFieldProps extends Omit<InputBoxProps, 'isInvalid' | 'leading'> 
 }
 
 /** A Clear button replaces `trailing` while the field has text. */
-export function SearchField({ label, trailing, ...props }: SearchFieldProps) {
+export function SearchField({ label, trailing, value, onChangeText, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const clearButton = (
@@ -90,18 +90,20 @@ export function SearchField({ label, trailing, ...props }: SearchFieldProps) {
       isPlain
       icon="times-circle"
       accessibilityLabel={t('common.clear')}
-      onPress={() => props.onChangeText('')}
+      onPress={() => onChangeText('')}
     />
   );
   return (
     <InputBox
       accessibilityLabel={label}
       placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
       leading={<Icon name="search" size={15} color="textMuted" />}
-      trailing={<View style={styles.searchButton}>{props.value === '' ? trailing : clearButton}</View>}
+      trailing={<View style={styles.searchButton}>{value === '' ? trailing : clearButton}</View>}
       {...props}
     />
   );

@@ -18,8 +18,63 @@ const TABS = {
   Stats: { icon: 'chart-pie', labelKey: 'common.tabs.stats' },
 } as const;
 
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+type TabName = keyof TabParamList;
+
+interface TabButtonProps {
+  name: TabName;
+  routeKey: string;
+  badge: string | number | undefined;
+  isSelected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+function TabButton({ name, routeKey, badge, isSelected, navigation }: TabButtonProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { icon, labelKey } = TABS[name];
+  const label = t(labelKey);
+  const color = isSelected ? 'accentText' : 'textMuted';
+
+  function handlePress() {
+    const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) navigation.navigate(name);
+  }
+
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-selected={isSelected}
+      accessibilityLabel={badge ? t('common.tabs.withBadge', { label, badge }) : label}
+      onPress={handlePress}
+      style={styles.tab}
+    >
+      <Icon name={icon} size={20} color={color} />
+      <AppText
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      {!!badge && (
+        <View style={styles.badge}>
+          <AppText
+            variant="captionStrong"
+            color="onDangerFill"
+            allowFontScaling={false}
+            style={styles.badgeText}
+          >
+            {badge}
+          </AppText>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
@@ -31,52 +86,16 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {state.routes.map((route, index) => {
-        const { icon, labelKey } = TABS[route.name as keyof TabParamList];
-        const label = t(labelKey);
-        const badge = descriptors[route.key]?.options.tabBarBadge;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accentText' : 'textMuted';
-
-        function handlePress() {
-          const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name);
-        }
-
-        return (
-          <Touchable
-            key={route.key}
-            role={TAB_ROLE}
-            aria-selected={isSelected}
-            accessibilityLabel={badge ? t('common.tabs.withBadge', { label, badge }) : label}
-            onPress={handlePress}
-            style={styles.tab}
-          >
-            <Icon name={icon} size={20} color={color} />
-            <AppText
-              variant="caption"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
-              style={styles.label}
-            >
-              {label}
-            </AppText>
-            {!!badge && (
-              <View style={styles.badge}>
-                <AppText
-                  variant="captionStrong"
-                  color="onDangerFill"
-                  allowFontScaling={false}
-                  style={styles.badgeText}
-                >
-                  {badge}
-                </AppText>
-              </View>
-            )}
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          name={name as TabName}
+          routeKey={key}
+          badge={descriptors[key]?.options.tabBarBadge}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { CheckIndicator } from '../Indicators';
-import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
 import { rowStyles } from '../rowStyles';
 import { BuildStateBadge } from './BuildStateBadge';
@@ -30,23 +30,26 @@ export const ItemRow = memo(function ItemRow(props: ItemViewProps) {
     <Touchable {...getItemTouchableProps(t, props)} style={rowStyles.row}>
       {isSelected !== undefined && <CheckIndicator isChecked={isSelected} />}
       <ItemImage {...getItemImageProps(item)} size={56} />
-      <Column fills style={styles.text}>
+      <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {item.name}
         </AppText>
         <AppText variant="caption" color="textMuted" numberOfLines={1}>
           {describeItem(t, item)}
         </AppText>
-        <Row gap="xs">
+        <View style={styles.caption}>
           <Icon name={captionIcon} size={11} color="accentText" />
           <AppText variant="caption" color="textMuted" numberOfLines={2}>
             {caption}
           </AppText>
-        </Row>
-      </Column>
+        </View>
+      </View>
       {item.buildState && <BuildStateBadge buildState={item.buildState} isCompact={isBadgeCompact} />}
     </Touchable>
   );
 }, areItemPropsEqual);
 
-const styles = StyleSheet.create({ text: { gap: 2 } });
+const styles = StyleSheet.create({
+  text: { flex: 1, gap: 2 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

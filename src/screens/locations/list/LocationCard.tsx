@@ -37,9 +37,9 @@ function RecentItemPictures({ location, width }: LocationCardProps) {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const slotCount = Math.round((width - 2 * CARD_PADDING) / (PICTURE_SIZE + spacing.sm));
+  const { data: items } = useItems({ locationId: location.id }, 'dateAdded', slotCount);
   const itemCount = countItems(location);
   const pictureCount = itemCount > slotCount ? slotCount - 1 : itemCount;
-  const { data: items } = useItems({ locationId: location.id }, 'dateAdded', slotCount);
   return (
     <View>
       <Row style={styles.pictures}>

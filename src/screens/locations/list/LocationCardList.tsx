@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TextButton } from '../../../components/Button';
 import { useOpenSheet } from '../../../components/sheets/SheetHost';
+import { useListProps } from '../../../components/useListProps';
 import { countItems, type LocationTree } from '../../../domain/locationTree';
 import { spacing } from '../../../theme/tokens';
 import { ReorderSheet } from '../edit/ReorderSheet';
@@ -16,6 +17,7 @@ const LIST_PADDING = spacing.lg - CARD_MARGIN;
 export function LocationCardList({ tree: { roots, unassignedCounts } }: { tree: LocationTree }) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
+  const listProps = useListProps<LocationSummary>(LIST_PADDING);
   const listWidth = useWindowDimensions().width - 2 * LIST_PADDING;
   const columnCount = Math.max(1, Math.floor(listWidth / MIN_CARD_WIDTH));
   const cardWidth = listWidth / columnCount - 2 * CARD_MARGIN;
@@ -49,15 +51,11 @@ export function LocationCardList({ tree: { roots, unassignedCounts } }: { tree: 
           />
         ) : null
       }
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: LIST_PADDING, paddingBottom: spacing.lg },
   cell: { flexGrow: 1, padding: CARD_MARGIN },
 });
