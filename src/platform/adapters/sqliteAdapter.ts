@@ -5,6 +5,7 @@ import {
   type SQLiteBindParams,
 } from 'expo-sqlite';
 import type { SqlConnection, SqliteDriver, SqlParameters } from '../sqlite';
+import { createStatementCache } from './statementCache';
 
 /** The main file comes last, because a journal without its database would be applied to the next one. */
 const DATABASE_FILE_SUFFIXES = ['-journal', '-wal', '-shm', ''];
@@ -16,14 +17,18 @@ function toBindParameters(parameters: SqlParameters = []): SQLiteBindParams {
 
 async function openConnection(fileName: string): Promise<SqlConnection> {
   const database = await openDatabaseAsync(fileName, { useNewConnection: true });
+  const statementCache = createStatementCache(database);
   return {
     execute: (sql) => database.execAsync(sql),
     run: async (sql, parameters) => ({
       changeCount: (await database.runAsync(sql, toBindParameters(parameters))).changes,
     }),
-    getAll: (sql, parameters) => database.getAllAsync(sql, toBindParameters(parameters)),
+    getAll: (sql, parameters) => statementCache.getAll(sql, toBindParameters(parameters)),
     getFirst: (sql, parameters) => database.getFirstAsync(sql, toBindParameters(parameters)),
-    close: () => database.closeAsync(),
+    async close() {
+      await statementCache.finalizeStatements();
+      await database.closeAsync();
+    },
   };
 }
 
