@@ -68,6 +68,13 @@ module.exports = defineConfig([
         'error',
         ...['crypto', 'Worker', 'Buffer'].map((name) => ({ name, message: HERMES_MESSAGE })),
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
+          message: 'React Native renders a string only inside a Text.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...[

@@ -7,6 +7,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton, TextButton } from './Button';
 import { Icon } from './Icon';
+import { COLUMN_STYLE } from './Screen';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -56,9 +57,11 @@ interface TabHeaderProps {
   /** Makes the title a button with a chevron. */
   titleAction?: { accessibilityLabel: string; onPress: () => void };
   actions?: ReactNode;
+  /** Aligns the header with a single-column body on a tablet. */
+  isSingleColumn?: boolean;
 }
 
-export function TabHeader({ title, subtitle, titleAction, actions }: TabHeaderProps) {
+export function TabHeader({ title, subtitle, titleAction, actions, isSingleColumn }: TabHeaderProps) {
   const isNarrow = useIsNarrowScreen();
   const titles = (
     <>
@@ -80,7 +83,7 @@ export function TabHeader({ title, subtitle, titleAction, actions }: TabHeaderPr
     </>
   );
   return (
-    <Row style={styles.header}>
+    <Row style={[styles.header, isSingleColumn && COLUMN_STYLE]}>
       {titleAction ? (
         <Touchable {...titleAction} accessibilityHint={subtitle} style={styles.titles}>
           {titles}

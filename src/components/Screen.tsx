@@ -10,13 +10,11 @@ import { StudPattern } from './Brand';
 /** Keeps a focused field clear of a BottomBar that sits on the keyboard. */
 const FOCUSED_FIELD_OFFSET = 110;
 
+/** Centers content at its maximum width. */
+export const COLUMN_STYLE = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' } as const;
+
 /** Centers content at its maximum width, with the screen's padding. */
-export const CONTENT_STYLE = {
-  width: '100%',
-  maxWidth: MAX_CONTENT_WIDTH,
-  alignSelf: 'center',
-  paddingHorizontal: spacing.lg,
-} as const;
+export const CONTENT_STYLE = { ...COLUMN_STYLE, paddingHorizontal: spacing.lg } as const;
 
 /** Returns the height of the home indicator, or 0 above a tab bar, which already clears it. */
 export function useBottomInset(): number {

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { spacing } from '../theme/tokens';
-import { CONTENT_STYLE } from './Screen';
+import { COLUMN_STYLE } from './Screen';
 import { useListProps, type ListOptions } from './useListProps';
 
 export type ScreenListProps<Item> = FlashListProps<Item> & ListOptions;
@@ -10,7 +10,7 @@ export type ScreenListProps<Item> = FlashListProps<Item> & ListOptions;
 export function ScreenList<Item>({ hasFloatingButton, scrollResetKey, ...props }: ScreenListProps<Item>) {
   const listProps = useListProps<Item>(spacing.lg, { hasFloatingButton, scrollResetKey });
   return (
-    <View style={[CONTENT_STYLE, { flex: 1, paddingHorizontal: 0 }]}>
+    <View style={[COLUMN_STYLE, { flex: 1 }]}>
       <FlashList {...listProps} {...props} />
     </View>
   );

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Headers';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
-import { CONTENT_STYLE, Screen, ScrollBody } from '../../components/Screen';
+import { Screen, ScrollBody } from '../../components/Screen';
 import { CollectionPickerSheet } from '../../components/pickers/CollectionPickerSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { countItems } from '../../domain/locationTree';
@@ -102,27 +101,26 @@ export function StatsScreen() {
 
   return (
     <Screen hasPattern={statsQuery.isSuccess && !hasItems}>
-      <View style={[CONTENT_STYLE, { paddingHorizontal: 0 }]}>
-        {' '}
-        <TabHeader
-          title={t('common.tabs.stats')}
-          subtitle={scopeName}
-          titleAction={
-            collections.length > 1
-              ? { accessibilityLabel: t('stats.switch', { name: scopeName }), onPress: promptCollection }
-              : undefined
-          }
-          actions={
-            hasItems && (
-              <IconButton
-                icon="file-pdf"
-                accessibilityLabel={t('reports.insurance.title')}
-                onPress={() => navigation.navigate('InsuranceReport', { collectionId })}
-              />
-            )
-          }
-        />
-      </View>
+      <TabHeader
+        isSingleColumn
+        title={t('common.tabs.stats')}
+        subtitle={scopeName}
+        titleAction={
+          collections.length > 1
+            ? { accessibilityLabel: t('stats.switch', { name: scopeName }), onPress: promptCollection }
+            : undefined
+        }
+        actions={
+          hasItems && (
+            <IconButton
+              icon="file-pdf"
+              accessibilityLabel={t('reports.insurance.title')}
+              onPress={() => navigation.navigate('InsuranceReport', { collectionId })}
+            />
+          )
+        }
+      />
+
       <ScrollBody>
         <QueryView query={statsQuery}>
           {(stats) => <StatsBody stats={stats} collectionId={collectionId} />}

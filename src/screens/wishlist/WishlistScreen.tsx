@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Headers';
 import { QueryView } from '../../components/QueryView';
-import { CONTENT_STYLE, Screen, ScrollBody } from '../../components/Screen';
+import { Screen, ScrollBody } from '../../components/Screen';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { sumRetailPrices, type WishlistEntry } from '../../domain/wishlist';
 import { useCollections } from '../../hooks/useCollections';
@@ -87,15 +86,14 @@ export function WishlistScreen() {
 
   return (
     <Screen hasPattern={query.data?.length === 0}>
-      <View style={[CONTENT_STYLE, { paddingHorizontal: 0 }]}>
-        {' '}
-        <TabHeader
-          title={collection?.name ?? t('wishlist.title')}
-          subtitle={query.data ? summary : t('common.loading')}
-          titleAction={hasSeveralCollections ? switchAction : undefined}
-          actions={actions}
-        />
-      </View>
+      <TabHeader
+        isSingleColumn
+        title={collection?.name ?? t('wishlist.title')}
+        subtitle={query.data ? summary : t('common.loading')}
+        titleAction={hasSeveralCollections ? switchAction : undefined}
+        actions={actions}
+      />
+
       <QueryView query={query}>{renderBody}</QueryView>
     </Screen>
   );
