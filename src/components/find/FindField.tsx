@@ -9,10 +9,11 @@ interface FindFieldProps {
   label: string;
   query: string;
   onChangeQuery: (query: string) => void;
+  onChangeFocus: (isFocused: boolean) => void;
 }
 
 /** The search field under a tab's header, with the button that opens the shop check. */
-export function FindField({ label, query, onChangeQuery }: FindFieldProps) {
+export function FindField({ label, query, onChangeQuery, onChangeFocus }: FindFieldProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -21,6 +22,8 @@ export function FindField({ label, query, onChangeQuery }: FindFieldProps) {
         label={label}
         value={query}
         onChangeText={onChangeQuery}
+        onFocus={() => onChangeFocus(true)}
+        onBlur={() => onChangeFocus(false)}
         trailing={
           <IconButton
             isPlain

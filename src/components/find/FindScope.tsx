@@ -7,7 +7,10 @@ import { FindField } from './FindField';
 
 interface FindScopeProps {
   label: string;
-  /** `query` is trimmed and never empty. */
+  /**
+   * `query` is trimmed. While the focused field is blank, the results of an empty query are mounted and invisible, so
+   * that the first keystroke recycles rows as the others do.
+   */
   renderResults: (query: string) => ReactNode;
 }
 
@@ -18,6 +21,7 @@ interface FindScopeProps {
 export function FindScope({ label, renderResults, children }: PropsWithChildren<FindScopeProps>) {
   const styles = useStyles();
   const [text, setText] = useState('');
+  const [isFieldFocused, setIsFieldFocused] = useState(false);
   const query = text.trim();
   const isSearching = query !== '';
 
@@ -25,12 +29,16 @@ export function FindScope({ label, renderResults, children }: PropsWithChildren<
 
   return (
     <>
-      <FindField label={label} query={text} onChangeQuery={setText} />
+      <FindField label={label} query={text} onChangeQuery={setText} onChangeFocus={setIsFieldFocused} />
       <View style={styles.body}>
         <View aria-hidden={isSearching} style={styles.body}>
           {children}
         </View>
-        {isSearching && <View style={styles.results}>{renderResults(query)}</View>}
+        {(isSearching || isFieldFocused) && (
+          <View aria-hidden={!isSearching} style={[styles.results, !isSearching && styles.hidden]}>
+            {renderResults(query)}
+          </View>
+        )}
       </View>
     </>
   );
@@ -39,4 +47,5 @@ export function FindScope({ label, renderResults, children }: PropsWithChildren<
 const useStyles = createThemedStyles(({ colors }) => ({
   body: { flex: 1 },
   results: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 }));

@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TabHeader } from '../../components/Headers';
 import { QueryView } from '../../components/QueryView';
-import { CONTENT_STYLE, Screen } from '../../components/Screen';
-import { FindField } from '../../components/find/FindField';
-import type { ThemeProgress } from '../../domain/themeProgress';
+import { COLUMN_STYLE, Screen } from '../../components/Screen';
+import { FindScope } from '../../components/find/FindScope';
 import { useBuildQueueTotals } from '../../hooks/useBuildQueue';
 import { useThemeProgress } from '../../hooks/useThemeProgress';
 import { CatalogSearchResults } from './CatalogSearchResults';
@@ -15,24 +13,24 @@ export function ExploreScreen() {
   const { t } = useTranslation();
   const themesQuery = useThemeProgress();
   const queueQuery = useBuildQueueTotals();
-  const [query, setQuery] = useState('');
 
-  function renderBody(themes: ThemeProgress[]) {
-    if (query.trim() !== '') return <CatalogSearchResults query={query} themes={themes} />;
-    return (
-      <QueryView query={queueQuery}>
-        {({ setCount }) => <ThemeOverview themes={themes} queuedSetCount={setCount} />}
-      </QueryView>
-    );
-  }
+  const renderResults = (query: string) =>
+    query !== '' && <CatalogSearchResults query={query} themes={themesQuery.data ?? []} />;
 
   return (
     <Screen>
-      <View style={[CONTENT_STYLE, { paddingHorizontal: 0 }]}>
+      <View style={[COLUMN_STYLE, { flex: 1 }]}>
         <TabHeader title={t('common.tabs.explore')} subtitle={t('explore.subtitle')} />
-        <FindField label={t('explore.search.placeholder')} query={query} onChangeQuery={setQuery} />
+        <FindScope label={t('explore.search.placeholder')} renderResults={renderResults}>
+          <QueryView query={themesQuery}>
+            {(themes) => (
+              <QueryView query={queueQuery}>
+                {({ setCount }) => <ThemeOverview themes={themes} queuedSetCount={setCount} />}
+              </QueryView>
+            )}
+          </QueryView>
+        </FindScope>
       </View>
-      <QueryView query={themesQuery}>{renderBody}</QueryView>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useState, type PropsWithChildren } from 'react';
+import { useDeferredValue, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -25,13 +25,7 @@ function DeferredContent({ children }: PropsWithChildren) {
   return useDeferredValue(true, false) && children;
 }
 
-const StatsBody = memo(function StatsBody({
-  stats,
-  collectionId,
-}: {
-  stats: Stats;
-  collectionId: string | undefined;
-}) {
+function StatsBody({ stats, collectionId }: { stats: Stats; collectionId: string | undefined }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const milestones = listMilestones(stats.totals);
@@ -74,7 +68,7 @@ const StatsBody = memo(function StatsBody({
       </DeferredContent>
     </>
   );
-});
+}
 
 export function StatsScreen() {
   const { t } = useTranslation();
