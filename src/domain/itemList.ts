@@ -6,7 +6,7 @@ export type ItemSort = (typeof ITEM_SORTS)[number];
 export const ITEM_LAYOUTS = ['grid', 'list'] as const;
 export type ItemLayout = (typeof ITEM_LAYOUTS)[number];
 
-export const ITEM_PAGE_SIZE = 60;
+export const ITEM_PAGE_SIZE = 30;
 
 const MAX_DEFAULT_LIST_ITEM_COUNT = 50;
 
