@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { listItems } from '../database/itemRepository';
 import type { ItemSummary } from '../domain/itemList';
 import {
@@ -61,7 +61,7 @@ export function useLocationAudit(node: LocationNode) {
     hasObservations: seenIds.size > 0 || unownedItems.length > 0,
     recordScan,
     clearLastScan: () => setLastScan(null),
-    toggleItem: useCallback(({ id }: ItemSummary) => setSeenIds((ids) => toggleMember(ids, id)), []),
+    toggleItem: ({ id }: ItemSummary) => setSeenIds((ids) => toggleMember(ids, id)),
     markAllSeen: () => setSeenIds(new Set([...seenIds, ...expectedItems.map(({ id }) => id)])),
     completeAudit: (onDone: () => void) => completion.run(listSubtreeIds(node), onDone),
   };

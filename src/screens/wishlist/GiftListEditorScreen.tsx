@@ -7,16 +7,15 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { listGiftCandidates } from '../../domain/giftList';
 import { abbreviateText } from '../../domain/text';
 import { sortWishlist, type WishlistEntry } from '../../domain/wishlist';
-import { useAppContext } from '../../hooks/useAppContext';
+import { useToday } from '../../hooks/useClock';
 import { useWishlist } from '../../hooks/useWishlist';
 import type { ScreenProps } from '../../navigation/types';
-import { getToday } from '../../services/AppContext';
 import { GiftListForm } from './GiftListForm';
 
 export function GiftListEditorScreen({ route, navigation }: ScreenProps<'GiftListEditor'>) {
   const { collectionId, sort } = route.params;
   const { t } = useTranslation();
-  const today = getToday(useAppContext());
+  const today = useToday();
   const query = useWishlist(collectionId);
 
   function renderBody(entries: WishlistEntry[]) {

@@ -7,9 +7,8 @@ import { ScreenList } from '../../components/ScreenList';
 import { Column } from '../../components/Stack';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { sortWishlist, WISHLIST_SORTS, type WishlistEntry, type WishlistSort } from '../../domain/wishlist';
-import { useAppContext } from '../../hooks/useAppContext';
+import { useToday } from '../../hooks/useClock';
 import { useMarkEntryOwned } from '../../hooks/useWishlist';
-import { getToday } from '../../services/AppContext';
 import { spacing } from '../../theme/tokens';
 import { UnseenNoticesBanner } from './UnseenNoticesBanner';
 import { WishlistCard } from './WishlistCard';
@@ -26,7 +25,7 @@ export function WishlistEntries({ entries, collectionId, showsCollection }: Wish
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const markEntryOwned = useMarkEntryOwned();
-  const today = getToday(useAppContext());
+  const today = useToday();
   const [sort, setSort] = useState<WishlistSort>('retirement');
   const sortedEntries = useMemo(() => sortWishlist(entries, sort, today), [entries, sort, today]);
 
