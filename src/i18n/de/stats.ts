@@ -5,7 +5,6 @@ export const stats: Translation<typeof english> = {
   switch: 'Sammlung wählen: {{name}}',
   emptyTitle: 'Noch nichts zu zählen',
   emptyMessage: 'Füge ein Set hinzu, dann erscheinen hier Summen, Wert und Meilensteine.',
-  sets: 'Sets',
   units: {
     sets_one: 'Set',
     sets_other: 'Sets',

@@ -2,7 +2,6 @@ export const stats = {
   switch: 'Choose a collection: {{name}}',
   emptyTitle: 'Nothing to count yet',
   emptyMessage: 'Add a set, and your totals, value and milestones appear here.',
-  sets: 'Sets',
   units: {
     sets_one: 'Set',
     sets_other: 'Sets',

@@ -5,7 +5,6 @@ export const stats: Translation<typeof english> = {
   switch: 'Elegir colección: {{name}}',
   emptyTitle: 'Aún no hay nada que contar',
   emptyMessage: 'Añade un set y aquí verás tus totales, su valor y tus logros.',
-  sets: 'Sets',
   units: {
     sets_one: 'Set',
     sets_other: 'Sets',

@@ -5,7 +5,6 @@ export const stats: Translation<typeof english> = {
   switch: 'Choisir une collection : {{name}}',
   emptyTitle: 'Rien à compter pour l’instant',
   emptyMessage: 'Ajoutez un set pour voir ici vos totaux, leur valeur et vos paliers.',
-  sets: 'Sets',
   units: {
     sets_one: 'Set',
     sets_other: 'Sets',

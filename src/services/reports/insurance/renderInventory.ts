@@ -107,8 +107,13 @@ export function renderInventory(
       <div class="brand">Stud<span>shelf</span></div>
     </header>
     <div class="summary">
-      <p><strong>${formatNumber(totals.setCount)}</strong>${t('stats.sets')}</p>
-      <p><strong>${formatNumber(totals.minifigCount)}</strong>${t('reports.insurance.looseMinifigs')}</p>
+      <p>
+        <strong>${formatNumber(totals.setCount)}</strong>${t('stats.units.sets', { count: totals.setCount })}
+      </p>
+      <p>
+        <strong>${formatNumber(totals.minifigCount)}</strong
+        >${t('reports.insurance.looseMinifigs', { count: totals.minifigCount })}
+      </p>
       <p><strong>${formatCell(sums.paid)}</strong>${t('reports.insurance.pricePaid')}</p>
       <p><strong>${formatCell(sums.value)}</strong>${t('stats.value')}</p>
     </div>
