@@ -19,13 +19,6 @@ export async function deleteCollectionRow(
   id: string,
   targetId: string | null,
 ): Promise<void> {
-  // A wish that the target already has is dropped, unless it holds notes or photos.
-  await transaction.run(
-    `DELETE FROM owned_sets WHERE collectionId = ? AND buildState = 'wanted' AND notes = ''
-       AND id NOT IN (SELECT ownerId FROM photos)
-       AND setNum IN (SELECT setNum FROM owned_sets WHERE collectionId = ? AND buildState = 'wanted')`,
-    [id, targetId],
-  );
   for (const table of ITEM_TABLES) {
     if (targetId === null) await transaction.run(`DELETE FROM ${table} WHERE collectionId = ?`, [id]);
     else await transaction.run(`UPDATE ${table} SET collectionId = ? WHERE collectionId = ?`, [targetId, id]);
