@@ -37,25 +37,28 @@ function RowContent({
   isTitleStrong,
   isDestructive,
 }: ListRowProps) {
+  const titles = (
+    <View style={[styles.titles, !value && styles.filling]}>
+      <AppText
+        variant={isTitleStrong ? 'bodyStrong' : 'body'}
+        color={isDestructive ? 'danger' : 'text'}
+        numberOfLines={3}
+      >
+        {title}
+      </AppText>
+      {!!subtitle && (
+        <AppText variant="caption" color="textMuted">
+          {bindNumbersToUnits(subtitle)}
+        </AppText>
+      )}
+    </View>
+  );
   return (
     <>
       {leading ?? (icon && <IconTile name={icon} color={isDestructive ? 'danger' : iconColor} />)}
-      <View style={styles.text}>
-        <View style={styles.titles}>
-          <AppText
-            variant={isTitleStrong ? 'bodyStrong' : 'body'}
-            color={isDestructive ? 'danger' : 'text'}
-            numberOfLines={3}
-          >
-            {title}
-          </AppText>
-          {!!subtitle && (
-            <AppText variant="caption" color="textMuted">
-              {bindNumbersToUnits(subtitle)}
-            </AppText>
-          )}
-        </View>
-        {!!value && (
+      {value ? (
+        <View style={styles.text}>
+          {titles}
           <AppText
             variant={subtitle ? 'labelStrong' : 'label'}
             color={subtitle ? 'text' : 'textMuted'}
@@ -63,8 +66,10 @@ function RowContent({
           >
             {value}
           </AppText>
-        )}
-      </View>
+        </View>
+      ) : (
+        titles
+      )}
     </>
   );
 }
@@ -145,6 +150,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  filling: { flex: 1 },
   titles: { flexShrink: 1, gap: 2 },
   action: { paddingRight: spacing.md },
 });

@@ -28,9 +28,10 @@ function combineConditions(conditions: readonly SqlCondition[], operator: 'AND' 
   };
 }
 
+/** GLOB scans faster than instr(). A normalized term contains none of its wildcards. */
 function matchTerm(column: string, term: string): SqlCondition {
   const text = term.startsWith(' ') ? `' ' || ${column} || ' '` : column;
-  return { sql: `instr(${text}, ?)`, parameters: [term] };
+  return { sql: `${text} GLOB '*' || ? || '*'`, parameters: [term] };
 }
 
 function matchTextLocationOrTheme(term: string): SqlCondition {

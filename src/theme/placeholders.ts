@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import placeholder0 from '../../assets/images/set-placeholder-0.png';
 import placeholder1 from '../../assets/images/set-placeholder-1.png';
 import placeholder10 from '../../assets/images/set-placeholder-10.png';
@@ -12,19 +13,24 @@ import placeholder8 from '../../assets/images/set-placeholder-8.png';
 import placeholder9 from '../../assets/images/set-placeholder-9.png';
 import { hashText } from '../domain/text';
 
+function createPlaceholder(image: typeof placeholder0, hue: number, saturation: number) {
+  const styles = StyleSheet.create({ tint: { backgroundColor: `hsla(${hue}, ${saturation}%, 55%, 0.16)` } });
+  return { image, hue, saturation, tintStyle: styles.tint };
+}
+
 const PLACEHOLDERS = [
-  { image: placeholder0, hue: 36, saturation: 88 },
-  { image: placeholder1, hue: 212, saturation: 72 },
-  { image: placeholder2, hue: 146, saturation: 46 },
-  { image: placeholder3, hue: 356, saturation: 68 },
-  { image: placeholder4, hue: 264, saturation: 56 },
-  { image: placeholder5, hue: 186, saturation: 58 },
-  { image: placeholder6, hue: 20, saturation: 80 },
-  { image: placeholder7, hue: 228, saturation: 30 },
-  { image: placeholder8, hue: 92, saturation: 46 },
-  { image: placeholder9, hue: 326, saturation: 58 },
-  { image: placeholder10, hue: 48, saturation: 84 },
-  { image: placeholder11, hue: 200, saturation: 70 },
+  createPlaceholder(placeholder0, 36, 88),
+  createPlaceholder(placeholder1, 212, 72),
+  createPlaceholder(placeholder2, 146, 46),
+  createPlaceholder(placeholder3, 356, 68),
+  createPlaceholder(placeholder4, 264, 56),
+  createPlaceholder(placeholder5, 186, 58),
+  createPlaceholder(placeholder6, 20, 80),
+  createPlaceholder(placeholder7, 228, 30),
+  createPlaceholder(placeholder8, 92, 46),
+  createPlaceholder(placeholder9, 326, 58),
+  createPlaceholder(placeholder10, 48, 84),
+  createPlaceholder(placeholder11, 200, 70),
 ] as const;
 
 export type Placeholder = (typeof PLACEHOLDERS)[number];
@@ -32,8 +38,4 @@ export type Placeholder = (typeof PLACEHOLDERS)[number];
 /** `seed` is a set number, a figure number or a name. The same seed always gives the same placeholder. */
 export function selectPlaceholder(seed: string): Placeholder {
   return PLACEHOLDERS[hashText(seed) % PLACEHOLDERS.length] ?? PLACEHOLDERS[0];
-}
-
-export function getPlaceholderBackground({ hue, saturation }: Placeholder): string {
-  return `hsla(${hue}, ${saturation}%, 55%, 0.16)`;
 }

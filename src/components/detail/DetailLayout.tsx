@@ -2,7 +2,7 @@ import { useState, type ComponentProps, type PropsWithChildren, type ReactNode }
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { getPlaceholderBackground, selectPlaceholder } from '../../theme/placeholders';
+import { selectPlaceholder } from '../../theme/placeholders';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { ScreenHeader } from '../Headers';
@@ -39,7 +39,7 @@ export function DetailLayout(props: PropsWithChildren<DetailLayoutProps>) {
   const overlap = hasPicture ? 0 : PLACEHOLDER_OVERLAP;
   const heroStyle = {
     paddingTop: insets.top + HEADER_HEIGHT,
-    backgroundColor: getPlaceholderBackground(selectPlaceholder(image.seed)),
+    ...selectPlaceholder(image.seed).tintStyle,
   };
   return (
     <Screen isEdgeToEdge>

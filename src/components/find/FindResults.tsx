@@ -45,9 +45,10 @@ function MatchList({ searchQuery, tree }: { searchQuery: string; tree: LocationT
     <Column style={{ paddingBottom: spacing.md }}>
       <SectionHeader title={t('collection.find.locations')} />
       <RowGroup>
-        {locations.map((location) => (
+        {locations.map((location, index) => (
           <ListRow
-            key={location.id}
+            // Updating a row costs less than replacing it.
+            key={index}
             icon={location.icon}
             title={location.path}
             subtitle={describeItemCounts(t, location)}

@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { getPlaceholderBackground, selectPlaceholder } from '../../theme/placeholders';
+import { selectPlaceholder } from '../../theme/placeholders';
 import { radius } from '../../theme/tokens';
 import { ItemPicture, type PictureSource } from './ItemPicture';
 
@@ -19,12 +19,12 @@ interface ItemImageProps extends PictureSource {
  */
 export function ItemImage({ size, isUntinted, style, ...source }: ItemImageProps) {
   const deferredSource = useDeferredValue<PictureSource | null>(source, null);
-  const backgroundColor = isUntinted ? undefined : getPlaceholderBackground(selectPlaceholder(source.seed));
+  const { tintStyle } = selectPlaceholder(source.seed);
   return (
     <View
       style={[
         styles.frame,
-        { backgroundColor },
+        !isUntinted && tintStyle,
         !!size && { width: size, height: size, borderRadius: radius.input },
         style,
       ]}
