@@ -123,9 +123,9 @@ describe('searching', () => {
   });
 
   test('a set that matches only through a minifigure names that figure', async () => {
-    expect(await listItems(context.database, { searchQuery: 'chewbacca' }, 'name')).toMatchObject([
-      { matchedMinifigName: expect.stringContaining('Chewbacca') },
-    ]);
+    const [item] = await listItems(context.database, { searchQuery: 'chewbacca' }, 'name');
+
+    expect(item?.matchedMinifigName).toContain('Chewbacca');
   });
 
   test.each([
