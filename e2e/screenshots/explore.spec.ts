@@ -8,6 +8,7 @@ defineTour('themes', { demo: true }, async ({ app, t, capture }) => {
   await app.page.mouse.move(160, 400);
   await app.page.mouse.wheel(0, 5_000);
   await capture('explore-more-themes');
+  await app.page.mouse.wheel(0, -5_000);
 
   await app.enterText(t('explore.search.placeholder'), 'zeppelin');
   await capture('explore-search-no-result');
