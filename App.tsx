@@ -30,7 +30,7 @@ export function App({ services }: { services: Services }) {
   const theme = getTheme((themeMode === 'system' ? systemScheme : themeMode) === 'dark', accentHex);
 
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
-  useEffect(() => services.device.setThemeMode(themeMode), [services, themeMode]);
+  useEffect(() => void services.device.setThemeMode(themeMode), [services, themeMode]);
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (
