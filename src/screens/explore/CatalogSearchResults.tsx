@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -11,6 +11,7 @@ import { QueryView } from '../../components/QueryView';
 import { Column } from '../../components/Stack';
 import { searchThemes, type ThemeProgress } from '../../domain/themeProgress';
 import { MAX_CATALOG_RESULT_COUNT, useCatalogSearch } from '../../hooks/useCatalogSearch';
+import { useLoadedQuery } from '../../hooks/useLoadedQuery';
 import { spacing } from '../../theme/tokens';
 import { CatalogListingList } from './CatalogListingList';
 import { ThemeRow } from './ThemeRow';
@@ -37,20 +38,13 @@ function NoResults({ query }: { query: string }) {
   );
 }
 
-/** `resolvedQuery` is the text that produced the data of `searchQuery`. It lags `query` while a search runs. */
-function useResolvedSearch(query: string) {
-  const deferredQuery = useDeferredValue(query.trim());
-  const searchQuery = useCatalogSearch(deferredQuery);
-  const [resolvedQuery, setResolvedQuery] = useState(deferredQuery);
-  if (!searchQuery.isPlaceholderData && resolvedQuery !== deferredQuery) setResolvedQuery(deferredQuery);
-  return { searchQuery, resolvedQuery };
-}
-
 export function CatalogSearchResults({ query, themes }: { query: string; themes: readonly ThemeProgress[] }) {
   const { t } = useTranslation();
-  const { searchQuery, resolvedQuery } = useResolvedSearch(query);
+  const deferredQuery = useDeferredValue(query);
+  const searchQuery = useCatalogSearch(deferredQuery);
+  const loadedQuery = useLoadedQuery(deferredQuery, searchQuery) ?? deferredQuery;
   const listings = searchQuery.data ?? [];
-  const matchingThemes = searchThemes(themes, resolvedQuery).slice(0, MAX_THEME_RESULT_COUNT);
+  const matchingThemes = searchThemes(themes, loadedQuery).slice(0, MAX_THEME_RESULT_COUNT);
 
   const header = matchingThemes.length > 0 && (
     <Column gap="sm" style={styles.themes}>
@@ -72,11 +66,11 @@ export function CatalogSearchResults({ query, themes }: { query: string; themes:
   return (
     <CatalogListingList
       listings={listings}
-      scrollResetKey={resolvedQuery}
+      scrollResetKey={loadedQuery}
       ListHeaderComponent={<Column style={styles.header}>{header}</Column>}
       ListFooterComponent={footer || null}
       ListEmptyComponent={
-        <QueryView query={searchQuery}>{() => <NoResults query={resolvedQuery} />}</QueryView>
+        <QueryView query={searchQuery}>{() => <NoResults query={loadedQuery} />}</QueryView>
       }
     />
   );
