@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAppState } from '../database/appStateRepository';
 import { getUserDataCounts } from '../database/userDataRepository';
+import { countAllItems } from '../domain/backupFormat';
+import { isBackupDue } from '../domain/backupReminder';
 import type { ProgressListener } from '../domain/progress';
 import type { AppContext } from '../services/AppContext';
 import { createBackup, type BackupRequest } from '../services/backup/createBackup';
@@ -12,11 +14,26 @@ import {
   type StagedRestore,
 } from '../services/backup/restoreBackup';
 import { UNDO_FILE_KEY } from '../services/backup/restoreRecovery';
+import { useClockValue } from './useClock';
 import { useUserDataMutation, useUserDataQuery } from './useDatabase';
 import { useFormatters, useSetting } from './useSettings';
 
 export function useUserDataCounts() {
   return useUserDataQuery(['userDataCounts'], ({ database }) => getUserDataCounts(database));
+}
+
+/** False while the counts load. */
+export function useIsBackupDue(): boolean {
+  const lastBackupAt = useSetting('lastBackupAt');
+  const { data: counts } = useUserDataCounts();
+  return useClockValue(({ getCurrentTime }) => {
+    if (!counts) return false;
+    const { changedItemCount } = counts;
+    return isBackupDue(
+      { lastBackupAt, changedItemCount, itemCount: countAllItems(counts) },
+      getCurrentTime(),
+    );
+  });
 }
 
 export function useCanUndoRestore(): boolean {

@@ -10,22 +10,18 @@ import { ProgressState } from '../../components/ProgressState';
 import { QueryView } from '../../components/QueryView';
 import { BottomBar, Screen, ScrollBody } from '../../components/Screen';
 import { SummaryBody } from '../../components/SummaryBody';
-import { countAllItems } from '../../domain/backupFormat';
-import { isBackupDue } from '../../domain/backupReminder';
-import { useAppContext } from '../../hooks/useAppContext';
-import { useCreateBackup, useLastBackupText, useUserDataCounts } from '../../hooks/useBackup';
+import { useCreateBackup, useIsBackupDue, useLastBackupText, useUserDataCounts } from '../../hooks/useBackup';
 import { useSetting } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/types';
 import type { BackupRequest, BackupResult } from '../../services/backup/createBackup';
 import { BackupProblem } from './BackupProblem';
 
-function LastBackupBanner({ itemCount, changedItemCount }: Record<'itemCount' | 'changedItemCount', number>) {
+function LastBackupBanner({ changedItemCount }: { changedItemCount: number }) {
   const { t } = useTranslation();
-  const { getCurrentTime } = useAppContext();
+  const isDue = useIsBackupDue();
   const lastBackupAt = useSetting('lastBackupAt');
   const lastBackupText = useLastBackupText();
-  const isCurrent =
-    lastBackupAt !== null && !isBackupDue({ lastBackupAt, itemCount, changedItemCount }, getCurrentTime());
+  const isCurrent = lastBackupAt !== null && !isDue;
   return (
     <Banner
       icon={isCurrent ? 'history' : 'exclamation-triangle'}
@@ -49,7 +45,7 @@ function BackupPreview({ onStart }: { onStart: (destination: BackupRequest['dest
             title={t('backup.introTitle')}
             message={t('backup.introMessage')}
           >
-            <LastBackupBanner changedItemCount={counts.changedItemCount} itemCount={countAllItems(counts)} />
+            <LastBackupBanner changedItemCount={counts.changedItemCount} />
             <HeroCard>
               <CountGrid counts={counts} />
             </HeroCard>

@@ -2,10 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { countAllItems } from '../../domain/backupFormat';
-import { isBackupDue } from '../../domain/backupReminder';
-import { useUserDataCounts } from '../../hooks/useBackup';
-import { useClockValue } from '../../hooks/useClock';
+import { useIsBackupDue, useUserDataCounts } from '../../hooks/useBackup';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useFormatters, useSetting } from '../../hooks/useSettings';
 import { joinDetails } from '../../i18n/descriptions';
@@ -18,17 +15,13 @@ export function BackupReminder() {
   const isNarrow = useIsNarrowScreen();
   const lastBackupAt = useSetting('lastBackupAt');
   const { data: counts } = useUserDataCounts();
-  const changedItemCount = counts?.changedItemCount ?? 0;
-  const itemCount = counts ? countAllItems(counts) : 0;
-  const isDue = useClockValue(({ getCurrentTime }) =>
-    isBackupDue({ lastBackupAt, changedItemCount, itemCount }, getCurrentTime()),
-  );
-  if (!isDue) return null;
+  const isDue = useIsBackupDue();
+  if (!isDue || !counts) return null;
 
   const message = lastBackupAt
     ? joinDetails([
         t('backup.reminder.last', { date: formatDate(lastBackupAt) }),
-        !isNarrow && t('backup.changes', { count: changedItemCount }),
+        !isNarrow && t('backup.changes', { count: counts.changedItemCount }),
       ])
     : t('backup.reminder.never');
   return (
