@@ -1,6 +1,6 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-const ESM_PACKAGES = ['@exodus/bytes', '@shopify/flash-list', 'uqr'];
+const ESM_PACKAGES = ['@exodus/bytes', '@shopify/flash-list', 'uqr', 'uuid'];
 
 const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
 

@@ -1,4 +1,5 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash, getRandomValues } from 'node:crypto';
+import { v7 as createUuid } from 'uuid';
 import fs from 'node:fs';
 import path from 'node:path';
 import type { Services } from '../../src/platform/Services';
@@ -102,7 +103,7 @@ export function createNodeServices({ directory, catalogPath, now, locale }: Node
     telemetry: createFakeTelemetry(),
     getCurrentTime: () => new Date(fixedTime ?? Date.now()),
     getRandomNumber: createSeededRandom(1),
-    createId: (): string => randomUUID(),
+    createId: (): string => createUuid({ random: getRandomValues(new Uint8Array(16)) }),
     calculateSha256: async (bytes: Uint8Array) => calculateSha256(bytes),
   } satisfies Services;
 

@@ -63,7 +63,10 @@ export async function updateBuildState(
 
 /** Checklist and photo rows are deleted with their owners. Photo files remain. */
 export async function deleteItemRows(transaction: SqlExecutor, ids: readonly string[]): Promise<void> {
+  const parameters = [JSON.stringify(ids)];
+  // This statement is faster than the cascade, which deletes the checklists set by set.
+  await transaction.run(`DELETE FROM minifig_checks WHERE ownedSetId IN ${selectJsonValues()}`, parameters);
   for (const table of ITEM_TABLES) {
-    await transaction.run(`DELETE FROM ${table} WHERE ${ID_CONDITION}`, [JSON.stringify(ids)]);
+    await transaction.run(`DELETE FROM ${table} WHERE ${ID_CONDITION}`, parameters);
   }
 }

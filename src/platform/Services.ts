@@ -30,7 +30,7 @@ export interface Services {
   getCurrentTime: () => Date;
   /** Returns a uniformly distributed number in [0, 1). */
   getRandomNumber: () => number;
-  /** Returns a random UUID. */
+  /** Returns a time-ordered UUID, so that the rows of one bulk write are adjacent in the indexes on their IDs. */
   createId: () => string;
   /** Returns the digest in lowercase hexadecimal. */
   calculateSha256: (bytes: Uint8Array) => Promise<string>;

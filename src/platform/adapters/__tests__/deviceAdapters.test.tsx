@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
-import { digest } from 'expo-crypto';
+import { digest, getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { getNetworkStateAsync } from 'expo-network';
 import { preventAutoHideAsync } from 'expo-splash-screen';
@@ -45,6 +45,24 @@ test('a connection without internet access is offline', async () => {
 test('a digest keeps the leading zero of each byte', async () => {
   jest.mocked(digest).mockResolvedValue(Uint8Array.of(0x00, 0x0a, 0xff).buffer);
   expect(await createCryptoAdapter().calculateSha256(new Uint8Array(1))).toBe('000aff');
+});
+
+describe('createId', () => {
+  const { createId } = createCryptoAdapter();
+
+  function createIdAt(timeMs: number, randomByte: number) {
+    jest.spyOn(Date, 'now').mockReturnValueOnce(timeMs);
+    jest.mocked(getRandomValues).mockImplementationOnce((bytes) => bytes.fill(randomByte) as typeof bytes);
+    return createId();
+  }
+
+  test('a later ID sorts after an earlier one', () => {
+    expect(createIdAt(1_000, 0xff) < createIdAt(1_001, 0x00)).toBe(true);
+  });
+
+  test('the random bytes distinguish two IDs of one millisecond', () => {
+    expect(createIdAt(1_000, 0x01)).not.toBe(createIdAt(1_000, 0x02));
+  });
 });
 
 describe('date picker', () => {
