@@ -1,8 +1,10 @@
 import type { CatalogSet } from '../domain/catalog';
-import type { CatalogListing, OwnershipFilter } from '../domain/catalogListing';
+import type { CatalogListing, MinifigListing, OwnershipFilter } from '../domain/catalogListing';
 import type { SqlExecutor } from '../platform/sqlite';
+import { searchCatalogMinifigs } from './catalog/catalogMinifigRepository';
 import { searchCatalogSets, selectCatalogSets } from './catalog/catalogSetRepository';
 import type { PageRange } from './itemRepository';
+import { filterOwnedFigNums } from './ownershipRepository';
 import { selectJsonValues } from './sql';
 
 const IS_OWNED = "EXISTS (SELECT 1 FROM owned_sets o WHERE o.setNum = s.setNum AND o.buildState <> 'wanted')";
@@ -38,6 +40,19 @@ export async function searchCatalogListings(
   limit: number,
 ): Promise<CatalogListing[]> {
   return addOwnership(executor, await searchCatalogSets(executor, query, limit));
+}
+
+export async function searchMinifigListings(
+  executor: SqlExecutor,
+  query: string,
+  limit: number,
+): Promise<MinifigListing[]> {
+  const minifigs = await searchCatalogMinifigs(executor, query, limit);
+  const ownedFigNums = await filterOwnedFigNums(
+    executor,
+    minifigs.map(({ figNum }) => figNum),
+  );
+  return minifigs.map((minifig) => ({ ...minifig, isOwned: ownedFigNums.includes(minifig.figNum) }));
 }
 
 /** Returns a page of the sets of a theme and its sub-themes, newest first. */

@@ -1,4 +1,4 @@
-import type { CatalogSet } from './catalog';
+import type { CatalogMinifig, CatalogSet } from './catalog';
 import type { OwnedSet } from './item';
 
 /** A catalog set with what the user's collections hold of it. */
@@ -9,3 +9,7 @@ export interface CatalogListing extends CatalogSet {
 
 export const OWNERSHIP_FILTERS = ['all', 'owned', 'notOwned'] as const;
 export type OwnershipFilter = (typeof OWNERSHIP_FILTERS)[number];
+
+export interface MinifigListing extends CatalogMinifig {
+  isOwned: boolean;
+}

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ItemSummary } from '../../domain/itemList';
 import { searchLocations, type LocationTree } from '../../domain/locationTree';
 import { useCollections } from '../../hooks/useCollections';
 import { useItemSelection } from '../../hooks/useItemSelection';
 import { usePagedItems } from '../../hooks/useItems';
-import { useLoadedQuery } from '../../hooks/useLoadedQuery';
 import { useLocationTree } from '../../hooks/useLocations';
 import { describeItemCounts, joinDetails } from '../../i18n/descriptions';
 import { spacing } from '../../theme/tokens';
@@ -18,6 +17,7 @@ import { ListRow } from '../ListRow';
 import { QueryView } from '../QueryView';
 import { Column } from '../Stack';
 import { ItemList } from '../items/ItemList';
+import { FindOverlay } from './FindOverlay';
 
 const MAX_LOCATION_RESULT_COUNT = 3;
 
@@ -99,10 +99,14 @@ function MatchList({ searchQuery, tree }: { searchQuery: string; tree: LocationT
 /** Lists the locations and the items, from every collection, that match `query`. */
 export function FindResults({ query }: { query: string }) {
   const treeQuery = useLocationTree();
+  const { isPending, isPlaceholderData } = usePagedItems({ searchQuery: query }, SORT);
   // The list receives a query only when its rows have loaded, so that a keystroke renders it once.
-  const loadedQuery = useLoadedQuery(query, usePagedItems({ searchQuery: query }, SORT));
+  const [loadedQuery, setLoadedQuery] = useState<string | null>(null);
+  if (!isPending && !isPlaceholderData && loadedQuery !== query) setLoadedQuery(query);
   if (loadedQuery === null) return null;
   return (
-    <QueryView query={treeQuery}>{(tree) => <MatchList searchQuery={loadedQuery} tree={tree} />}</QueryView>
+    <FindOverlay query={query} loadedQuery={loadedQuery}>
+      <QueryView query={treeQuery}>{(tree) => <MatchList searchQuery={loadedQuery} tree={tree} />}</QueryView>
+    </FindOverlay>
   );
 }

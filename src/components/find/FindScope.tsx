@@ -2,14 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
-import { createThemedStyles } from '../../theme/ThemeContext';
 import { FindField } from './FindField';
 
 interface FindScopeProps {
   label: string;
   /**
-   * `query` is trimmed. While the focused field is blank, the results of an empty query are mounted and invisible, so
-   * that the first keystroke recycles rows as the others do.
+   * Returns a FindOverlay. `query` is trimmed. It is also called while the focused field is blank, so that the first
+   * keystroke updates a mounted list as the others do.
    */
   renderResults: (query: string) => ReactNode;
 }
@@ -19,7 +18,6 @@ interface FindScopeProps {
  * and scroll position outlast the search, and a keystroke renders nothing outside the results.
  */
 export function FindScope({ label, renderResults, children }: PropsWithChildren<FindScopeProps>) {
-  const styles = useStyles();
   const [text, setText] = useState('');
   const [isFieldFocused, setIsFieldFocused] = useState(false);
   const query = text.trim();
@@ -34,18 +32,10 @@ export function FindScope({ label, renderResults, children }: PropsWithChildren<
         <View aria-hidden={isSearching} style={styles.body}>
           {children}
         </View>
-        {(isSearching || isFieldFocused) && (
-          <View aria-hidden={!isSearching} style={[styles.results, !isSearching && styles.hidden]}>
-            {renderResults(query)}
-          </View>
-        )}
+        {(isSearching || isFieldFocused) && renderResults(query)}
       </View>
     </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  body: { flex: 1 },
-  results: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
-  hidden: { opacity: 0, pointerEvents: 'none' },
-}));
+const styles = StyleSheet.create({ body: { flex: 1 } });

@@ -26,13 +26,15 @@ interface CatalogSetRowProps {
 export function CatalogSetRow({ catalogSet, isOwned, hidesTheme, actions, onPress }: CatalogSetRowProps) {
   const { t } = useTranslation();
   const ActionStack = useIsNarrowScreen() ? Column : Row;
-  const { setNum, name, imageUrl } = catalogSet;
+  const { setNum, name, year, numParts, imageUrl } = catalogSet;
   const themeName = hidesTheme ? null : catalogSet.themeName;
-  const details = describeSet(t, { ...catalogSet, themeName });
+  const details = describeSet(t, { setNum, year, numParts });
   return (
     <Row gap="none">
       <Touchable
-        accessibilityLabel={[name, details, isOwned && t('common.owned')].filter(Boolean).join(', ')}
+        accessibilityLabel={[name, details, themeName, isOwned && t('common.owned')]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => onPress()}
         style={[rowStyles.row, actions ? rowStyles.beforeActions : styles.withoutActions]}
       >
@@ -42,7 +44,7 @@ export function CatalogSetRow({ catalogSet, isOwned, hidesTheme, actions, onPres
             {name}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {bindNumbersToUnits(describeSet(t, { ...catalogSet, themeName: null }))}
+            {bindNumbersToUnits(details)}
           </AppText>
           {(isOwned || !!themeName) && (
             <Row wraps style={styles.lastLine}>

@@ -8,7 +8,7 @@ import { CatalogSetRow } from '../../components/items/CatalogSetRow';
 import { useSetNumberKeyboard } from '../../components/scanner/useSetNumberKeyboard';
 import type { NumberRejection } from '../../domain/scanResult';
 import { cleanSetNumberInput } from '../../domain/setNumber';
-import { useCatalogSearch } from '../../hooks/useCatalogSearch';
+import { useSetSearch } from '../../hooks/useCatalogSearch';
 import type { NewItemDefaults } from '../../services/items/itemForm';
 import { ManualEntryRows } from './ManualEntryRows';
 import { useAddLookup } from './useAddLookup';
@@ -24,8 +24,8 @@ interface NumberTabProps {
 
 function NumberSuggestions({ input, onSelect }: { input: string; onSelect: (setNum: string) => void }) {
   const prefix = cleanSetNumberInput(input).toLowerCase();
-  const { data: listings = [] } = useCatalogSearch(prefix.length < MIN_SUGGESTION_INPUT_LENGTH ? '' : prefix);
-  const suggestions = listings
+  const { data: search } = useSetSearch(prefix.length < MIN_SUGGESTION_INPUT_LENGTH ? '' : prefix);
+  const suggestions = (search?.results ?? [])
     .filter(({ setNum }) => setNum.toLowerCase().startsWith(prefix))
     .slice(0, MAX_SUGGESTION_COUNT);
   if (suggestions.length === 0) return null;

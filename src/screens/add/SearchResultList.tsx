@@ -1,34 +1,31 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { GroupedRow } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { QueryView } from '../../components/QueryView';
 import { ScreenList } from '../../components/ScreenList';
 import { Column } from '../../components/Stack';
-import { MAX_CATALOG_RESULT_COUNT } from '../../hooks/useCatalogSearch';
+import { MAX_CATALOG_RESULT_COUNT, type FinishedSearch } from '../../hooks/useCatalogSearch';
+import type { NewItemDefaults } from '../../services/items/itemForm';
 import { spacing } from '../../theme/tokens';
+import { ManualEntryRows } from './ManualEntryRows';
 
 interface SearchResultListProps<Result> {
-  query: string;
-  search: UseQueryResult<Result[]>;
+  search: FinishedSearch<Result>;
+  options: NewItemDefaults;
   getKey: (result: Result) => string;
   renderRow: (result: Result) => ReactNode;
-  footer: ReactNode;
 }
 
 export function SearchResultList<Result>({
-  query,
   search,
+  options,
   getKey,
   renderRow,
-  footer,
 }: SearchResultListProps<Result>) {
   const { t } = useTranslation();
-  const results = search.data ?? [];
-  // While the first results load, the previous data is the blank query's empty list.
-  const stateName = query.trim() === '' || search.isPlaceholderData ? 'intro' : 'noResult';
+  const { query, results } = search;
+  const stateName = query === '' ? 'intro' : 'noResult';
   return (
     <ScreenList
       data={results}
@@ -40,15 +37,11 @@ export function SearchResultList<Result>({
         </GroupedRow>
       )}
       ListEmptyComponent={
-        <QueryView query={search}>
-          {() => (
-            <EmptyState
-              icon="search"
-              title={t(`add.search.${stateName}Title`)}
-              message={t(`add.search.${stateName}Message`)}
-            />
-          )}
-        </QueryView>
+        <EmptyState
+          icon="search"
+          title={t(`add.search.${stateName}Title`)}
+          message={t(`add.search.${stateName}Message`)}
+        />
       }
       ListFooterComponent={
         <Column style={{ paddingTop: spacing.md }}>
@@ -57,7 +50,7 @@ export function SearchResultList<Result>({
               {t('add.search.truncated', { count: results.length })}
             </AppText>
           )}
-          {footer}
+          <ManualEntryRows options={options} typedText={query} />
         </Column>
       }
     />

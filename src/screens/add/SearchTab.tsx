@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
+import { QueryView } from '../../components/QueryView';
 import { CONTENT_STYLE } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { SearchField } from '../../components/TextField';
@@ -10,12 +11,10 @@ import { CatalogSetRow } from '../../components/items/CatalogSetRow';
 import { ItemImage } from '../../components/items/ItemImage';
 import type { ItemKind } from '../../domain/item';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
-import { useCatalogSearch } from '../../hooks/useCatalogSearch';
-import { useMinifigListingSearch } from '../../hooks/useMinifigListingSearch';
+import { useMinifigSearch, useSetSearch } from '../../hooks/useCatalogSearch';
 import { joinDetails } from '../../i18n/descriptions';
 import type { NewItemDefaults } from '../../services/items/itemForm';
 import { spacing } from '../../theme/tokens';
-import { ManualEntryRows } from './ManualEntryRows';
 import { SearchResultList } from './SearchResultList';
 import { useEditorNavigation } from './useEditorNavigation';
 
@@ -27,19 +26,22 @@ interface ResultsProps {
 function SetResults({ options, query }: ResultsProps) {
   const editors = useEditorNavigation(options);
   return (
-    <SearchResultList
-      query={query}
-      search={useCatalogSearch(query)}
-      getKey={({ setNum }) => setNum}
-      renderRow={(listing) => (
-        <CatalogSetRow
-          catalogSet={listing}
-          isOwned={listing.isOwned}
-          onPress={() => editors.openCatalogSet(listing.setNum)}
+    <QueryView query={useSetSearch(query)}>
+      {(search) => (
+        <SearchResultList
+          search={search}
+          options={options}
+          getKey={({ setNum }) => setNum}
+          renderRow={(listing) => (
+            <CatalogSetRow
+              catalogSet={listing}
+              isOwned={listing.isOwned}
+              onPress={() => editors.openCatalogSet(listing.setNum)}
+            />
+          )}
         />
       )}
-      footer={<ManualEntryRows options={options} typedText={query} />}
-    />
+    </QueryView>
   );
 }
 
@@ -47,22 +49,25 @@ function MinifigResults({ options, query }: ResultsProps) {
   const { t } = useTranslation();
   const editors = useEditorNavigation(options);
   return (
-    <SearchResultList
-      query={query}
-      search={useMinifigListingSearch(query)}
-      getKey={({ figNum }) => figNum}
-      renderRow={({ figNum, name, imageUrl, isOwned }) => (
-        <ListRow
-          isTitleStrong
-          title={name}
-          subtitle={joinDetails([figNum, isOwned && t('common.owned')])}
-          leading={<ItemImage kind="minifig" seed={figNum} imageUrl={imageUrl} size={56} />}
-          trailing={isOwned && <Badge icon="check" color="success" />}
-          onPress={() => editors.openMinifig({ figNum })}
+    <QueryView query={useMinifigSearch(query)}>
+      {(search) => (
+        <SearchResultList
+          search={search}
+          options={options}
+          getKey={({ figNum }) => figNum}
+          renderRow={({ figNum, name, imageUrl, isOwned }) => (
+            <ListRow
+              isTitleStrong
+              title={name}
+              subtitle={joinDetails([figNum, isOwned && t('common.owned')])}
+              leading={<ItemImage kind="minifig" seed={figNum} imageUrl={imageUrl} size={56} />}
+              trailing={isOwned && <Badge icon="check" color="success" />}
+              onPress={() => editors.openMinifig({ figNum })}
+            />
+          )}
         />
       )}
-      footer={<ManualEntryRows options={options} typedText={query} />}
-    />
+    </QueryView>
   );
 }
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -9,9 +8,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { SectionHeader } from '../../components/Headers';
 import { QueryView } from '../../components/QueryView';
 import { Column } from '../../components/Stack';
+import { FindOverlay } from '../../components/find/FindOverlay';
+import type { CatalogListing } from '../../domain/catalogListing';
 import { searchThemes, type ThemeProgress } from '../../domain/themeProgress';
-import { MAX_CATALOG_RESULT_COUNT, useCatalogSearch } from '../../hooks/useCatalogSearch';
-import { useLoadedQuery } from '../../hooks/useLoadedQuery';
+import { MAX_CATALOG_RESULT_COUNT, useSetSearch, type FinishedSearch } from '../../hooks/useCatalogSearch';
 import { spacing } from '../../theme/tokens';
 import { CatalogListingList } from './CatalogListingList';
 import { ThemeRow } from './ThemeRow';
@@ -38,13 +38,14 @@ function NoResults({ query }: { query: string }) {
   );
 }
 
-export function CatalogSearchResults({ query, themes }: { query: string; themes: readonly ThemeProgress[] }) {
+interface ResultListProps {
+  search: FinishedSearch<CatalogListing>;
+  themes: readonly ThemeProgress[];
+}
+
+function ResultList({ search: { query, results: listings }, themes }: ResultListProps) {
   const { t } = useTranslation();
-  const deferredQuery = useDeferredValue(query);
-  const searchQuery = useCatalogSearch(deferredQuery);
-  const loadedQuery = useLoadedQuery(deferredQuery, searchQuery) ?? deferredQuery;
-  const listings = searchQuery.data ?? [];
-  const matchingThemes = searchThemes(themes, loadedQuery).slice(0, MAX_THEME_RESULT_COUNT);
+  const matchingThemes = searchThemes(themes, query).slice(0, MAX_THEME_RESULT_COUNT);
 
   const header = matchingThemes.length > 0 && (
     <Column gap="sm" style={styles.themes}>
@@ -66,13 +67,20 @@ export function CatalogSearchResults({ query, themes }: { query: string; themes:
   return (
     <CatalogListingList
       listings={listings}
-      scrollResetKey={loadedQuery}
+      scrollResetKey={query}
       ListHeaderComponent={<Column style={styles.header}>{header}</Column>}
       ListFooterComponent={footer || null}
-      ListEmptyComponent={
-        <QueryView query={searchQuery}>{() => <NoResults query={loadedQuery} />}</QueryView>
-      }
+      ListEmptyComponent={query === '' ? null : <NoResults query={query} />}
     />
+  );
+}
+
+export function CatalogSearchResults({ query, themes }: { query: string; themes: readonly ThemeProgress[] }) {
+  const searchQuery = useSetSearch(query);
+  return (
+    <FindOverlay query={query} loadedQuery={searchQuery.data?.query}>
+      <QueryView query={searchQuery}>{(search) => <ResultList search={search} themes={themes} />}</QueryView>
+    </FindOverlay>
   );
 }
 

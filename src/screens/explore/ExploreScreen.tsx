@@ -14,8 +14,9 @@ export function ExploreScreen() {
   const themesQuery = useThemeProgress();
   const queueQuery = useBuildQueueTotals();
 
-  const renderResults = (query: string) =>
-    query !== '' && <CatalogSearchResults query={query} themes={themesQuery.data ?? []} />;
+  const renderResults = (query: string) => (
+    <CatalogSearchResults query={query} themes={themesQuery.data ?? []} />
+  );
 
   return (
     <Screen>

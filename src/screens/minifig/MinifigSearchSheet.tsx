@@ -5,7 +5,7 @@ import { QueryView } from '../../components/QueryView';
 import { SearchSheet } from '../../components/form/SearchSheet';
 import { ItemImage } from '../../components/items/ItemImage';
 import type { CatalogMinifig } from '../../domain/catalog';
-import { useMinifigListingSearch } from '../../hooks/useMinifigListingSearch';
+import { useMinifigSearch } from '../../hooks/useCatalogSearch';
 
 interface MinifigSearchSheetProps {
   initialQuery: string;
@@ -15,13 +15,13 @@ interface MinifigSearchSheetProps {
 export function MinifigSearchSheet({ initialQuery, onSelect }: MinifigSearchSheetProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState(initialQuery);
-  const searchQuery = useMinifigListingSearch(query);
-  const hasNoMatch = query.trim() !== '' && !searchQuery.isPlaceholderData;
+  const searchQuery = useMinifigSearch(query);
+  const hasNoMatch = !!searchQuery.data?.query;
   return (
     <SearchSheet
       title={t('items.minifig.findInCatalog')}
       field={{ label: t('items.minifig.searchLabel'), autoFocus: true, value: query, onChangeText: setQuery }}
-      entries={searchQuery.data ?? []}
+      entries={searchQuery.data?.results ?? []}
       getRowProps={({ figNum, name, imageUrl }) => ({
         title: name,
         isTitleStrong: true,
