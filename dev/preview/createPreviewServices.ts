@@ -11,6 +11,7 @@ import { createFakeLinks } from '../fakes/FakeLinks';
 import { createFakeNoticeService } from '../fakes/FakeNoticeService';
 import { createFakePermissions } from '../fakes/FakePermissions';
 import { createFakeArchive } from '../fakes/archive/createFakeArchive';
+import { BrokenScanner } from './fakes/BrokenScanner';
 import { DateInput } from './fakes/DateInput';
 import { TypedCodeScanner } from './fakes/TypedCodeScanner';
 import { createBrowserFileStore } from './fakes/browserFileStore';
@@ -42,7 +43,8 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
   const clockOffsetMs = options.now ? Date.parse(options.now) - Date.now() : 0;
   const files = createBrowserFileStore();
   const permissions = createFakePermissions();
-  permissions.answers.camera = options.camera ?? 'granted';
+  if (options.camera === 'denied') permissions.answers.camera = 'denied';
+  if (options.notifications === 'denied') permissions.statuses.notifications = 'denied';
   const links = createFakeLinks();
   links.initialUrl = options.link ?? null;
 
@@ -55,7 +57,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     archive: createFakeArchive(files),
     documentPicker: createBrowserDocumentPicker(files),
     permissions,
-    scanner: { CameraScanner: TypedCodeScanner },
+    scanner: { CameraScanner: options.camera === 'broken' ? BrokenScanner : TypedCodeScanner },
     photoPicker: createBrowserPhotoPicker(files),
     imageProcessor: createBrowserImageProcessor(files),
     datePicker: { presentation: 'inline', Calendar: DateInput },

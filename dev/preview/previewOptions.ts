@@ -4,8 +4,10 @@ export interface PreviewOptions {
   demo?: true | number;
   /** The device's language. Every language but English also selects the euro. */
   language?: string;
-  /** The user's answer to the camera prompt. */
-  camera?: 'denied';
+  /** The user refuses the camera prompt, or the camera fails to start. */
+  camera?: 'denied' | 'broken';
+  /** The user has refused notifications. */
+  notifications?: 'denied';
   /** Applies a phone's safe-area insets. */
   insets?: boolean;
   offline?: boolean;
@@ -19,11 +21,12 @@ export interface PreviewOptions {
 
 export function parsePreviewOptions(query: string): PreviewOptions {
   const parameters = new URLSearchParams(query);
-  const { demo, language, camera, now, link, api } = Object.fromEntries(parameters);
+  const { demo, language, camera, notifications, now, link, api } = Object.fromEntries(parameters);
   return {
     demo: demo === undefined ? undefined : Number(demo) || true,
     language,
-    camera: camera === 'denied' ? camera : undefined,
+    camera: camera === 'denied' || camera === 'broken' ? camera : undefined,
+    notifications: notifications === 'denied' ? notifications : undefined,
     insets: parameters.has('insets'),
     offline: parameters.has('offline'),
     now,

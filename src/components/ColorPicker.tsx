@@ -27,7 +27,7 @@ export function ColorPicker({
 }) {
   const { t } = useTranslation();
   return (
-    <Row role="radiogroup" gap="none">
+    <Row role="radiogroup" aria-label={t('common.color')} gap="none">
       {ACCENT_HEXES.map((accentHex) => (
         <Touchable
           key={accentHex}

@@ -56,12 +56,19 @@ export interface TextFieldProps extends Omit<InputBoxProps, 'isInvalid'> {
 export function TextField({ label, errorMessage, ...props }: TextFieldProps) {
   return (
     <Column gap="xs">
-      <AppText variant="labelStrong" color="textMuted" aria-hidden>
-        {label}
-      </AppText>
+      <FieldLabel label={label} />
       <InputBox accessibilityLabel={label} isInvalid={!!errorMessage} {...props} />
       {!!errorMessage && <FieldError message={errorMessage} />}
     </Column>
+  );
+}
+
+/** A screen reader skips it, because the control carries the same label. */
+export function FieldLabel({ label }: { label: string }) {
+  return (
+    <AppText variant="labelStrong" color="textMuted" aria-hidden>
+      {label}
+    </AppText>
   );
 }
 

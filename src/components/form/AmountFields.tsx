@@ -1,11 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ItemFormValues } from '../../domain/itemFormSchemas';
-import { useExchangeRates } from '../../hooks/useCatalog';
-import { useSetting } from '../../hooks/useSettings';
-import { getCurrencyName } from '../../i18n/currencyNames';
 import { TextButton } from '../Button';
-import { OptionSheet } from '../sheets/OptionSheet';
+import { CurrencyPickerSheet } from '../pickers/CurrencyPickerSheet';
 import { useOpenSheet } from '../sheets/SheetHost';
 import { FieldPair } from './FieldPair';
 import { FormTextField } from './FormTextField';
@@ -19,23 +16,14 @@ const AMOUNT_FIELDS = [
 export function AmountFields() {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const { data: rates = {} } = useExchangeRates();
-  const language = useSetting('language');
-  const displayCurrency = useSetting('currency');
   const { field } = useController<ItemFormValues, 'currency'>({ name: 'currency' });
 
   function promptCurrency() {
-    const currencies = new Set([field.value, displayCurrency, ...Object.keys(rates)]);
-    const options = [...currencies].map((currency) => ({
-      title: `${currency} · ${getCurrencyName(currency, language)}`,
-      isSelected: currency === field.value,
-      onPress: () => field.onChange(currency),
-    }));
     openSheet(
-      <OptionSheet
-        title={t('items.editor.currency')}
+      <CurrencyPickerSheet
         subtitle={t('items.editor.currencyHint')}
-        options={options}
+        selectedCurrency={field.value}
+        onSelect={field.onChange}
       />,
     );
   }

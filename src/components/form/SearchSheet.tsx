@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactElement } from 'react';
-import { GroupedRow } from '../Card';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { SearchField } from '../TextField';
 import { Sheet } from '../sheets/Sheet';
 import { useSheetControls } from '../sheets/SheetHost';
+import { SheetList } from '../sheets/SheetList';
 
 interface SearchSheetProps<Entry> {
   title: string;
@@ -28,15 +27,11 @@ export function SearchSheet<Entry>(props: SearchSheetProps<Entry>) {
   return (
     <Sheet title={title} hasOwnList>
       <SearchField {...field} />
-      <FlashList
+      <SheetList
         data={entries}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={emptyState}
-        renderItem={({ item, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === entries.length - 1}>
-            <ListRow trailing={null} {...getRowProps(item)} onPress={() => selectEntry(item)} />
-          </GroupedRow>
+        renderRow={(entry) => (
+          <ListRow trailing={null} {...getRowProps(entry)} onPress={() => selectEntry(entry)} />
         )}
       />
     </Sheet>

@@ -7,7 +7,8 @@ import { useCollections, useSaveCollection } from '../../hooks/useCollections';
 import { buildCollection } from '../../services/collections/collectionService';
 import { Button } from '../Button';
 import { ColorPicker } from '../ColorPicker';
-import { TextField } from '../TextField';
+import { Column } from '../Stack';
+import { FieldLabel, TextField } from '../TextField';
 import { Sheet } from '../sheets/Sheet';
 import { useSheetControls } from '../sheets/SheetHost';
 
@@ -57,7 +58,10 @@ export function CollectionFormSheet({ collection, onSaved, children }: Collectio
         onChangeText={changeName}
         onSubmitEditing={handleSave}
       />
-      <ColorPicker colorHex={draft.colorHex} onChange={(colorHex) => setDraft({ ...draft, colorHex })} />
+      <Column gap="none">
+        <FieldLabel label={t('common.color')} />
+        <ColorPicker colorHex={draft.colorHex} onChange={(colorHex) => setDraft({ ...draft, colorHex })} />
+      </Column>
       <Button label={t('common.save')} onPress={handleSave} />
       {children}
     </Sheet>

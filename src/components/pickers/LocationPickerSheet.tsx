@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,12 +9,12 @@ import { useCreateLocationPath, useLocationTree } from '../../hooks/useLocations
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button, IconButton } from '../Button';
-import { GroupedRow } from '../Card';
 import { ListRow } from '../ListRow';
 import { QueryView } from '../QueryView';
 import { FieldError, SearchField } from '../TextField';
 import { Sheet } from '../sheets/Sheet';
 import { useSheetControls } from '../sheets/SheetHost';
+import { SheetList } from '../sheets/SheetList';
 
 const MAX_INDENTED_DEPTH = 4;
 
@@ -69,7 +68,7 @@ export function LocationPickerSheet(props: LocationPickerSheetProps) {
     createLocationPath.run(typedNames, (id) => selectChoice({ id, name: typedNames.at(-1) ?? typedPath }));
   }
 
-  function renderRow(node: LocationNode | null) {
+  function renderRow({ node }: { node: LocationNode | null }) {
     const choice = { id: node?.id ?? null, name: node?.name ?? noneLabel };
     const depth = node && !isSearching ? Math.min(node.depth, MAX_INDENTED_DEPTH) : 0;
     const addInsideButton = node && (
@@ -118,17 +117,7 @@ export function LocationPickerSheet(props: LocationPickerSheetProps) {
       )}
       <QueryView query={treeQuery}>
         {() => (
-          <FlashList
-            data={rows}
-            keyExtractor={({ node }) => node?.id ?? 'none'}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item, index }) => (
-              <GroupedRow isFirst={index === 0} isLast={index === rows.length - 1}>
-                {renderRow(item.node)}
-              </GroupedRow>
-            )}
-          />
+          <SheetList data={rows} keyExtractor={({ node }) => node?.id ?? 'none'} renderRow={renderRow} />
         )}
       </QueryView>
     </Sheet>

@@ -20,10 +20,15 @@ interface SheetProps {
   subtitle?: string;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
-  /** Gives the children a fixed, tall area and no ScrollView, for a FlashList. */
+  /** Gives the children a fixed, tall area and no ScrollView, for a SheetList. */
   hasOwnList?: boolean;
   /** Runs when the user closes the sheet by its backdrop, a drag or the back button. */
   onDismiss?: () => void;
+}
+
+/** Pads the end of a sheet's content, so that a long list scrolls under the home indicator and ends above it. */
+export function useSheetBottomPadding() {
+  return { paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
 }
 
 export function Sheet({
@@ -37,6 +42,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomPadding = useSheetBottomPadding();
   const { height } = useWindowDimensions();
   const { isClosing, isTopmost, closeSheet, removeSheet } = useSheetControls();
   const offset = useSharedValue(height);
@@ -93,12 +99,7 @@ export function Sheet({
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={dismissSheet}
-        style={[
-          styles.panel,
-          hasOwnList && styles.tallPanel,
-          { paddingBottom: insets.bottom + spacing.lg },
-          panelPosition,
-        ]}
+        style={[styles.panel, hasOwnList && styles.tallPanel, !!footer && bottomPadding, panelPosition]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
@@ -115,7 +116,7 @@ export function Sheet({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             style={styles.scroll}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !footer && bottomPadding]}
           >
             {children}
           </ScrollView>

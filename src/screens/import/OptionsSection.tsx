@@ -4,16 +4,14 @@ import { SectionHeader } from '../../components/Headers';
 import { ListRow, SwitchRow } from '../../components/ListRow';
 import { BUILD_STATE_APPEARANCE } from '../../components/items/BuildStateBadge';
 import { CollectionPickerSheet } from '../../components/pickers/CollectionPickerSheet';
+import { CurrencyPickerSheet } from '../../components/pickers/CurrencyPickerSheet';
 import { OptionSheet, type SheetOption } from '../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import type { ImportField } from '../../domain/import/importFields';
 import type { ImportFile } from '../../domain/import/importFile';
 import type { ImportOptions } from '../../domain/import/importPlan';
 import { BUILD_STATES } from '../../domain/item';
-import { useExchangeRates } from '../../hooks/useCatalog';
 import { useCollections } from '../../hooks/useCollections';
-import { useSetting } from '../../hooks/useSettings';
-import { getCurrencyName } from '../../i18n/currencyNames';
 import { getSheet, suggestSheetOptions } from '../../services/import/previewImport';
 
 interface OptionsSectionProps {
@@ -26,8 +24,6 @@ export function OptionsSection({ file, options, onChange }: OptionsSectionProps)
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { data: collections = [] } = useCollections();
-  const { data: rates = {} } = useExchangeRates();
-  const language = useSetting('language');
   const { sheetIndex, collectionId, defaultBuildState, currency, mapping } = options;
 
   const getDefaultHint = (...fields: ImportField[]) =>
@@ -51,11 +47,15 @@ export function OptionsSection({ file, options, onChange }: OptionsSectionProps)
     isSelected: buildState === defaultBuildState,
     onPress: () => onChange({ defaultBuildState: buildState }),
   }));
-  const currencyChoices = [...new Set([currency, ...Object.keys(rates)])].map((code) => ({
-    title: `${code} · ${getCurrencyName(code, language)}`,
-    isSelected: code === currency,
-    onPress: () => onChange({ currency: code }),
-  }));
+
+  function promptCurrency() {
+    openSheet(
+      <CurrencyPickerSheet
+        selectedCurrency={currency}
+        onSelect={(newCurrency) => onChange({ currency: newCurrency })}
+      />,
+    );
+  }
 
   function promptCollection() {
     openSheet(
@@ -97,9 +97,10 @@ export function OptionsSection({ file, options, onChange }: OptionsSectionProps)
         />
         <ListRow
           icon="coins"
+          title={t('importExport.import.fields.currency')}
           subtitle={getDefaultHint('currency', 'pricePaid', 'ownValue')}
           value={currency}
-          {...getChoiceProps(t('importExport.import.fields.currency'), currencyChoices)}
+          onPress={promptCurrency}
         />
         <SwitchRow
           icon="clone"

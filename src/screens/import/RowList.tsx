@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupedRow, RowGroup } from '../../components/Card';
+import { RowGroup } from '../../components/Card';
 import { SectionHeader } from '../../components/Headers';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
+import { SheetList } from '../../components/sheets/SheetList';
 
 const MAX_INLINE_ROW_COUNT = 3;
 
@@ -18,14 +18,7 @@ interface RowListProps<Item> {
 export function RowListSheet<Item>({ title, items, getRowProps }: RowListProps<Item>): ReactElement {
   return (
     <Sheet title={title} hasOwnList>
-      <FlashList
-        data={items}
-        renderItem={({ item, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === items.length - 1}>
-            <ListRow {...getRowProps(item)} />
-          </GroupedRow>
-        )}
-      />
+      <SheetList data={items} renderRow={(item) => <ListRow {...getRowProps(item)} />} />
     </Sheet>
   );
 }

@@ -5,13 +5,13 @@ import { ColorPicker } from '../../components/ColorPicker';
 import { SectionHeader } from '../../components/Headers';
 import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { CurrencyPickerSheet } from '../../components/pickers/CurrencyPickerSheet';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { LANGUAGES, THEME_MODES } from '../../domain/settings';
 import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
 import { LANGUAGE_NAMES } from '../../i18n';
 import { spacing } from '../../theme/tokens';
-import { CurrencySheet } from './CurrencySheet';
 
 export function AppearanceSection() {
   const { t } = useTranslation();
@@ -29,6 +29,16 @@ export function AppearanceSection() {
       onPress: () => updateSettings({ language }),
     }));
     openSheet(<OptionSheet title={t('settings.language')} options={options} />);
+  }
+
+  function openCurrencySheet() {
+    openSheet(
+      <CurrencyPickerSheet
+        subtitle={t('settings.currencyHint')}
+        selectedCurrency={currency}
+        onSelect={(newCurrency) => updateSettings({ currency: newCurrency })}
+      />,
+    );
   }
 
   return (
@@ -60,7 +70,7 @@ export function AppearanceSection() {
           iconColor="info"
           title={t('settings.currency')}
           value={currency}
-          onPress={() => openSheet(<CurrencySheet />)}
+          onPress={openCurrencySheet}
         />
       </RowGroup>
     </>

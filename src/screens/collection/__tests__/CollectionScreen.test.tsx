@@ -90,6 +90,17 @@ describe('views', () => {
     expect(await screen.findByText(/^75192 · with Chewbacca/)).toBeOnTheScreen();
   });
 
+  test('Find shows no unrelated rows while its first search runs', async () => {
+    await renderApp(context.fakes);
+    fireEvent(await screen.findByLabelText('Find a set, figure or location'), 'focus');
+    await screen.findByText('In all your collections', { includeHiddenElements: true });
+
+    fireEvent.changeText(screen.getByLabelText('Find a set, figure or location'), 'falcon');
+
+    expect(screen.queryByText('In all your collections')).toBeNull();
+    expect(await screen.findByText('In all your collections')).toBeOnTheScreen();
+  });
+
   test("Android's back button ends a search", async () => {
     await renderApp(context.fakes);
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');

@@ -73,7 +73,7 @@ describe('the Item Editor', () => {
     await enterText('Price paid', '40');
 
     await pressControl('Currency, USD, Price paid');
-    await pressControl('EUR · Euros');
+    await pressControl('Euros');
     await saveNewItem();
 
     expect(await selectOwnedSets(context.database)).toMatchObject([

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { GroupedRow, RowGroup } from '../../../components/Card';
+import { RowGroup } from '../../../components/Card';
 import { SectionHeader } from '../../../components/Headers';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useOpenSheet, useSheetControls } from '../../../components/sheets/SheetHost';
+import { SheetList } from '../../../components/sheets/SheetList';
 import type { LocationNode } from '../../../domain/locationTree';
 import { describeItemCounts, joinDetails } from '../../../i18n/descriptions';
 import { useOpenLocation } from '../useOpenLocation';
@@ -28,19 +28,17 @@ function AllChildrenSheet({ parent, onSelect }: { parent: LocationNode; onSelect
   const count = parent.children.length;
   return (
     <Sheet title={parent.name} subtitle={t('locations.locationCount', { count })} hasOwnList>
-      <FlashList
+      <SheetList
         data={parent.children}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <GroupedRow isFirst={index === 0} isLast={index === count - 1}>
-            <LocationRow
-              node={item}
-              onPress={() => {
-                closeSheet();
-                onSelect(item.id);
-              }}
-            />
-          </GroupedRow>
+        renderRow={(node) => (
+          <LocationRow
+            node={node}
+            onPress={() => {
+              closeSheet();
+              onSelect(node.id);
+            }}
+          />
         )}
       />
     </Sheet>

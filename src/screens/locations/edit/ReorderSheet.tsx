@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '../../../components/Button';
-import { GroupedRow, RowGroup } from '../../../components/Card';
+import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Stack';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useSheetControls } from '../../../components/sheets/SheetHost';
+import { SheetList } from '../../../components/sheets/SheetList';
 import type { Location } from '../../../domain/location';
 import { useAppContext } from '../../../hooks/useAppContext';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
@@ -85,15 +85,11 @@ export function ReorderSheet({ parentId, locations }: ReorderSheetProps) {
   return (
     <Sheet title={t('locations.reorder.title')} hasOwnList={isVirtualized} footer={footer}>
       {isVirtualized ? (
-        <FlashList
+        <SheetList
+          isAboveFooter
           data={orderedLocations}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item, index }) => (
-            <GroupedRow isFirst={index === 0} isLast={index === lastIndex}>
-              {renderRow(item, index)}
-            </GroupedRow>
-          )}
+          renderRow={renderRow}
         />
       ) : (
         <RowGroup>{orderedLocations.map(renderRow)}</RowGroup>

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useExchangeRates } from '../../hooks/useCatalog';
-import { useSetting, useUpdateSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import { getCurrencyName } from '../../i18n/currencyNames';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { getTint } from '../../theme/palettes';
 import { radius, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { OptionSheet } from '../sheets/OptionSheet';
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP'];
 
@@ -24,15 +24,24 @@ function CurrencyTile({ currency }: { currency: string }) {
   );
 }
 
-export function CurrencySheet() {
+interface CurrencyPickerSheetProps {
+  subtitle?: string;
+  selectedCurrency: string;
+  onSelect: (currency: string) => void;
+}
+
+export function CurrencyPickerSheet({ subtitle, selectedCurrency, onSelect }: CurrencyPickerSheetProps) {
   const { t } = useTranslation();
   const { settings } = useAppContext();
-  const updateSettings = useUpdateSettings();
   const language = useSetting('language');
-  const selectedCurrency = useSetting('currency');
+  const displayCurrency = useSetting('currency');
   const { data: rates } = useExchangeRates();
-  // The order stays fixed while the sheet closes. The device's currency is offered even without a rate.
-  const [firstCurrencies] = useState([selectedCurrency, settings.getInitialState().currency]);
+  // These are offered even without a rate. The order stays fixed while the sheet closes.
+  const [firstCurrencies] = useState([
+    selectedCurrency,
+    displayCurrency,
+    settings.getInitialState().currency,
+  ]);
 
   const commonCurrencies = COMMON_CURRENCIES.filter((currency) => rates?.[currency]);
   const currencies = new Set([...firstCurrencies, ...commonCurrencies, ...Object.keys(rates ?? {})]);
@@ -41,11 +50,9 @@ export function CurrencySheet() {
     title: getCurrencyName(currency, language),
     subtitle: rates && !rates[currency] ? t('settings.noExchangeRate') : undefined,
     isSelected: currency === selectedCurrency,
-    onPress: () => updateSettings({ currency }),
+    onPress: () => onSelect(currency),
   }));
-  return (
-    <OptionSheet title={t('settings.currency')} subtitle={t('settings.currencyHint')} options={options} />
-  );
+  return <OptionSheet title={t('settings.currency')} subtitle={subtitle} options={options} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
