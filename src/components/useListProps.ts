@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { spacing } from '../theme/tokens';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { ListCell } from './ListCell';
 import { useBottomInset } from './Screen';
 
 /** How far beyond the viewport a list renders rows once it has been scrolled, in points. */
@@ -32,6 +33,7 @@ export function useListProps<Item>(
 
   return {
     ref: listRef,
+    CellRendererComponent: ListCell,
     // The next keystroke replaces most search results, so rows below the viewport wait for the first scroll.
     drawDistance: hasScrolled ? DRAW_DISTANCE : 0,
     onScroll: () => setHasScrolled(true),

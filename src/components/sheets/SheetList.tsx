@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { GroupedRow } from '../Card';
+import { ListCell } from '../ListCell';
 import { useSheetBottomPadding } from './Sheet';
 
 interface SheetListProps<Item> extends Pick<FlashListProps<Item>, 'keyExtractor' | 'ListEmptyComponent'> {
@@ -16,6 +17,7 @@ export function SheetList<Item>({ data, renderRow, isAboveFooter, ...props }: Sh
   return (
     <FlashList
       data={data}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={isAboveFooter ? undefined : bottomPadding}

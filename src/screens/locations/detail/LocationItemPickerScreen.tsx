@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, TextButton } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
@@ -24,7 +24,7 @@ function ItemPicker({ node, hasUnassignedItems }: { node: LocationNode; hasUnass
   const [query, setQuery] = useState('');
   const [isUnassignedOnly, setIsUnassignedOnly] = useState(hasUnassignedItems);
   const filter = {
-    searchQuery: useDeferredValue(query.trim()),
+    searchQuery: query.trim(),
     locationId: isUnassignedOnly ? null : undefined,
   };
   const selectedIds = selection.selectedIds ?? new Set<string>();
