@@ -1,7 +1,7 @@
 import { createHash, getRandomValues } from 'node:crypto';
-import { v7 as createUuid } from 'uuid';
 import fs from 'node:fs';
 import path from 'node:path';
+import { v7 as createUuid } from 'uuid';
 import type { Services } from '../../src/platform/Services';
 import type { DeviceLocale, KeyValueStorage } from '../../src/platform/device';
 import type { FileStore } from '../../src/platform/files';

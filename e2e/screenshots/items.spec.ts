@@ -81,7 +81,7 @@ defineTour('item editor', { camera: 'denied' }, async ({ app, page, t, capture }
 
   await app.press(matchPrefix(t('items.editor.currency')));
   await capture('item-editor-currency');
-  await app.press(matchPrefix('EUR'));
+  await app.press(/^euros?$/i);
 
   await app.press(t('items.photos.add'));
   await app.press(t('items.photos.sources.camera'));

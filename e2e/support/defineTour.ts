@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { LANGUAGES } from '../../src/domain/settings';
 import { getTranslator } from '../../src/i18n';
 import { AppDriver } from './AppDriver';
+import { findBrokenWords } from './findBrokenWords';
 import { openPreview, type OpenPreviewOptions } from './openPreview';
 
 const VIEWPORTS = [
@@ -69,6 +70,7 @@ export function defineTour(
         expect
           .soft(await page.locator('body').innerText(), `Unresolved text in ${name}`)
           .not.toMatch(/{{|\bundefined\b|\bNaN\b/);
+        expect.soft(await findBrokenWords(page), `Broken words in ${name}`).toEqual([]);
       }
 
       await walk({ app: new AppDriver(page), page, t: getTranslator(variant.language), capture });

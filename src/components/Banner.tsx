@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   },
   title: { fontSize: 14 },
   message: { marginTop: 2, lineHeight: 17 },
-  action: { fontSize: 14, maxWidth: '35%' },
+  action: { fontSize: 14, maxWidth: '40%' },
 });

@@ -52,7 +52,7 @@ describe('createId', () => {
 
   function createIdAt(timeMs: number, randomByte: number) {
     jest.spyOn(Date, 'now').mockReturnValueOnce(timeMs);
-    jest.mocked(getRandomValues).mockImplementationOnce((bytes) => bytes.fill(randomByte) as typeof bytes);
+    jest.mocked(getRandomValues).mockImplementationOnce((bytes) => bytes.fill(randomByte));
     return createId();
   }
 
