@@ -18,6 +18,9 @@ import { ThemeRow } from './ThemeRow';
 
 const MAX_THEME_RESULT_COUNT = 2;
 
+/** While the field is blank, the invisible list holds the themes and sets of this query, for the first keystroke to recycle. */
+const PRELOAD_QUERY = 'city';
+
 function NoResults({ query }: { query: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -51,8 +54,9 @@ function ResultList({ search: { query, results: listings }, themes }: ResultList
     <Column gap="sm" style={styles.themes}>
       <SectionHeader title={t('explore.themes.title')} />
       <RowGroup>
-        {matchingThemes.map((theme) => (
-          <ThemeRow key={theme.id} theme={theme} />
+        {matchingThemes.map((theme, index) => (
+          // Updating a row costs less than replacing it.
+          <ThemeRow key={index} theme={theme} />
         ))}
       </RowGroup>
       <SectionHeader title={t('explore.search.sets')} />
@@ -70,15 +74,17 @@ function ResultList({ search: { query, results: listings }, themes }: ResultList
       scrollResetKey={query}
       ListHeaderComponent={<Column style={styles.header}>{header}</Column>}
       ListFooterComponent={footer || null}
-      ListEmptyComponent={query === '' ? null : <NoResults query={query} />}
+      ListEmptyComponent={<NoResults query={query} />}
     />
   );
 }
 
 export function CatalogSearchResults({ query, themes }: { query: string; themes: readonly ThemeProgress[] }) {
-  const searchQuery = useSetSearch(query);
+  const searchQuery = useSetSearch(query || PRELOAD_QUERY);
+  const loadedQuery = searchQuery.data?.query;
+  const hasPreloadedRows = loadedQuery === PRELOAD_QUERY && query !== PRELOAD_QUERY;
   return (
-    <FindOverlay query={query} loadedQuery={searchQuery.data?.query}>
+    <FindOverlay query={query} loadedQuery={hasPreloadedRows ? '' : loadedQuery}>
       <QueryView query={searchQuery}>{(search) => <ResultList search={search} themes={themes} />}</QueryView>
     </FindOverlay>
   );

@@ -5,6 +5,7 @@ import { createTestContext } from '../../../../test/createTestContext';
 import { addCollection, addSet } from '../../../../test/factories';
 import { enterText, pressControl, renderApp } from '../../../../test/renderApp';
 import { listWishlistEntries } from '../../../database/wishlistRepository';
+import * as wishlistButtonModule from '../WishlistButton';
 
 it('filters the sets of a sub-theme by ownership', async () => {
   const context = await createTestContext();
@@ -37,6 +38,42 @@ it('adds a set from a theme', async () => {
   await pressControl('Back');
 
   expect(await screen.findByText('1 of 3 owned')).toBeOnTheScreen();
+});
+
+it('does not render a set again that still matches a longer query', async () => {
+  const renderButton = jest.spyOn(wishlistButtonModule, 'WishlistButton');
+  await renderApp((await createTestContext()).fakes);
+  await pressControl('Explore');
+  await enterText('Search the catalog', 'batmobile');
+  await screen.findByText('Batmobile Tumbler');
+  renderButton.mockClear();
+
+  await enterText('Search the catalog', 'batmobile tumbler');
+
+  await waitFor(() => expect(screen.queryByText('1989 Batmobile')).toBeNull());
+  expect(renderButton).not.toHaveBeenCalled();
+});
+
+describe('the preloaded results of the focused search field', () => {
+  beforeEach(async () => {
+    await renderApp((await createTestContext()).fakes);
+    await pressControl('Explore');
+    fireEvent(await screen.findByLabelText('Search the catalog'), 'focus');
+    await screen.findByText('Sets', { includeHiddenElements: true });
+  });
+
+  it('stay hidden while the first search runs', async () => {
+    fireEvent.changeText(screen.getByLabelText('Search the catalog'), 'bonsai');
+
+    expect(screen.queryByText('Sets')).toBeNull();
+    await screen.findByText('Bonsai Tree');
+  });
+
+  it('appear when the user enters their query', async () => {
+    await enterText('Search the catalog', 'city');
+
+    expect(await screen.findByText('Sets')).toBeOnTheScreen();
+  });
 });
 
 it('does not report a missing result for a search that is still running', async () => {
