@@ -48,7 +48,7 @@ interface ResultListProps {
 
 function ResultList({ search: { query, results: listings }, themes }: ResultListProps) {
   const { t } = useTranslation();
-  const matchingThemes = searchThemes(themes, query).slice(0, MAX_THEME_RESULT_COUNT);
+  const matchingThemes = searchThemes(themes, query || PRELOAD_QUERY).slice(0, MAX_THEME_RESULT_COUNT);
 
   const header = matchingThemes.length > 0 && (
     <Column gap="sm" style={styles.themes}>
@@ -80,11 +80,9 @@ function ResultList({ search: { query, results: listings }, themes }: ResultList
 }
 
 export function CatalogSearchResults({ query, themes }: { query: string; themes: readonly ThemeProgress[] }) {
-  const searchQuery = useSetSearch(query || PRELOAD_QUERY);
-  const loadedQuery = searchQuery.data?.query;
-  const hasPreloadedRows = loadedQuery === PRELOAD_QUERY && query !== PRELOAD_QUERY;
+  const searchQuery = useSetSearch(query, PRELOAD_QUERY);
   return (
-    <FindOverlay query={query} loadedQuery={hasPreloadedRows ? '' : loadedQuery}>
+    <FindOverlay query={query} loadedQuery={searchQuery.data?.query}>
       <QueryView query={searchQuery}>{(search) => <ResultList search={search} themes={themes} />}</QueryView>
     </FindOverlay>
   );

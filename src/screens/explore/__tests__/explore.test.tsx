@@ -76,6 +76,18 @@ describe('the preloaded results of the focused search field', () => {
   });
 });
 
+it('keeps the results of "city" visible while a longer query runs', async () => {
+  await renderApp((await createTestContext()).fakes);
+  await pressControl('Explore');
+  await enterText('Search the catalog', 'city');
+  await screen.findByText('Sets');
+
+  fireEvent.changeText(screen.getByLabelText('Search the catalog'), 'city zeppelin');
+
+  expect(screen.getByText('Sets')).toBeOnTheScreen();
+  await screen.findByText(/^No set matches/);
+});
+
 it('does not report a missing result for a search that is still running', async () => {
   await renderApp((await createTestContext()).fakes);
   await pressControl('Explore');
