@@ -9,6 +9,14 @@ import { useBottomInset } from './Screen';
 /** How far beyond the viewport a list renders rows once it has been scrolled, in points. */
 const DRAW_DISTANCE = 250;
 
+/** The props of every FlashList, on a screen or in a sheet. */
+export const BASE_LIST_PROPS = {
+  CellRendererComponent: ListCell,
+  keyboardShouldPersistTaps: 'handled',
+  // A new sort or filter must not scroll to keep the previous first row in view.
+  maintainVisibleContentPosition: { disabled: true },
+} as const;
+
 export interface ListOptions {
   hasFloatingButton?: boolean;
   /** The list scrolls to its top when this value changes. */
@@ -32,15 +40,12 @@ export function useListProps<Item>(
   useEffect(() => scrollToTop(), [scrollResetKey]);
 
   return {
+    ...BASE_LIST_PROPS,
     ref: listRef,
-    CellRendererComponent: ListCell,
     // The next keystroke replaces most search results, so rows below the viewport wait for the first scroll.
     drawDistance: hasScrolled ? DRAW_DISTANCE : 0,
     onScroll: () => setHasScrolled(true),
-    keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
-    // A new sort or filter must not scroll to keep the previous first row in view.
-    maintainVisibleContentPosition: { disabled: true },
     contentContainerStyle: { paddingHorizontal, paddingBottom },
   } as const;
 }

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { GroupedRow } from '../Card';
-import { ListCell } from '../ListCell';
+import { BASE_LIST_PROPS } from '../useListProps';
 import { useSheetBottomPadding } from './Sheet';
 
 interface SheetListProps<Item> extends Pick<FlashListProps<Item>, 'keyExtractor' | 'ListEmptyComponent'> {
@@ -16,10 +16,8 @@ export function SheetList<Item>({ data, renderRow, isAboveFooter, ...props }: Sh
   const bottomPadding = useSheetBottomPadding();
   return (
     <FlashList
+      {...BASE_LIST_PROPS}
       data={data}
-      CellRendererComponent={ListCell}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={isAboveFooter ? undefined : bottomPadding}
       renderItem={({ item, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === data.length - 1}>
